@@ -1,0 +1,37 @@
+import { defineConfig } from 'vitest/config';
+
+const setupFiles = ['test/support/configureFastCheck.ts'];
+
+/** A project whose tests start the real server on temporary databases. */
+function createServerProject(name: string, testTimeout: number) {
+  return {
+    test: {
+      name,
+      include: [`test/${name}/**/*.test.ts`],
+      setupFiles,
+      testTimeout,
+      hookTimeout: testTimeout,
+      expect: { poll: { timeout: 15_000 } },
+    },
+  };
+}
+
+export default defineConfig({
+  test: {
+    // Each test server holds several of PostgreSQL's default 100 connections.
+    maxWorkers: 3,
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{core,server}/src/**/*.test.ts'],
+          setupFiles,
+          testTimeout: 60_000,
+        },
+      },
+      createServerProject('api', 60_000),
+      createServerProject('corpus', 120_000),
+      createServerProject('faults', 180_000),
+    ],
+  },
+});
