@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+export const idSchema = z.uuid().toLowerCase();
+
+/** An ISO 8601 instant, such as 2027-03-10T10:30:00Z. */
+export const instantSchema = z.iso.datetime({ offset: true });
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Unknown time zone');
+
+/** Trimmed user text. PostgreSQL cannot store the NUL character, so it is rejected. */
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(minLength)
+    .max(maxLength)
+    .refine((text) => !text.includes('\0'), 'Text must not contain the NUL character');
+}
+
+export function createListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item> }> {
+  return z.object({ items: z.array(itemSchema) });
+}
+
+export const errorResponseSchema = z.object({
+  code: z.string().describe('Stable snake_case identifier of the cause'),
+  message: z.string(),
+  retryAfterMs: z.number().optional().describe('Present when code is rate_limited'),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+/** The body of a 204 response. */
+export const noContentSchema = z.undefined().describe('No content');
