@@ -1,0 +1,41 @@
+import { registerAccessControl } from './access/httpAccess.ts';
+import { createRateLimiter } from './access/rateLimiter.ts';
+import { registerSocketAuthentication } from './access/socketAccess.ts';
+import type { ServerContext, ServerDependencies } from './context.ts';
+import { createDatabase } from './database/database.ts';
+import { migrateDatabase } from './database/migrate.ts';
+import { createPool } from './database/pool.ts';
+import { jobs, registerEndpoints } from './features/index.ts';
+import { createHttpServer, type HttpServer } from './http/httpServer.ts';
+import { startJobRunner } from './jobs/jobRunner.ts';
+import { createBroadcaster } from './realtime/broadcaster.ts';
+import { attachSocketServer } from './realtime/socketServer.ts';
+
+const POOL_SIZE = 10;
+
+/** Migrates the database, starts the job runner and returns a server that is ready to listen. */
+export async function buildServer(dependencies: ServerDependencies): Promise<HttpServer> {
+  const pool = createPool(dependencies, POOL_SIZE);
+  const database = createDatabase(pool);
+  await migrateDatabase(database);
+
+  const server = await createHttpServer(dependencies);
+  const socketServer = attachSocketServer(server, dependencies);
+  const context: ServerContext = {
+    ...dependencies,
+    database,
+    broadcaster: createBroadcaster(socketServer),
+    rateLimiter: createRateLimiter(pool),
+  };
+
+  registerAccessControl(server, context);
+  registerEndpoints(server, context);
+  registerSocketAuthentication(socketServer, context);
+
+  const jobRunner = await startJobRunner(context, pool, jobs);
+  server.addHook('onClose', async () => {
+    await jobRunner.stop();
+    await pool.end();
+  });
+  return server;
+}

@@ -1,0 +1,14 @@
+import type { Migration } from 'kysely';
+
+import * as infrastructure from './001-infrastructure.ts';
+import * as accounts from './002-accounts.ts';
+import * as teams from './003-teams.ts';
+import * as chat from './004-chat.ts';
+
+/** Applied in key order. A released migration is never edited or renamed. */
+export const migrations: Record<string, Migration> = {
+  '001-infrastructure': infrastructure,
+  '002-accounts': accounts,
+  '003-teams': teams,
+  '004-chat': chat,
+};

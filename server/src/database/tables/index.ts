@@ -1,0 +1,5 @@
+import type { AccountTables } from './accounts.ts';
+import type { ChatTables } from './chat.ts';
+import type { TeamTables } from './teams.ts';
+
+export interface Tables extends AccountTables, TeamTables, ChatTables {}

@@ -1,0 +1,18 @@
+import type { ServerContext } from '#server/context.ts';
+import type { HttpServer } from '#server/http/httpServer.ts';
+import type { Job } from '#server/jobs/job.ts';
+
+import { registerAuthEndpoints } from './auth/endpoints.ts';
+import { authJobs } from './auth/jobs.ts';
+import { registerHealthEndpoints } from './health/endpoints.ts';
+import { registerTeamEndpoints } from './teams/endpoints.ts';
+import { registerUserEndpoints } from './users/endpoints.ts';
+
+export function registerEndpoints(server: HttpServer, context: ServerContext): void {
+  registerHealthEndpoints(server, context);
+  registerAuthEndpoints(server, context);
+  registerUserEndpoints(server, context);
+  registerTeamEndpoints(server, context);
+}
+
+export const jobs: Job[] = [...authJobs];

@@ -1,0 +1,35 @@
+import type { ProfileUpdate, User } from '@bunchline/core/contract/users.ts';
+import type { Database } from '#server/database/database.ts';
+import { NotFoundError } from '#server/errors.ts';
+import { findMembership } from '#server/features/teams/queries.ts';
+
+/** Returns the id of the user with this address, creating the user if there is none. */
+export async function upsertUser(database: Database, email: string, now: Date): Promise<string> {
+  const { id } = await database
+    .insertInto('users')
+    .values({ email, createdAt: now })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function getUser(database: Database, userId: string): Promise<User> {
+  const user = await database
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('User'));
+  const membership = await findMembership(database, userId);
+  return { ...user, createdAt: user.createdAt.toISOString(), membership: membership ?? null };
+}
+
+export async function updateUser(
+  database: Database,
+  userId: string,
+  update: ProfileUpdate,
+): Promise<void> {
+  if (Object.keys(update).length > 0) {
+    await database.updateTable('users').set(update).where('id', '=', userId).execute();
+  }
+}

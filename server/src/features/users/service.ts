@@ -1,0 +1,23 @@
+import type { ProfileUpdate, User } from '@bunchline/core/contract/users.ts';
+import type { ServerContext } from '#server/context.ts';
+import { emitTeamDataChanged } from '#server/features/teams/broadcast.ts';
+
+import { getUser, updateUser } from './queries.ts';
+
+type Dependencies = Pick<ServerContext, 'database' | 'broadcaster'>;
+
+export async function updateProfile(
+  dependencies: Dependencies,
+  userId: string,
+  update: ProfileUpdate,
+): Promise<User> {
+  const { database, broadcaster } = dependencies;
+  await updateUser(database, userId, update);
+
+  const user = await getUser(database, userId);
+  broadcaster.emitDataChanged([userId], ['me']);
+  if (user.membership) {
+    await emitTeamDataChanged(dependencies, user.membership.teamId, ['team']);
+  }
+  return user;
+}

@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+
+import type { ServerContext } from '#server/context.ts';
+import type { Database } from '#server/database/database.ts';
+
+/** A background job. It is retried with backoff when it throws, so `run` must be idempotent. */
+export interface Job<Payload = unknown> {
+  name: string;
+  /** A cron pattern in UTC, for a periodic job. */
+  schedule?: string;
+  run(context: ServerContext, payload: Payload): Promise<void>;
+}
+
+interface EnqueueOptions {
+  /** Replaces a waiting job that has the same key. */
+  jobKey?: string;
+  delayS?: number;
+  maxAttempts?: number;
+}
+
+/** Pass a transaction to queue the job atomically with its cause. */
+export async function enqueueJob<Payload>(
+  database: Database,
+  job: Job<Payload>,
+  payload: NoInfer<Payload>,
+  { jobKey, delayS = 0, maxAttempts }: EnqueueOptions = {},
+): Promise<void> {
+  await sql`
+    select graphile_worker.add_job(
+      ${job.name},
+      ${JSON.stringify(payload)}::json,
+      job_key => ${jobKey ?? null},
+      run_at => now() + make_interval(secs => ${delayS}),
+      max_attempts => ${maxAttempts ?? null}
+    )
+  `.execute(database);
+}

@@ -1,0 +1,21 @@
+import { buildServer } from './app.ts';
+import { parseConfig } from './config.ts';
+import { createSmtpMailer } from './integrations/mailer.ts';
+import { createStorage } from './integrations/storage.ts';
+import { createLogger } from './logger.ts';
+
+const config = parseConfig(process.env);
+
+const server = await buildServer({
+  config,
+  clock: { getTimeMs: Date.now },
+  logger: createLogger(config.LOG_LEVEL),
+  mailer: createSmtpMailer(config),
+  storage: await createStorage(config),
+});
+
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.once(signal, () => void server.close());
+}
+
+await server.listen({ host: config.HOST, port: config.PORT });

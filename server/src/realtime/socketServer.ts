@@ -1,0 +1,69 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+
+import type { ClientEvents, ServerEvents } from '@bunchline/core/contract/socket.ts';
+import type { Config } from '#server/config.ts';
+import { createPool } from '#server/database/pool.ts';
+import type { HttpServer } from '#server/http/httpServer.ts';
+
+const ADAPTER_POOL_SIZE = 3;
+/** NOTIFY drops a payload of 8,000 bytes, which is the adapter's default threshold. */
+const ADAPTER_PAYLOAD_THRESHOLD_BYTES = 7000;
+
+/** The team and role are absent because they can change while the socket is connected. */
+interface SocketData {
+  userId: string;
+  sessionId: string;
+}
+
+export type SocketServer = Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
+export type ClientSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
+
+interface Dependencies {
+  config: Config;
+  logger: Logger;
+}
+
+/** The adapter never releases a LISTEN client whose connection ended, which would fill the pool. */
+function createAdapterPool(dependencies: Dependencies): pg.Pool {
+  const pool = createPool(dependencies, ADAPTER_POOL_SIZE);
+  const acquiredClients = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) => {
+    client.once('end', () => {
+      if (acquiredClients.has(client)) {
+        client.release(true);
+      }
+    });
+  });
+  return pool;
+}
+
+export function attachSocketServer(
+  httpServer: HttpServer,
+  dependencies: Dependencies,
+): SocketServer {
+  const pool = createAdapterPool(dependencies);
+  const socketServer: SocketServer = new Server(httpServer.server, {
+    transports: ['websocket'],
+    serveClient: false,
+    adapter: createAdapter(pool, {
+      payloadThreshold: ADAPTER_PAYLOAD_THRESHOLD_BYTES,
+      errorHandler: (error) => dependencies.logger.warn({ err: error }, 'Broadcast failed'),
+    }),
+  });
+
+  // Open sockets would block close(). Closing the engine, unlike disconnectSockets(), lets clients
+  // reconnect to another instance.
+  httpServer.addHook('preClose', () => {
+    socketServer.engine.close();
+  });
+  httpServer.addHook('onClose', async () => {
+    await socketServer.sockets.adapter.close();
+    await pool.end();
+  });
+  return socketServer;
+}

@@ -1,0 +1,82 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { buildServer } from '@bunchline/server/app.ts';
+import { parseConfig } from '@bunchline/server/config.ts';
+import type { ServerDependencies } from '@bunchline/server/context.ts';
+import { createDatabase } from '@bunchline/server/database/database.ts';
+import { createPool } from '@bunchline/server/database/pool.ts';
+import { createStorage } from '@bunchline/server/integrations/storage.ts';
+import { createLogger } from '@bunchline/server/logger.ts';
+import { createFakeClock } from '#test/fakes/clock.ts';
+import { FakeMailer } from '#test/fakes/mailer.ts';
+
+import { createTemporaryDatabase } from './temporaryDatabase.ts';
+
+interface TestServerOptions {
+  environment?: NodeJS.ProcessEnv;
+  dependencies?: Partial<ServerDependencies>;
+}
+
+/** Creates a temporary database and media directory, and the server settings that name them. */
+export async function createTestEnvironment() {
+  const database = await createTemporaryDatabase();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'bunchline-media-'));
+  return {
+    variables: {
+      DATABASE_URL: database.url,
+      MEDIA_DIRECTORY: mediaDirectory,
+      SMTP_URL: 'smtp://mail.invalid',
+      MAIL_FROM: 'bunchline@example.test',
+      PUBLIC_URL: 'https://bunchline.invalid',
+      SECRET_KEY: 'test-secret-key-of-at-least-32-characters',
+      PORT: '0',
+    },
+    async remove() {
+      await database.drop();
+      await rm(mediaDirectory, { recursive: true });
+    },
+  };
+}
+
+/** Starts the real server on a loopback port, with in-memory fakes and a temporary database. */
+export async function startTestServer({ environment, dependencies }: TestServerOptions = {}) {
+  const testEnvironment = await createTestEnvironment();
+  const config = parseConfig({ ...testEnvironment.variables, ...environment });
+
+  const logLines: string[] = [];
+  const logger = createLogger(config.LOG_LEVEL, {
+    write(line) {
+      logLines.push(line);
+      if (process.env.PRINT_SERVER_LOG) {
+        process.stderr.write(line);
+      }
+    },
+  });
+
+  const fakes = { clock: createFakeClock(), mailer: new FakeMailer() };
+  const storage = await createStorage(config);
+  const httpServer = await buildServer({ config, logger, storage, ...fakes, ...dependencies });
+  const url = await httpServer.listen({ host: config.HOST, port: config.PORT });
+  const database = createDatabase(createPool({ config, logger }, 1));
+
+  return {
+    ...fakes,
+    url,
+    config,
+    storage,
+    database,
+    logLines,
+    getSignInCode: (email: string) => fakes.mailer.getSignInCode(email),
+    async stop() {
+      const closed = httpServer.close();
+      httpServer.server.closeAllConnections();
+      await closed;
+      await database.destroy();
+      await testEnvironment.remove();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
