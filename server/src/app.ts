@@ -5,6 +5,7 @@ import type { ServerContext, ServerDependencies } from './context.ts';
 import { createDatabase } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { createPool } from './database/pool.ts';
+import { registerChatSocketHandlers } from './features/chat/socketHandlers.ts';
 import { jobs, registerEndpoints } from './features/index.ts';
 import { createHttpServer, type HttpServer } from './http/httpServer.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
@@ -31,6 +32,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Htt
   registerAccessControl(server, context);
   registerEndpoints(server, context);
   registerSocketAuthentication(socketServer, context);
+  registerChatSocketHandlers(socketServer, context);
 
   const jobRunner = await startJobRunner(context, pool, jobs);
   server.addHook('onClose', async () => {

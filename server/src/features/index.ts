@@ -4,7 +4,12 @@ import type { Job } from '#server/jobs/job.ts';
 
 import { registerAuthEndpoints } from './auth/endpoints.ts';
 import { authJobs } from './auth/jobs.ts';
+import { registerChatEndpoints } from './chat/endpoints.ts';
+import { chatJobs } from './chat/jobs.ts';
 import { registerHealthEndpoints } from './health/endpoints.ts';
+import { registerNotificationEndpoints } from './notifications/endpoints.ts';
+import { notificationJobs } from './notifications/jobs.ts';
+import { registerRideEndpoints } from './rides/endpoints.ts';
 import { registerTeamEndpoints } from './teams/endpoints.ts';
 import { registerUserEndpoints } from './users/endpoints.ts';
 
@@ -13,6 +18,9 @@ export function registerEndpoints(server: HttpServer, context: ServerContext): v
   registerAuthEndpoints(server, context);
   registerUserEndpoints(server, context);
   registerTeamEndpoints(server, context);
+  registerChatEndpoints(server, context);
+  registerNotificationEndpoints(server, context);
+  registerRideEndpoints(server, context);
 }
 
-export const jobs: Job[] = [...authJobs];
+export const jobs: Job[] = [...authJobs, ...chatJobs, ...notificationJobs];

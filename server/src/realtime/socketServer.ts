@@ -18,8 +18,11 @@ interface SocketData {
   sessionId: string;
 }
 
-export type SocketServer = Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
-export type ClientSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
+/** A client's payload is `unknown` until the event's handler has validated it. */
+type IncomingEvents = Record<keyof ClientEvents, (payload: unknown) => void>;
+
+export type SocketServer = Server<IncomingEvents, ServerEvents, DefaultEventsMap, SocketData>;
+export type ClientSocket = Socket<IncomingEvents, ServerEvents, DefaultEventsMap, SocketData>;
 
 interface Dependencies {
   config: Config;

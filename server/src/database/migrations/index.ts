@@ -4,6 +4,8 @@ import * as infrastructure from './001-infrastructure.ts';
 import * as accounts from './002-accounts.ts';
 import * as teams from './003-teams.ts';
 import * as chat from './004-chat.ts';
+import * as notifications from './005-notifications.ts';
+import * as rides from './006-rides.ts';
 
 /** Applied in key order. A released migration is never edited or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -11,4 +13,6 @@ export const migrations: Record<string, Migration> = {
   '002-accounts': accounts,
   '003-teams': teams,
   '004-chat': chat,
+  '005-notifications': notifications,
+  '006-rides': rides,
 };

@@ -1,0 +1,3 @@
+export interface ChatServerEvents {}
+
+export interface ChatClientEvents {}

@@ -1,0 +1,18 @@
+import type { AppStateAdapter } from './appState.ts';
+import type { ConnectivityAdapter } from './connectivity.ts';
+import type { CrashReporter } from './crashReporter.ts';
+import type { DialogAdapter } from './dialogs.ts';
+import type { SecureStorageAdapter } from './secureStorage.ts';
+import type { SqliteAdapter } from './sqlite.ts';
+import type { SystemAdapter } from './system.ts';
+
+/** The device capabilities that an entry point passes to the app. */
+export interface NativeAdapters {
+  appState: AppStateAdapter;
+  connectivity: ConnectivityAdapter;
+  crashReporter: CrashReporter;
+  dialogs: DialogAdapter;
+  secureStorage: SecureStorageAdapter;
+  sqlite: SqliteAdapter;
+  system: SystemAdapter;
+}

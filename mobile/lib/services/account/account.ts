@@ -1,0 +1,56 @@
+import type { User } from '@bunchline/core/contract/users.ts';
+import type { Credentials } from '#mobile/lib/api/client.ts';
+import { loadChatService, type ChatService } from '#mobile/lib/services/chat/chatService.ts';
+import type { DeviceContext } from '#mobile/lib/services/deviceContext.ts';
+import {
+  loadNotificationService,
+  type NotificationService,
+} from '#mobile/lib/services/notifications/notificationService.ts';
+import { loadProfileService, type ProfileService } from '#mobile/lib/services/profile.ts';
+import {
+  loadRecordingService,
+  type RecordingService,
+} from '#mobile/lib/services/recording/recordingService.ts';
+import { loadRideService, type RideService } from '#mobile/lib/services/rides/rideService.ts';
+import {
+  loadSensorService,
+  type SensorService,
+} from '#mobile/lib/services/sensors/sensorService.ts';
+
+import { loadAccountContext, type AccountContext } from './accountContext.ts';
+import { registerConnection } from './connection.ts';
+
+/** One user's data and services on this phone. It lives outside React. */
+export interface Account extends AccountContext {
+  profile: ProfileService;
+  notifications: NotificationService;
+  sensors: SensorService;
+  rides: RideService;
+  recording: RecordingService;
+  chat: ChatService;
+}
+
+/** Makes no network request. `initialUser` is required the first time that a user signs in here. */
+export async function openAccount(
+  device: DeviceContext,
+  credentials: Credentials,
+  userId: string,
+  initialUser?: User,
+): Promise<Account> {
+  const context = await loadAccountContext(device, userId, credentials);
+  registerConnection(context, credentials);
+
+  const profile = await loadProfileService(context, initialUser);
+  const notifications = await loadNotificationService(context);
+  const sensors = await loadSensorService(context);
+  const rides = await loadRideService(context, { profile });
+  const recording = await loadRecordingService(context, { profile, sensors, rides });
+  const chat = await loadChatService(context, { profile, notifications });
+  return { ...context, profile, notifications, sensors, rides, recording, chat };
+}
+
+export async function closeAccount({ lifecycle, queryClient, database }: Account): Promise<void> {
+  await lifecycle.emitClose();
+  queryClient.clear();
+  await database.close();
+}

@@ -1,0 +1,58 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { APP_URL_PREFIX } from '@bunchline/core/contract/links.ts';
+import { createApiClient, type ApiClient } from '#mobile/lib/api/client.ts';
+import type { Unsubscribe } from '#mobile/lib/native/subscription.ts';
+
+import { createDeviceContext, type AppDependencies, type DeviceContext } from './deviceContext.ts';
+import { createSessionService, type SessionService } from './session.ts';
+import { revokeQueuedToken } from './tokenRevocation.ts';
+
+export interface AppServices extends DeviceContext {
+  /** A client without a session, for signing in. */
+  publicApi: ApiClient;
+  session: SessionService;
+}
+
+/** Needs no React tree, so that background tasks can use the services too. */
+export function createAppServices(dependencies: AppDependencies): AppServices {
+  const device = createDeviceContext(dependencies);
+  return {
+    ...device,
+    publicApi: createApiClient(device.apiUrl),
+    session: createSessionService(device),
+  };
+}
+
+/** Restores the session and follows the phone's state while the screens are mounted. */
+export function startAppServices(services: AppServices): Unsubscribe {
+  const { native, session, links, reportError } = services;
+
+  function handleConnectivity(isOnline: boolean): void {
+    onlineManager.setOnline(isOnline);
+    if (isOnline) {
+      revokeQueuedToken(services).catch(reportError);
+    }
+  }
+
+  function handleAppState(isForeground: boolean): void {
+    focusManager.setFocused(isForeground);
+    if (isForeground && session.store.getState().status === 'unreadable') {
+      void session.restoreSession();
+    }
+  }
+
+  function handleUrl(url: string): void {
+    if (url.startsWith(APP_URL_PREFIX)) {
+      links.openPath(url.slice(APP_URL_PREFIX.length));
+    }
+  }
+
+  void session.restoreSession();
+  const subscriptions = [
+    native.connectivity.subscribe(handleConnectivity),
+    native.appState.subscribe(handleAppState),
+    native.system.subscribeToUrls(handleUrl),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

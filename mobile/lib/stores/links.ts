@@ -1,0 +1,16 @@
+import { createStore, type StoreApi } from 'zustand';
+
+interface LinkState {
+  /** A screen's linking path. It waits here until the screen is reachable, as after sign-in. */
+  pendingPath: string | null;
+}
+
+export interface LinkStore extends StoreApi<LinkState> {
+  /** Opens a screen from outside React, for a deep link or a notification tap. */
+  openPath: (path: string) => void;
+}
+
+export function createLinkStore(): LinkStore {
+  const store = createStore<LinkState>(() => ({ pendingPath: null }));
+  return { ...store, openPath: (pendingPath) => store.setState({ pendingPath }) };
+}

@@ -1,0 +1,4 @@
+import type { ServerContext } from '#server/context.ts';
+import type { HttpServer } from '#server/http/httpServer.ts';
+
+export function registerRideEndpoints(server: HttpServer, context: ServerContext): void {}
