@@ -1,0 +1,26 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from '#mobile/locales/en/index.ts';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export const i18n = createInstance();
+
+// The resources are bundled, so initialisation completes synchronously.
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en },
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native renders text, not HTML.
+  interpolation: { escapeValue: false },
+});
