@@ -1,0 +1,57 @@
+import type { RawSample, RideSample } from '#core/contract/rides.ts';
+import type { Range } from '#core/contract/users.ts';
+import type { Position } from '#core/geo/haversine.ts';
+
+/** 130 km/h: a faster reading or a faster step between two positions is a measurement error. */
+export const MAX_SPEED_MS = 130 / 3.6;
+
+interface ReadingFormat extends Range {
+  /** The reading is rounded to a multiple of 1 / scale. */
+  scale: number;
+}
+
+export const READING_FORMATS = {
+  lat: { min: -90, max: 90, scale: 1e7 },
+  lon: { min: -180, max: 180, scale: 1e7 },
+  altM: { min: -1000, max: 9000, scale: 10 },
+  speedMs: { min: 0, max: MAX_SPEED_MS, scale: 1000 },
+  powerW: { min: 0, max: 2500, scale: 1 },
+  // A strap without skin contact reports 0.
+  hr: { min: 20, max: 250, scale: 1 },
+  cad: { min: 0, max: 250, scale: 1 },
+} satisfies Record<string, ReadingFormat>;
+
+const SCALAR_READINGS = ['altM', 'speedMs', 'powerW', 'hr', 'cad'] as const;
+
+function sanitizeReading(
+  value: number | null | undefined,
+  { min, max, scale }: ReadingFormat,
+): number | undefined {
+  if (typeof value === 'number' && value >= min && value <= max) {
+    // Adding 0 turns -0, which JSON cannot represent, into 0.
+    return Math.round(value * scale) / scale + 0;
+  }
+  return undefined;
+}
+
+/** Rounds the readings to their stored precision and omits the implausible ones. Idempotent. */
+export function sanitizeSample(rawSample: RawSample): RideSample {
+  const sample: RideSample = { t: rawSample.t };
+  const lat = sanitizeReading(rawSample.lat, READING_FORMATS.lat);
+  const lon = sanitizeReading(rawSample.lon, READING_FORMATS.lon);
+  if (lat !== undefined && lon !== undefined) {
+    sample.lat = lat;
+    sample.lon = lon;
+  }
+  for (const reading of SCALAR_READINGS) {
+    const value = sanitizeReading(rawSample[reading], READING_FORMATS[reading]);
+    if (value !== undefined) {
+      sample[reading] = value;
+    }
+  }
+  return sample;
+}
+
+export function hasPosition(sample: RideSample): sample is RideSample & Position {
+  return sample.lat !== undefined && sample.lon !== undefined;
+}
