@@ -1,0 +1,162 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = process.env.APPLICATION_ID || 'app.bunchline';
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY || undefined;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY || undefined;
+
+// Expo transpiles only this file, so it cannot import constants/palette.ts.
+const BRAND_COLOR = '#8A0C69';
+const BACKGROUND_COLORS = { light: '#FFFFFF', dark: '#0B090D' };
+
+const LOGO_PATH = './assets/images/logo.png';
+const NOTIFICATION_ICON_PATH = './assets/images/notification.png';
+
+const PERMISSION_TEXTS = {
+  locationInUse:
+    'Bunchline uses your location to record the track, speed and distance of your ride, and to show you to your team when you choose to share a ride live.',
+  locationAlways:
+    'Bunchline keeps recording your ride while the screen is off. It uses your location in the background only during a ride.',
+  bluetooth:
+    'Bunchline uses Bluetooth to read your power meter, heart rate monitor, and speed and cadence sensors.',
+  microphone: 'Bunchline uses the microphone to record the voice messages you send to your team.',
+  photos: 'Bunchline opens your photo library so that you can send a photo to your team.',
+};
+
+const ACCESSED_API_REASONS = {
+  UserDefaults: 'CA92.1',
+  FileTimestamp: 'C617.1',
+  SystemBootTime: '35F9.1',
+  DiskSpace: 'E174.1',
+};
+
+const COLLECTED_DATA_TYPES = [
+  'Name',
+  'EmailAddress',
+  'UserID',
+  'DeviceID',
+  'PreciseLocation',
+  'Health',
+  'Fitness',
+  'EmailsOrTextMessages',
+  'PhotosorVideos',
+  'AudioData',
+  'OtherUserContent',
+  'CrashData',
+];
+
+const config: ExpoConfig = {
+  name: 'Bunchline',
+  slug: 'bunchline',
+  scheme: 'bunchline',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
+  icon: './assets/images/icon.png',
+  experiments: { reactCompiler: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reason]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+    adaptiveIcon: {
+      backgroundImage: './assets/images/adaptive-background.png',
+      foregroundImage: './assets/images/adaptive-foreground.png',
+      monochromeImage: './assets/images/adaptive-monochrome.png',
+    },
+    permissions: [
+      'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
+      'android.permission.POST_NOTIFICATIONS',
+      // expo-task-manager schedules persisted jobs without declaring this, and would crash.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
+    // Dependencies declare these. The app uses none, and Google Play restricts them.
+    blockedPermissions: [
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: LOGO_PATH,
+        imageWidth: 120,
+        backgroundColor: BACKGROUND_COLORS.light,
+        dark: { image: LOGO_PATH, backgroundColor: BACKGROUND_COLORS.dark },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PERMISSION_TEXTS.locationInUse,
+        locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.locationAlways,
+        locationAlwaysPermission: PERMISSION_TEXTS.locationAlways,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON_PATH,
+      },
+    ],
+    [
+      'react-native-ble-plx',
+      { modes: ['central'], bluetoothAlwaysPermission: PERMISSION_TEXTS.bluetooth },
+    ],
+    ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+    [
+      'expo-audio',
+      { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PERMISSION_TEXTS.photos,
+        cameraPermission: false,
+        // `false` would remove RECORD_AUDIO from the whole app.
+        microphonePermission: PERMISSION_TEXTS.microphone,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    // Creates the `notification_icon` drawable, which Notifee uses too.
+    ['expo-notifications', { icon: NOTIFICATION_ICON_PATH, color: BRAND_COLOR }],
+    [
+      'expo-build-properties',
+      {
+        // Gradle cannot resolve app.notifee:core without it. The path is relative to android/app.
+        android: { extraMavenRepos: ['../../../node_modules/@notifee/react-native/android/libs'] },
+      },
+    ],
+    'expo-localization',
+    'expo-sqlite',
+    'expo-web-browser',
+    './plugins/withBluetoothScanPermission.js',
+    './plugins/withConnectedDeviceService.js',
+  ],
+  extra: {
+    // Mounting a Google map without a key crashes the app natively.
+    hasGoogleMapsKey: {
+      ios: iosGoogleMapsApiKey !== undefined,
+      android: androidGoogleMapsApiKey !== undefined,
+    },
+    bugsnag: { apiKey: process.env.BUGSNAG_API_KEY || undefined },
+  },
+};
+
+export default config;

@@ -1,0 +1,136 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+const EMPTY_KEYS = {
+  GOOGLE_MAPS_IOS_API_KEY: '',
+  GOOGLE_MAPS_ANDROID_API_KEY: '',
+  BUGSNAG_API_KEY: '',
+};
+
+function readExpoConfig(type, variables) {
+  const output = execFileSync('npx', ['expo', 'config', '--type', type, '--json'], {
+    cwd: path.join(__dirname, '../../mobile'),
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      ...variables,
+    },
+  });
+  return JSON.parse(output.toString());
+}
+
+let config;
+let infoPlist;
+let manifest;
+
+beforeAll(() => {
+  config = readExpoConfig('introspect', {
+    GOOGLE_MAPS_IOS_API_KEY: 'ios-maps-key',
+    GOOGLE_MAPS_ANDROID_API_KEY: 'android-maps-key',
+    BUGSNAG_API_KEY: 'bugsnag-key',
+  });
+  infoPlist = config._internal.modResults.ios.infoPlist;
+  manifest = config._internal.modResults.android.manifest.manifest;
+});
+
+function findAttributes(elements, name) {
+  return elements.map(({ $ }) => $).filter((attributes) => attributes['android:name'] === name);
+}
+
+function findPermissions(name) {
+  const elements = [...manifest['uses-permission'], ...manifest['uses-permission-sdk-23']];
+  return findAttributes(elements, `android.permission.${name}`).filter(
+    (attributes) => attributes['tools:node'] !== 'remove',
+  );
+}
+
+describe('Info.plist', () => {
+  it('allows location and Bluetooth in the background', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(
+      expect.arrayContaining(['location', 'bluetooth-central']),
+    );
+  });
+
+  it.each([
+    ['NSLocationWhenInUseUsageDescription', 'track, speed and distance'],
+    ['NSLocationAlwaysAndWhenInUseUsageDescription', 'screen is off'],
+    ['NSBluetoothAlwaysUsageDescription', 'power meter'],
+    ['NSMicrophoneUsageDescription', 'voice messages'],
+    ['NSPhotoLibraryUsageDescription', 'send a photo'],
+  ])('gives a specific reason in %s', (key, reason) => {
+    expect(infoPlist[key]).toContain(reason);
+  });
+
+  it("keeps none of the plugins' generic permission texts", () => {
+    expect(JSON.stringify(infoPlist)).not.toContain('Allow $(PRODUCT_NAME)');
+  });
+
+  it('registers the URL scheme', () => {
+    expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('bunchline');
+  });
+
+  it('holds the Google Maps key', () => {
+    expect(infoPlist.GMSApiKey).toBe('ios-maps-key');
+  });
+});
+
+describe('Android manifest', () => {
+  it.each([
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_BACKGROUND_LOCATION',
+    'FOREGROUND_SERVICE_LOCATION',
+    'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+    'RECEIVE_BOOT_COMPLETED',
+    'BLUETOOTH_CONNECT',
+    'POST_NOTIFICATIONS',
+    'RECORD_AUDIO',
+  ])('declares %s for every API level', (name) => {
+    const maxSdkVersions = findPermissions(name).map((entry) => entry['android:maxSdkVersion']);
+    expect(new Set(maxSdkVersions)).toEqual(new Set([undefined]));
+  });
+
+  it('does not ask for the camera', () => {
+    expect(findPermissions('CAMERA')).toEqual([]);
+  });
+
+  it('scans for sensors without location permission', () => {
+    expect(findPermissions('BLUETOOTH_SCAN')).toMatchObject([
+      { 'android:usesPermissionFlags': 'neverForLocation' },
+    ]);
+  });
+
+  it("changes the type of Notifee's foreground service to connectedDevice", () => {
+    expect(
+      findAttributes(manifest.application[0].service, 'app.notifee.core.ForegroundService'),
+    ).toMatchObject([
+      {
+        'android:foregroundServiceType': 'connectedDevice',
+        'tools:replace': 'android:foregroundServiceType',
+      },
+    ]);
+  });
+
+  it('holds the Google Maps key', () => {
+    expect(
+      findAttributes(manifest.application[0]['meta-data'], 'com.google.android.geo.API_KEY'),
+    ).toMatchObject([{ 'android:value': 'android-maps-key' }]);
+  });
+});
+
+describe('runtime configuration', () => {
+  it('reports the configured keys', () => {
+    expect(config.extra).toEqual({
+      hasGoogleMapsKey: { ios: true, android: true },
+      bugsnag: { apiKey: 'bugsnag-key' },
+    });
+  });
+
+  it('treats empty variables as missing keys', () => {
+    expect(readExpoConfig('public', EMPTY_KEYS).extra).toEqual({
+      hasGoogleMapsKey: { ios: false, android: false },
+      bugsnag: {},
+    });
+  });
+});
