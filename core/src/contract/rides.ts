@@ -1,10 +1,17 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, instantSchema, timeZoneSchema } from './common.ts';
+import {
+  createListSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  timeZoneSchema,
+} from './common.ts';
 
 export const MAX_RIDE_SAMPLE_COUNT = 172_800;
 /** The sample at `t` covers the second from `t` to `t + 1`, so the largest `t` is one less. */
 export const MAX_RIDE_ELAPSED_S = 7 * 24 * 3600;
+export const MAX_RIDE_BODY_BYTES = 32 * 1024 * 1024;
 export const MAX_RIDE_TITLE_LENGTH = 80;
 
 /** One second in which the timer ran. A gap in `t` is a pause, and a missing reading is never 0. */
@@ -57,3 +64,85 @@ export const saveRideRequestSchema = z.object({
     .refine(hasIncreasingTimes, 't must be strictly increasing'),
 });
 export type SaveRideRequest = z.infer<typeof saveRideRequestSchema>;
+
+export const rideUpdateSchema = z.object({ title: rideTitleSchema.nullable() });
+
+const trainingSettingsSchema = z.object({
+  ftpW: z.int().nullable(),
+  maxHr: z.int().nullable(),
+  restHr: z.int().nullable(),
+});
+export type TrainingSettings = z.infer<typeof trainingSettingsSchema>;
+
+const ridePowerBestSchema = z.object({ durationS: z.int(), watts: z.int() });
+export type RidePowerBest = z.infer<typeof ridePowerBestSchema>;
+
+/** What `analyzeRide` computes, with the settings that it used. Null means no data. */
+const rideAnalysisSchema = trainingSettingsSchema.extend({
+  durationS: z.int().describe('Timer time, without pauses'),
+  movingS: z.int().describe('Seconds of movement or pedalling'),
+  elapsedS: z.int().describe('Includes pauses'),
+  distanceM: z.number(),
+  ascentM: z.number(),
+  maxSpeedMs: z.number().nullable(),
+  avgPowerW: z.number().nullable(),
+  maxPowerW: z.number().nullable(),
+  npW: z.number().nullable(),
+  avgHr: z.number().nullable(),
+  peakHr: z.number().nullable().describe('The highest reading; maxHr is the setting'),
+  avgCad: z.number().nullable().describe('Over the seconds of pedalling'),
+  intensityFactor: z.number().nullable(),
+  tss: z.number().nullable(),
+  tssMethod: z.enum(['power', 'heart_rate', 'partial_power']).nullable(),
+  powerZoneTimesS: z.array(z.int()).nullable().describe('Seconds in Z1 to Z7'),
+  hrZoneTimesS: z.array(z.int()).nullable().describe('Seconds in Z1 to Z5'),
+  powerBests: z.array(ridePowerBestSchema).describe('Best mean power, by ascending duration'),
+  points: z.int(),
+});
+export type RideAnalysis = z.infer<typeof rideAnalysisSchema>;
+
+export const rideSchema = rideAnalysisSchema.extend({
+  id: idSchema,
+  userId: idSchema,
+  status: z.literal('saved'),
+  title: z.string().nullable().describe('Null until the rider names the ride'),
+  workoutId: idSchema.nullable(),
+  startedAt: instantSchema,
+  timeZone: z.string(),
+  localDate: z.iso.date().describe('The date of startedAt in timeZone'),
+});
+export type Ride = z.infer<typeof rideSchema>;
+
+export const rideListQuerySchema = z.object({
+  cursor: z
+    .string()
+    .transform((cursor) => cursor.split('_'))
+    .pipe(z.tuple([instantSchema, idSchema]))
+    .optional()
+    .describe('The cursor of the previous page'),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+});
+export type RideListQuery = z.infer<typeof rideListQuerySchema>;
+
+export const ridePageSchema = createListSchema(rideSchema).extend({
+  cursor: z.string().nullable().describe('Requests the next, older page; null on the last page'),
+});
+export type RidePage = z.infer<typeof ridePageSchema>;
+
+const chartValuesSchema = z
+  .array(z.number().nullable())
+  .nullable()
+  .describe('The mean of each interval; null for an interval, or a ride, without the reading');
+
+/** The samples of a ride, reduced for display. */
+export const rideSeriesSchema = z.object({
+  track: z
+    .array(z.array(z.object({ lat: z.number(), lon: z.number() })))
+    .describe('Simplified segments, split at pauses; at most 2,000 points in all'),
+  intervalS: z.int().describe('The timer time that each chart value covers'),
+  powerW: chartValuesSchema,
+  hr: chartValuesSchema,
+  altM: chartValuesSchema,
+  speedMs: chartValuesSchema,
+});
+export type RideSeries = z.infer<typeof rideSeriesSchema>;

@@ -5,12 +5,14 @@ import type { Position } from '#core/geo/haversine.ts';
 /** 130 km/h: a faster reading or a faster step between two positions is a measurement error. */
 export const MAX_SPEED_MS = 130 / 3.6;
 
+export type Reading = Exclude<keyof RideSample, 't'>;
+
 interface ReadingFormat extends Range {
   /** The reading is rounded to a multiple of 1 / scale. */
   scale: number;
 }
 
-export const READING_FORMATS = {
+export const READING_FORMATS: Record<Reading, ReadingFormat> = {
   lat: { min: -90, max: 90, scale: 1e7 },
   lon: { min: -180, max: 180, scale: 1e7 },
   altM: { min: -1000, max: 9000, scale: 10 },
@@ -19,7 +21,7 @@ export const READING_FORMATS = {
   // A strap without skin contact reports 0.
   hr: { min: 20, max: 250, scale: 1 },
   cad: { min: 0, max: 250, scale: 1 },
-} satisfies Record<string, ReadingFormat>;
+};
 
 const SCALAR_READINGS = ['altM', 'speedMs', 'powerW', 'hr', 'cad'] as const;
 
@@ -54,4 +56,32 @@ export function sanitizeSample(rawSample: RawSample): RideSample {
 
 export function hasPosition(sample: RideSample): sample is RideSample & Position {
   return sample.lat !== undefined && sample.lon !== undefined;
+}
+
+/** Splits the samples at each pause. */
+export function splitTimerIntervals(samples: readonly RideSample[]): RideSample[][] {
+  const intervals: RideSample[][] = [];
+  let interval: RideSample[] = [];
+  let expectedT = -1;
+  for (const sample of samples) {
+    if (sample.t !== expectedT) {
+      interval = [];
+      intervals.push(interval);
+    }
+    interval.push(sample);
+    expectedT = sample.t + 1;
+  }
+  return intervals;
+}
+
+/** The values of one reading, without the seconds in which it is missing. */
+export function getReadings(samples: readonly RideSample[], reading: Reading): number[] {
+  const values: number[] = [];
+  for (const sample of samples) {
+    const value = sample[reading];
+    if (value !== undefined) {
+      values.push(value);
+    }
+  }
+  return values;
 }

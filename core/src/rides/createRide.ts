@@ -1,0 +1,23 @@
+import type { Ride, RideAnalysis, SaveRideRequest } from '#core/contract/rides.ts';
+import { getLocalDate } from '#core/localDate.ts';
+
+type RideMetadata = Pick<Ride, 'id' | 'userId'> & Omit<SaveRideRequest, 'samples'>;
+
+/** The phone shows the result until the server, which calls this too, has stored the ride. */
+export function createRide(
+  { id, userId, startedAt, timeZone, title, workoutId }: RideMetadata,
+  analysis: RideAnalysis,
+): Ride {
+  const start = new Date(startedAt);
+  return {
+    ...analysis,
+    id,
+    userId,
+    status: 'saved',
+    title: title ?? null,
+    workoutId: workoutId ?? null,
+    startedAt: start.toISOString(),
+    timeZone,
+    localDate: getLocalDate(start.getTime(), timeZone),
+  };
+}

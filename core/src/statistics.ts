@@ -1,0 +1,35 @@
+export function getSum(values: readonly number[]): number {
+  let sum = 0;
+  for (const value of values) {
+    sum += value;
+  }
+  return sum;
+}
+
+export function getMean(values: readonly number[]): number | null {
+  return values.length > 0 ? getSum(values) / values.length : null;
+}
+
+/** Unlike `Math.max(...values)`, accepts more values than fit on the call stack. */
+export function getMaximum(values: readonly number[]): number | null {
+  let maximum = -Infinity;
+  for (const value of values) {
+    if (value > maximum) {
+      maximum = value;
+    }
+  }
+  return values.length > 0 ? maximum : null;
+}
+
+/** The mean of the window that ends at each value. The first `windowSize - 1` are partial. */
+export function getTrailingMeans(values: readonly number[], windowSize: number): number[] {
+  let sum = 0;
+  return values.map((value, index) => {
+    sum += value;
+    if (index < windowSize) {
+      return sum / (index + 1);
+    }
+    sum -= values[index - windowSize] ?? 0;
+    return sum / windowSize;
+  });
+}
