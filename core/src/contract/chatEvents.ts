@@ -17,12 +17,12 @@ export interface SocketFailure {
  * `internal_error` and `rate_limited` are worth a retry, and `invalid_session` is the socket's 401.
  * `invalid_request`, `not_found`, `invalid_reply` and `media_not_found` are rejections.
  */
-export type MessageAck = { clientId: string } & ({ id: string } | SocketFailure);
+export type MessageAck = { clientId: string } & ({ id: string; message: Message } | SocketFailure);
 
 export interface ChatServerEvents {
-  /** To the sending socket, after the commit and after that socket's `message:new`. */
+  /** To the sending socket, after the commit. A repeated `clientId` gets the stored message. */
   'message:ack': (ack: MessageAck) => void;
-  /** To the chat's members, the sender included. A repeated send repeats it to that socket only. */
+  /** To the chat's members, the sender included. */
   'message:new': (message: Message) => void;
   /** To the chat's members: a message was edited or deleted, or the message that it quotes was. */
   'message:changed': (message: Message) => void;

@@ -25,7 +25,7 @@ export const chatSchema = z.object({
   lastMessage: messageSchema.nullable(),
   muted: z.boolean(),
   readSequenceNumber: sequenceNumberSchema.describe("The caller's read position"),
-  othersReadSequenceNumber: sequenceNumberSchema.describe('The highest of the other members'),
+  viewedSequenceNumber: sequenceNumberSchema.describe('The highest that another member has viewed'),
   unreadCount: z.int(),
   unreadMentionCount: z.int(),
 });
