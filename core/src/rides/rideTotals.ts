@@ -6,8 +6,8 @@ import { hasPosition } from './samples.ts';
 /** 1 km/h. */
 export const MIN_MOVING_SPEED_MS = 1 / 3.6;
 
-/** The running totals that the live recorder and `analyzeRide` share. */
-export interface RideTotals {
+/** The running totals that the live recorder and `analyzeRide` share. A shallow copy is a checkpoint. */
+export interface RideTotals extends PositionFilter {
   durationS: number;
   movingS: number;
   elapsedS: number;
@@ -17,7 +17,6 @@ export interface RideTotals {
   speedDistanceM: number;
   /** Seconds without speed or pedalling, which count as moving if the next step shows movement. */
   unknownSpeedS: number;
-  positionFilter: PositionFilter;
 }
 
 export function createRideTotals(): RideTotals {
@@ -29,7 +28,7 @@ export function createRideTotals(): RideTotals {
     positionDistanceM: 0,
     speedDistanceM: 0,
     unknownSpeedS: 0,
-    positionFilter: createPositionFilter(),
+    ...createPositionFilter(),
   };
 }
 
@@ -41,7 +40,7 @@ export function isPedalling({ powerW = 0, cad = 0 }: Pick<RideSample, 'powerW' |
 export function addSampleToTotals(totals: RideTotals, sample: RideSample): void {
   const followsPause = sample.t !== totals.elapsedS;
   if (followsPause) {
-    totals.positionFilter = createPositionFilter();
+    Object.assign(totals, createPositionFilter());
     totals.unknownSpeedS = 0;
   }
   totals.durationS += 1;
@@ -54,7 +53,7 @@ export function addSampleToTotals(totals: RideTotals, sample: RideSample): void 
     totals.unknownSpeedS += 1;
   }
 
-  const step = hasPosition(sample) ? addPosition(totals.positionFilter, sample) : null;
+  const step = hasPosition(sample) ? addPosition(totals, sample) : null;
   if (step) {
     const stepDurationS = step.to.t - step.from.t;
     totals.positionDistanceM += step.distanceM;

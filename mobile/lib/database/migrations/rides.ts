@@ -1,1 +1,7 @@
-export const ridesMigration = ``;
+export const ridesMigration = `
+  create table ride_uploads (
+    ride_id text primary key,
+    series text not null,
+    body blob not null
+  );
+`;

@@ -1,5 +1,50 @@
 import { sql, type Kysely } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
-  await sql``.execute(database);
+  await sql`
+    -- Outlives the ride, so that a repeated upload cannot bring a deleted ride back.
+    create table ride_ids (
+      id uuid primary key,
+      user_id uuid not null references users on delete cascade
+    );
+    create index on ride_ids (user_id);
+
+    create table rides (
+      id uuid primary key references ride_ids on delete cascade,
+      user_id uuid not null references users on delete cascade,
+      title text,
+      workout_id uuid,
+      started_at timestamptz not null,
+      time_zone text not null,
+      local_date date not null,
+      ftp_w integer,
+      max_hr integer,
+      rest_hr integer,
+      duration_s integer not null,
+      moving_s integer not null,
+      elapsed_s integer not null,
+      distance_m double precision not null,
+      ascent_m double precision not null,
+      max_speed_ms double precision,
+      avg_power_w double precision,
+      max_power_w integer,
+      np_w double precision,
+      avg_hr double precision,
+      peak_hr integer,
+      avg_cad double precision,
+      intensity_factor double precision,
+      tss double precision,
+      tss_method text check (tss_method in ('power', 'heart_rate', 'partial_power')),
+      power_zone_times_s integer[],
+      hr_zone_times_s integer[],
+      power_bests jsonb not null,
+      points integer not null
+    );
+    create index on rides (user_id, started_at, id);
+
+    create table ride_streams (
+      ride_id uuid primary key references rides on delete cascade,
+      stream bytea not null
+    );
+  `.execute(database);
 }

@@ -1,0 +1,36 @@
+import { gzipSync, strToU8 } from 'fflate';
+
+import type {
+  Ride,
+  RideSample,
+  RideSeries,
+  SaveRideRequest,
+  TrainingSettings,
+} from '@bunchline/core/contract/rides.ts';
+import { analyzeRide } from '@bunchline/core/rides/analyzeRide.ts';
+import { createRide } from '@bunchline/core/rides/createRide.ts';
+import { getRideSeries } from '@bunchline/core/rides/rideSeries.ts';
+
+export interface FinishedRide extends SaveRideRequest {
+  id: string;
+  /** Sanitized. */
+  samples: RideSample[];
+}
+
+interface PreparedUpload {
+  ride: Ride;
+  series: RideSeries;
+  body: Uint8Array;
+}
+
+/** Creates the request body, and what the phone shows of the ride until it is sent. */
+export function prepareRideUpload(
+  { id, ...request }: FinishedRide,
+  user: TrainingSettings & { id: string },
+): PreparedUpload {
+  return {
+    ride: createRide({ ...request, id, userId: user.id }, analyzeRide(request.samples, user)),
+    series: getRideSeries(request.samples),
+    body: gzipSync(strToU8(JSON.stringify(request))),
+  };
+}
