@@ -13,5 +13,6 @@ const READING_TIMEOUT_MS = 3000;
 
 /** Whether a reading received at `receivedAtMs` counts as missing at `timeMs`. */
 export function isReadingExpired(receivedAtMs: number, timeMs: number): boolean {
-  return timeMs - receivedAtMs >= READING_TIMEOUT_MS;
+  // The age is negative after the phone's clock is set back.
+  return Math.abs(timeMs - receivedAtMs) >= READING_TIMEOUT_MS;
 }
