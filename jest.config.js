@@ -1,5 +1,6 @@
 // Without this, the global fetch is Expo's stub and axios gets empty responses.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+process.env.TZ = 'UTC';
 
 const transformedPackages = [
   'react-native',
@@ -21,12 +22,13 @@ function createProject(platform) {
     caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
   };
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/mobile', '<rootDir>/test'],
     testMatch: ['<rootDir>/{mobile,test/app,test/acceptance}/**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/test/support/jest/environment.cjs',
     setupFiles: ['<rootDir>/test/support/jest/mockNativeModules.cjs'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/configureFastCheck.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/configureTestingLibrary.ts', '<rootDir>/test/support/configureFastCheck.ts'],
     transform: {
       '\\.[jt]sx?$': ['babel-jest', babelOptions],
       '\\.mjs$': ['babel-jest', babelOptions],

@@ -11,7 +11,7 @@ export function getDatabaseUrl(databaseName?: string): string {
   return url.href;
 }
 
-async function executeAdminStatement(statement: string): Promise<void> {
+async function executeAdminStatement(statement: string): Promise<pg.QueryResult> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   try {
     await client.connect();
@@ -23,7 +23,7 @@ async function executeAdminStatement(statement: string): Promise<void> {
     );
   }
   try {
-    await client.query(statement);
+    return await client.query(statement);
   } finally {
     await client.end();
   }
@@ -39,4 +39,9 @@ export async function dropDatabase(databaseName: string): Promise<void> {
   await executeAdminStatement(
     `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
   );
+}
+
+export async function hasDatabase(databaseName: string): Promise<boolean> {
+  const { rowCount } = await executeAdminStatement(`select from pg_database where datname = ${pg.escapeLiteral(databaseName)}`);
+  return rowCount === 1;
 }

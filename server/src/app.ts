@@ -22,10 +22,12 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Htt
 
   const server = await createHttpServer(dependencies);
   const socketServer = attachSocketServer(server, dependencies);
+  const broadcaster = createBroadcaster(socketServer);
   const context: ServerContext = {
     ...dependencies,
     database,
-    broadcaster: createBroadcaster(socketServer),
+    broadcaster,
+    pushSender: dependencies.createPushSender({ ...dependencies, database, broadcaster }),
     rateLimiter: createRateLimiter(pool),
   };
 

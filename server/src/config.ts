@@ -25,6 +25,7 @@ const configSchema = z
       .default('info'),
 
     PUSH_GATEWAY_URL: httpUrlSchema.optional(),
+    APPLICATION_ID: z.string().default('app.bunchline'),
 
     STRAVA_CLIENT_ID: z.string().optional(),
     STRAVA_CLIENT_SECRET: z.string().optional(),

@@ -7,6 +7,7 @@ import type { RateLimiter } from './access/rateLimiter.ts';
 import type { Config } from './config.ts';
 import type { Database } from './database/database.ts';
 import type { Mailer } from './integrations/mailer.ts';
+import type { PushSender, PushSenderDependencies } from './integrations/pushSender.ts';
 import type { Broadcaster } from './realtime/broadcaster.ts';
 
 /** What an entry point passes to `buildServer`. */
@@ -16,6 +17,7 @@ export interface ServerDependencies {
   logger: Logger;
   mailer: Mailer;
   storage: Disk;
+  createPushSender: (dependencies: PushSenderDependencies) => PushSender;
 }
 
 /** What features work with. A service takes a `Pick` of the members that it uses. */
@@ -23,4 +25,5 @@ export interface ServerContext extends ServerDependencies {
   database: Database;
   broadcaster: Broadcaster;
   rateLimiter: RateLimiter;
+  pushSender: PushSender;
 }

@@ -1,5 +1,6 @@
 import { buildServer } from './app.ts';
 import { parseConfig } from './config.ts';
+import { createPushSender } from './features/notifications/pushSender.ts';
 import { createSmtpMailer } from './integrations/mailer.ts';
 import { createStorage } from './integrations/storage.ts';
 import { createLogger } from './logger.ts';
@@ -12,6 +13,7 @@ const server = await buildServer({
   logger: createLogger(config.LOG_LEVEL),
   mailer: createSmtpMailer(config),
   storage: await createStorage(config),
+  createPushSender,
 });
 
 for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -47,3 +47,5 @@ export async function requireSuccess(request: Promise<HttpResponse>) {
   }
   return body;
 }
+
+export type HttpClient = ReturnType<typeof createHttpClient>;

@@ -1,7 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { buildServer } from '@bunchline/server/app.ts';
 import { parseConfig } from '@bunchline/server/config.ts';
 import type { ServerDependencies } from '@bunchline/server/context.ts';
@@ -12,32 +8,11 @@ import { createLogger } from '@bunchline/server/logger.ts';
 import { createFakeClock } from '#test/fakes/clock.ts';
 import { FakeMailer } from '#test/fakes/mailer.ts';
 
-import { createTemporaryDatabase } from './temporaryDatabase.ts';
+import { createTestEnvironment } from './testEnvironment.ts';
 
 interface TestServerOptions {
   environment?: NodeJS.ProcessEnv;
   dependencies?: Partial<ServerDependencies>;
-}
-
-/** Creates a temporary database and media directory, and the server settings that name them. */
-export async function createTestEnvironment() {
-  const database = await createTemporaryDatabase();
-  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'bunchline-media-'));
-  return {
-    variables: {
-      DATABASE_URL: database.url,
-      MEDIA_DIRECTORY: mediaDirectory,
-      SMTP_URL: 'smtp://mail.invalid',
-      MAIL_FROM: 'bunchline@example.test',
-      PUBLIC_URL: 'https://bunchline.invalid',
-      SECRET_KEY: 'test-secret-key-of-at-least-32-characters',
-      PORT: '0',
-    },
-    async remove() {
-      await database.drop();
-      await rm(mediaDirectory, { recursive: true });
-    },
-  };
 }
 
 /** Starts the real server on a loopback port, with in-memory fakes and a temporary database. */

@@ -2,6 +2,7 @@ import type { AppStateAdapter } from './appState.ts';
 import type { ConnectivityAdapter } from './connectivity.ts';
 import type { CrashReporter } from './crashReporter.ts';
 import type { DialogAdapter } from './dialogs.ts';
+import type { NotificationAdapter } from './notifications.ts';
 import type { SecureStorageAdapter } from './secureStorage.ts';
 import type { SqliteAdapter } from './sqlite.ts';
 import type { SystemAdapter } from './system.ts';
@@ -12,6 +13,7 @@ export interface NativeAdapters {
   connectivity: ConnectivityAdapter;
   crashReporter: CrashReporter;
   dialogs: DialogAdapter;
+  notifications: NotificationAdapter;
   secureStorage: SecureStorageAdapter;
   sqlite: SqliteAdapter;
   system: SystemAdapter;

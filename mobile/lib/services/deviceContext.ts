@@ -1,4 +1,5 @@
 import type { Clock } from '@bunchline/core/clock.ts';
+import type { ThemePreference } from '#mobile/constants/theme.ts';
 import { createKeyValueStore, type KeyValueStore } from '#mobile/lib/database/keyValueStore.ts';
 import { createLocalDatabase } from '#mobile/lib/database/localDatabase.ts';
 import { deviceMigrations } from '#mobile/lib/database/migrations/index.ts';
@@ -15,8 +16,8 @@ export interface AppDependencies {
   native: NativeAdapters;
 }
 
-export interface Preferences {
-  theme: 'system' | 'light' | 'dark';
+interface Preferences {
+  theme: ThemePreference;
 }
 
 /** What belongs to the phone, whoever is signed in. */

@@ -41,7 +41,7 @@ export async function openAccount(
   registerConnection(context, credentials);
 
   const profile = await loadProfileService(context, initialUser);
-  const notifications = await loadNotificationService(context);
+  const notifications = await loadNotificationService(context, { profile });
   const sensors = await loadSensorService(context);
   const rides = await loadRideService(context, { profile });
   const recording = await loadRecordingService(context, { profile, sensors, rides });

@@ -1,0 +1,25 @@
+import type { Environment } from '#mobile/config/environment.ts';
+
+import { appStateAdapter } from './appState.ts';
+import { createConnectivityAdapter } from './connectivity.ts';
+import { startCrashReporter } from './crashReporter.ts';
+import { dialogAdapter } from './dialogs.ts';
+import type { NativeAdapters } from './index.ts';
+import { createNotificationAdapter } from './notifications.ts';
+import { secureStorageAdapter } from './secureStorage.ts';
+import { sqliteAdapter } from './sqlite.ts';
+import { systemAdapter } from './system.ts';
+
+/** Creates the real adapters and starts crash reporting. */
+export function createDeviceAdapters(environment: Environment): NativeAdapters {
+  return {
+    appState: appStateAdapter,
+    connectivity: createConnectivityAdapter(),
+    crashReporter: startCrashReporter(environment.bugsnag?.apiKey),
+    dialogs: dialogAdapter,
+    notifications: createNotificationAdapter(),
+    secureStorage: secureStorageAdapter,
+    sqlite: sqliteAdapter,
+    system: systemAdapter,
+  };
+}

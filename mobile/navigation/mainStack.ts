@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { chatScreens } from '#mobile/app/chat/screens.ts';
+import { rideScreens } from '#mobile/app/ride/screens.ts';
+import { sensorScreens } from '#mobile/app/sensors/screens.ts';
+import { settingsScreens } from '#mobile/app/settings/screens.ts';
+import { teamScreens } from '#mobile/app/team/screens.ts';
+
+import { tabs } from './tabs.tsx';
+
+export const mainStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: {
+    Tabs: tabs,
+    ...settingsScreens,
+    ...teamScreens,
+    ...chatScreens,
+    ...rideScreens,
+    ...sensorScreens,
+  },
+});
