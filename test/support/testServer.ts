@@ -3,10 +3,12 @@ import { parseConfig } from '@bunchline/server/config.ts';
 import type { ServerDependencies } from '@bunchline/server/context.ts';
 import { createDatabase } from '@bunchline/server/database/database.ts';
 import { createPool } from '@bunchline/server/database/pool.ts';
+import { createPushSender } from '@bunchline/server/features/notifications/pushSender.ts';
 import { createStorage } from '@bunchline/server/integrations/storage.ts';
 import { createLogger } from '@bunchline/server/logger.ts';
 import { createFakeClock } from '#test/fakes/clock.ts';
 import { FakeMailer } from '#test/fakes/mailer.ts';
+import { FakePushSender } from '#test/fakes/pushSender.ts';
 
 import { createTestEnvironment } from './testEnvironment.ts';
 
@@ -31,13 +33,22 @@ export async function startTestServer({ environment, dependencies }: TestServerO
   });
 
   const fakes = { clock: createFakeClock(), mailer: new FakeMailer() };
+  const pushSender = new FakePushSender();
   const storage = await createStorage(config);
-  const httpServer = await buildServer({ config, logger, storage, ...fakes, ...dependencies });
+  const httpServer = await buildServer({
+    config,
+    logger,
+    storage,
+    ...fakes,
+    createPushSender: (context) => pushSender.forwardTo(createPushSender(context)),
+    ...dependencies,
+  });
   const url = await httpServer.listen({ host: config.HOST, port: config.PORT });
   const database = createDatabase(createPool({ config, logger }, 1));
 
   return {
     ...fakes,
+    pushSender,
     url,
     config,
     storage,

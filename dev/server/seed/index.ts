@@ -1,0 +1,14 @@
+import type { SeedContext, SeedTeam } from './context.ts';
+import { seedTeam } from './team.ts';
+
+const seedSteps: ((context: SeedContext, team: SeedTeam) => Promise<void>)[] = [];
+
+/** Creates the demonstration team and its history through the running server. */
+export async function seedDatabase(context: SeedContext): Promise<void> {
+  const team = await seedTeam(context);
+  context.clock.setTimeMs(null);
+  for (const runStep of seedSteps) {
+    await runStep(context, team);
+    context.clock.setTimeMs(null);
+  }
+}

@@ -1,0 +1,10 @@
+import { createStore } from 'zustand';
+
+export function createFakeAppState() {
+  const store = createStore<boolean>(() => true);
+  return {
+    isForeground: store.getState,
+    setForeground: store.setState,
+    subscribe: store.subscribe,
+  };
+}

@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+
+/** Starts a loopback proxy to the host and port of `targetUrl`, whose connections a test can cut. */
+export async function startTcpProxy(targetUrl: string) {
+  const target = new URL(targetUrl);
+  const clientSockets = new Set<Socket>();
+  let isReachable = true;
+
+  const server = createServer({ noDelay: true }, (client) => {
+    if (!isReachable) {
+      client.destroy();
+      return;
+    }
+    clientSockets.add(client);
+    const upstream = connect({
+      host: target.hostname,
+      port: Number(target.port || 5432),
+      noDelay: true,
+    });
+    pipeline(client, upstream, client, () => clientSockets.delete(client));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  function setReachable(value: boolean) {
+    isReachable = value;
+    if (!isReachable) {
+      clientSockets.forEach((socket) => socket.destroy());
+    }
+  }
+
+  const { port } = server.address() as AddressInfo;
+  return {
+    /** `targetUrl` with the proxy's address. */
+    url: targetUrl.replace(target.host, `127.0.0.1:${port}`),
+    setReachable,
+    async stop() {
+      setReachable(false);
+      await once(server.close(), 'close');
+    },
+  };
+}
