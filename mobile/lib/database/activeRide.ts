@@ -1,0 +1,59 @@
+import type { Observation } from '@bunchline/core/recorder/observation.ts';
+import type { Timeline } from '@bunchline/core/recorder/timeline.ts';
+
+import type { LocalDatabase } from './localDatabase.ts';
+
+/** What is fixed at Start. */
+export interface RideDetails {
+  id: string;
+  timeZone: string;
+  isIndoor: boolean;
+  workoutId: string | null;
+}
+
+export interface StoredRide {
+  details: RideDetails;
+  /** A `saving` ride may be in the outbox already, where further samples would never reach it. */
+  phase: 'running' | 'interrupted' | 'stopped' | 'saving';
+  isInterruptionNotified: boolean;
+  timeline: Timeline;
+  observations: Observation[];
+}
+
+export async function findActiveRide(database: LocalDatabase): Promise<StoredRide | null> {
+  const [row] = await database.selectRows<{ ride: string; observations: string | null }>(
+    `select ride, (select group_concat(observation) from active_ride_observations) as observations
+     from active_ride`,
+  );
+  if (!row) {
+    return null;
+  }
+  return {
+    ...(JSON.parse(row.ride) as Omit<StoredRide, 'observations'>),
+    observations: JSON.parse(`[${row.observations ?? ''}]`) as Observation[],
+  };
+}
+
+/** Adds `observations` to the stored ones, replacing any with the same `t`. */
+export function upsertActiveRide(
+  database: LocalDatabase,
+  { observations, ...ride }: StoredRide,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await transaction.executeStatement('insert or replace into active_ride values (1, ?)', [
+      JSON.stringify(ride),
+    ]);
+    await transaction.executeStatement(
+      `insert or replace into active_ride_observations
+       select value ->> 't', value from json_each(?)`,
+      [JSON.stringify(observations)],
+    );
+  });
+}
+
+export function deleteActiveRide(database: LocalDatabase): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await transaction.executeStatement('delete from active_ride');
+    await transaction.executeStatement('delete from active_ride_observations');
+  });
+}
