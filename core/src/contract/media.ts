@@ -40,7 +40,7 @@ export const mediaSchema = z.object({
 });
 export type Media = z.infer<typeof mediaSchema>;
 
-/** A GET of this path needs the Authorization header and supports Range. */
+/** A GET of this path needs the Authorization header. */
 export function getMediaPath(chatId: string, mediaId: string): string {
   return `/chats/${chatId}/media/${mediaId}`;
 }

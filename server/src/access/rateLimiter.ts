@@ -1,5 +1,10 @@
 import type pg from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import {
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+  type RateLimiterAbstract,
+} from 'rate-limiter-flexible';
 
 import { RateLimitError } from '#server/errors.ts';
 
@@ -18,6 +23,28 @@ export interface RateLimiter {
   refundAttempt: (limit: RateLimit, key: string) => Promise<void>;
 }
 
+async function consumePoint(
+  counter: RateLimiterAbstract,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  try {
+    await counter.consume(key);
+  } catch (error) {
+    if (error instanceof RateLimiterRes) {
+      const description = `${limit.maxCount} ${limit.name} in ${limit.windowS} s`;
+      throw new RateLimitError(description, error.msBeforeNext);
+    }
+    throw error;
+  }
+}
+
+/** Counts on this instance only, for events that are too frequent to cost a query each. */
+export function createMemoryRateLimiter(limit: RateLimit): (key: string) => Promise<void> {
+  const counter = new RateLimiterMemory({ points: limit.maxCount, duration: limit.windowS });
+  return (key) => consumePoint(counter, limit, key);
+}
+
 export function createRateLimiter(pool: pg.Pool): RateLimiter {
   function createCounter(limit: RateLimit): RateLimiterPostgres {
     return new RateLimiterPostgres({
@@ -33,17 +60,7 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
   }
 
   return {
-    async consumeAttempt(limit, key) {
-      try {
-        await createCounter(limit).consume(key);
-      } catch (error) {
-        if (error instanceof RateLimiterRes) {
-          const description = `${limit.maxCount} ${limit.name} in ${limit.windowS} s`;
-          throw new RateLimitError(description, error.msBeforeNext);
-        }
-        throw error;
-      }
-    },
+    consumeAttempt: (limit, key) => consumePoint(createCounter(limit), limit, key),
     async refundAttempt(limit, key) {
       await createCounter(limit).reward(key);
     },

@@ -18,8 +18,11 @@ interface SocketData {
   sessionId: string;
 }
 
-/** A client's payload is `unknown` until the event's handler has validated it. */
-type IncomingEvents = Record<keyof ClientEvents, (payload: unknown) => void>;
+/** A client's arguments are `unknown` until the event's handler has validated them. */
+type IncomingEvents = Record<
+  keyof ClientEvents,
+  (payload: unknown, acknowledge: unknown) => unknown
+>;
 
 export type SocketServer = Server<IncomingEvents, ServerEvents, DefaultEventsMap, SocketData>;
 export type ClientSocket = Socket<IncomingEvents, ServerEvents, DefaultEventsMap, SocketData>;

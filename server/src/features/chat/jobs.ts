@@ -1,3 +1,6 @@
 import type { Job } from '#server/jobs/job.ts';
 
-export const chatJobs: Job[] = [];
+import { deleteOrphanedMediaJob } from './media/jobs.ts';
+import { emailMentionJob, notifyOfMessageJob } from './notifications/jobs.ts';
+
+export const chatJobs: Job[] = [notifyOfMessageJob, emailMentionJob, deleteOrphanedMediaJob];

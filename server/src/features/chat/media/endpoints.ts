@@ -1,0 +1,77 @@
+import type { FastifyRequest } from 'fastify';
+
+import {
+  MAX_MEDIA_BYTES,
+  mediaParamsSchema,
+  mediaSchema,
+  uploadMediaQuerySchema,
+} from '@bunchline/core/contract/media.ts';
+import { getCaller, getTeamCaller } from '#server/access/httpAccess.ts';
+import type { RateLimit } from '#server/access/rateLimiter.ts';
+import type { ServerContext } from '#server/context.ts';
+import { NotFoundError, RequestError } from '#server/errors.ts';
+import { findChat, requireChatMember } from '#server/features/chat/queries.ts';
+import type { HttpServer } from '#server/http/httpServer.ts';
+
+import { findReadableMedia, getStorageKey } from './queries.ts';
+import { storeMedia } from './service.ts';
+
+const UPLOAD_LIMIT: RateLimit = { name: 'media uploads', maxCount: 100, windowS: 600 };
+
+async function readUploadedFile(request: Pick<FastifyRequest, 'file'>): Promise<Buffer> {
+  const part = await request.file({
+    limits: { fileSize: MAX_MEDIA_BYTES },
+    throwFileSizeLimit: false,
+  });
+  if (!part) {
+    throw new RequestError(400, 'invalid_request', 'The multipart field file is required');
+  }
+  const bytes = await part.toBuffer();
+  if (part.file.truncated) {
+    throw new RequestError(413, 'media_too_large', `file exceeds ${MAX_MEDIA_BYTES} bytes`);
+  }
+  return bytes;
+}
+
+export function registerMediaEndpoints(server: HttpServer, context: ServerContext): void {
+  const { database, rateLimiter, storage } = context;
+
+  server.put(
+    '/chats/:chatId/media/:mediaId',
+    {
+      config: { access: 'rider' },
+      schema: {
+        consumes: ['multipart/form-data'],
+        params: mediaParamsSchema,
+        querystring: uploadMediaQuerySchema,
+        response: { 200: mediaSchema },
+      },
+    },
+    async (request) => {
+      const { userId } = getCaller(request);
+      requireChatMember(await findChat(database, request.params.chatId), userId);
+      await rateLimiter.consumeAttempt(UPLOAD_LIMIT, userId);
+      const bytes = await readUploadedFile(request);
+      return storeMedia(context, {
+        ...request.params,
+        ...request.query,
+        uploaderId: userId,
+        bytes,
+      });
+    },
+  );
+
+  server.get(
+    '/chats/:chatId/media/:mediaId',
+    { config: { access: 'rider' }, schema: { params: mediaParamsSchema } },
+    async (request, reply) => {
+      const media = await findReadableMedia(database, getTeamCaller(request), request.params);
+      if (!media) {
+        throw new NotFoundError('Media');
+      }
+      const stream = await storage.getStream(getStorageKey(media.id));
+      // An HTTP cache would keep a copy after the message is deleted or the member is removed.
+      return reply.type(media.contentType).header('cache-control', 'no-store').send(stream);
+    },
+  );
+}
