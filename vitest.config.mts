@@ -10,6 +10,8 @@ function createServerProject(name: string, testTimeout: number) {
       include: [`test/${name}/**/*.test.ts`],
       setupFiles,
       testTimeout,
+      // The server's worker threads inherit this loader.
+      execArgv: ['--import', 'tsx'],
       hookTimeout: testTimeout,
       expect: { poll: { timeout: 15_000 } },
     },

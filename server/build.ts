@@ -8,7 +8,7 @@ await rm('dist', { recursive: true, force: true });
 
 // @bunchline/core is compiled in; the packages under "dependencies" are installed beside the build.
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/worker.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -7,22 +7,30 @@ import type { Environment } from '@bunchline/mobile/config/environment.ts';
 import type { NativeAdapters } from '@bunchline/mobile/lib/native/index.ts';
 import { createAppServices } from '@bunchline/mobile/lib/services/appServices.ts';
 import { ThemeProvider } from '@bunchline/mobile/providers/ThemeProvider.tsx';
+import { generateRide } from '#dev/simulation/generateRide.ts';
+import { createRidePlayer } from '#dev/simulation/ridePlayer.ts';
 
 import { DevMenu } from './DevMenu.tsx';
+import { createSimulatedBluetooth } from './simulatedBluetooth.ts';
+import { createSimulatedLocation } from './simulatedLocation.ts';
 import { TestLoginPicker } from './TestLoginPicker.tsx';
+
+/** The adapters that the phone or browser supplies. GPS and sensors are simulated on both. */
+export type HostAdapters = Omit<NativeAdapters, 'bluetooth' | 'location'>;
 
 /** The production app with the development menu, and any `overlay`, drawn over it. */
 export function createDevRoot(
   { apiUrl, appVersion }: Environment,
-  native: NativeAdapters,
+  hostAdapters: HostAdapters,
   overlay?: ReactNode,
 ): ComponentType {
-  const services = createAppServices({
-    apiUrl,
-    appVersion,
-    clock: { getTimeMs: Date.now },
-    native,
-  });
+  const player = createRidePlayer(generateRide({ seed: 1 }));
+  const native = {
+    ...hostAdapters,
+    bluetooth: createSimulatedBluetooth(player),
+    location: createSimulatedLocation(player),
+  };
+  const services = createAppServices({ apiUrl, appVersion, clock: player.clock, native });
 
   return function DevRoot() {
     const themePreference = useStore(services.preferences, (preferences) => preferences.theme);

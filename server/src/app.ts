@@ -11,6 +11,7 @@ import { createHttpServer, type HttpServer } from './http/httpServer.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
 import { createBroadcaster } from './realtime/broadcaster.ts';
 import { attachSocketServer } from './realtime/socketServer.ts';
+import { createWorkerPool } from './workerPool.ts';
 
 const POOL_SIZE = 10;
 
@@ -29,6 +30,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Htt
     broadcaster,
     pushSender: dependencies.createPushSender({ ...dependencies, database, broadcaster }),
     rateLimiter: createRateLimiter(pool),
+    workerPool: createWorkerPool(),
   };
 
   registerAccessControl(server, context);
@@ -39,6 +41,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Htt
   const jobRunner = await startJobRunner(context, pool, jobs);
   server.addHook('onClose', async () => {
     await jobRunner.stop();
+    await context.workerPool.close();
     await pool.end();
   });
   return server;

@@ -9,6 +9,7 @@ import type { Database } from './database/database.ts';
 import type { Mailer } from './integrations/mailer.ts';
 import type { PushSender, PushSenderDependencies } from './integrations/pushSender.ts';
 import type { Broadcaster } from './realtime/broadcaster.ts';
+import type { WorkerPool } from './workerPool.ts';
 
 /** What an entry point passes to `buildServer`. */
 export interface ServerDependencies {
@@ -26,4 +27,5 @@ export interface ServerContext extends ServerDependencies {
   broadcaster: Broadcaster;
   rateLimiter: RateLimiter;
   pushSender: PushSender;
+  workerPool: WorkerPool;
 }

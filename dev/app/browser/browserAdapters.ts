@@ -1,7 +1,7 @@
 import { appStateAdapter } from '@bunchline/mobile/lib/native/appState.ts';
 import { createConnectivityAdapter } from '@bunchline/mobile/lib/native/connectivity.ts';
-import type { NativeAdapters } from '@bunchline/mobile/lib/native/index.ts';
 import { sqliteAdapter } from '@bunchline/mobile/lib/native/sqlite.ts';
+import type { HostAdapters } from '#dev/app/createDevRoot.tsx';
 
 import { browserDialogs } from './dialogs.tsx';
 import { createBrowserNotifications } from './notifications.ts';
@@ -9,7 +9,7 @@ import { browserSecureStorage } from './secureStorage.ts';
 import { browserSystem } from './system.ts';
 
 /** The phone's adapters where they work in a browser, and stand-ins for the others. */
-export function createBrowserAdapters(): NativeAdapters {
+export function createBrowserAdapters(): HostAdapters {
   return {
     appState: appStateAdapter,
     connectivity: createConnectivityAdapter(),

@@ -1,10 +1,12 @@
 import type { Environment } from '#mobile/config/environment.ts';
 
 import { appStateAdapter } from './appState.ts';
+import { bluetoothAdapter } from './bluetooth.ts';
 import { createConnectivityAdapter } from './connectivity.ts';
 import { startCrashReporter } from './crashReporter.ts';
 import { dialogAdapter } from './dialogs.ts';
 import type { NativeAdapters } from './index.ts';
+import { locationAdapter } from './location.ts';
 import { createNotificationAdapter } from './notifications.ts';
 import { secureStorageAdapter } from './secureStorage.ts';
 import { sqliteAdapter } from './sqlite.ts';
@@ -14,9 +16,11 @@ import { systemAdapter } from './system.ts';
 export function createDeviceAdapters(environment: Environment): NativeAdapters {
   return {
     appState: appStateAdapter,
+    bluetooth: bluetoothAdapter,
     connectivity: createConnectivityAdapter(),
     crashReporter: startCrashReporter(environment.bugsnag?.apiKey),
     dialogs: dialogAdapter,
+    location: locationAdapter,
     notifications: createNotificationAdapter(),
     secureStorage: secureStorageAdapter,
     sqlite: sqliteAdapter,

@@ -1,10 +1,16 @@
-import { createStore } from 'zustand';
-
 export function createFakeAppState() {
-  const store = createStore<boolean>(() => true);
+  const listeners = new Set<(isForeground: boolean) => void>();
+  let isForeground = true;
   return {
-    isForeground: store.getState,
-    setForeground: store.setState,
-    subscribe: store.subscribe,
+    isForeground: () => isForeground,
+    subscribe(listener: (isForeground: boolean) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    setForeground(value: boolean) {
+      isForeground = value;
+      listeners.forEach((listener) => listener(value));
+    },
+    endProcess: () => listeners.clear(),
   };
 }

@@ -1,7 +1,9 @@
 import { createFakeAppState } from './appState.ts';
+import { createFakeBluetooth } from './bluetooth.ts';
 import { createFakeConnectivity } from './connectivity.ts';
 import { createFakeCrashReporter } from './crashReporter.ts';
 import { createFakeDialogs } from './dialogs.ts';
+import { FakeLocation } from './location.ts';
 import { FakeNotifications } from './notifications.ts';
 import { createFakeSecureStorage } from './secureStorage.ts';
 import { createInMemorySqlite } from './sqlite.ts';
@@ -11,9 +13,11 @@ import { createFakeSystem } from './system.ts';
 export function createFakeAdapters() {
   return {
     appState: createFakeAppState(),
+    bluetooth: createFakeBluetooth(),
     connectivity: createFakeConnectivity(),
     crashReporter: createFakeCrashReporter(),
     dialogs: createFakeDialogs(),
+    location: new FakeLocation(),
     notifications: new FakeNotifications(),
     secureStorage: createFakeSecureStorage(),
     sqlite: createInMemorySqlite(),
