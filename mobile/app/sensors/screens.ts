@@ -1,1 +1,5 @@
-export const sensorScreens = {};
+import { SensorPairingScreen } from './SensorPairingScreen.tsx';
+
+export const sensorScreens = {
+  SensorPairing: { screen: SensorPairingScreen, linking: 'sensors' },
+};

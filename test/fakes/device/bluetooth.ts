@@ -33,6 +33,8 @@ export interface FakeBluetooth extends BluetoothAdapter {
   failScan: (error: ScanError) => void;
   isConnected: (deviceId: string) => boolean;
   isScanning: () => boolean;
+  /** Drops the app's connections and listeners without calling them. */
+  endProcess: () => void;
 }
 
 interface Monitor {
@@ -164,5 +166,15 @@ export function createFakeBluetooth(): FakeBluetooth {
     failScan: (error) => scans.forEach(({ onError }) => onError(error)),
     isConnected: (deviceId) => connectedDeviceIds.has(deviceId),
     isScanning: () => scans.size > 0,
+    endProcess() {
+      [
+        connectedDeviceIds,
+        pendingConnections,
+        statusListeners,
+        disconnectionListeners,
+        monitors,
+        scans,
+      ].forEach((collection) => collection.clear());
+    },
   };
 }
