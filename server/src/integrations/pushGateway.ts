@@ -64,7 +64,7 @@ function createEntry(
 
 /** Posts one notification to gorush. Throws when the gateway is unreachable or refuses the request. */
 export async function postToGateway(
-  config: Pick<Config, 'PUSH_GATEWAY_URL'>,
+  config: Pick<Config, 'PUSH_GATEWAY_URL' | 'APPLICATION_ID'>,
   devices: GatewayDevice[],
   content: NotificationContent,
 ): Promise<GatewayResult> {
@@ -72,7 +72,7 @@ export async function postToGateway(
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({
-      notifications: devices.map((device) => createEntry(device, content, 'app.bunchline')),
+      notifications: devices.map((device) => createEntry(device, content, config.APPLICATION_ID)),
     }),
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
