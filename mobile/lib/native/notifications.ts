@@ -26,7 +26,7 @@ import {
   type NotificationKind,
 } from '@bunchline/core/contract/notifications.ts';
 import { LIGHT_COLORS } from '#mobile/constants/palette.ts';
-import texts from '#mobile/locales/en/notifications.json';
+import { i18n } from '#mobile/lib/i18n/index.ts';
 
 import type { Unsubscribe } from './subscription.ts';
 
@@ -105,7 +105,7 @@ function createChannels(): Promise<void> {
   return notifee.createChannels(
     CHANNELS.map((channel) => ({
       ...channel,
-      name: texts.channels[channel.id],
+      name: i18n.t(`channels.${channel.id}`, { ns: 'notifications' }),
     })),
   );
 }

@@ -102,6 +102,12 @@ export class FakeNotifications implements NotificationAdapter {
     }
   }
 
+  endProcess() {
+    this.tapListener = undefined;
+    this.remoteFilter = undefined;
+    this.foregroundService = null;
+  }
+
   private removeVisible(isMatch: (path: string) => boolean) {
     this.visibleNotifications = this.visibleNotifications.filter(({ path }) => !isMatch(path));
   }
