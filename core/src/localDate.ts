@@ -2,24 +2,36 @@
 interface LocalTime {
   /** YYYY-MM-DD. */
   date: string;
+  /** HH:mm. */
+  time: string;
   hour: number;
-  minute: number;
+}
+
+// Constructing an Intl.DateTimeFormat is slow, and consecutive calls mostly share a time zone.
+let lastFormat: { timeZone: string; format: Intl.DateTimeFormat } | undefined;
+
+function getFormat(timeZone: string): Intl.DateTimeFormat {
+  if (lastFormat?.timeZone !== timeZone) {
+    const format = new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+    lastFormat = { timeZone, format };
+  }
+  return lastFormat.format;
 }
 
 export function getLocalTime(timeMs: number, timeZone: string): LocalTime {
-  const parts = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: 'numeric',
-    minute: 'numeric',
-    hourCycle: 'h23',
-  }).formatToParts(timeMs);
+  const parts = getFormat(timeZone).formatToParts(timeMs);
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
   );
-  return { date: `${year}-${month}-${day}`, hour: Number(hour), minute: Number(minute) };
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}`, hour: Number(hour) };
 }
 
 /** The calendar date of an instant in a time zone, as YYYY-MM-DD. */

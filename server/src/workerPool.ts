@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { Piscina } from 'piscina';
@@ -6,7 +5,8 @@ import { Piscina } from 'piscina';
 import { RequestError } from './errors.ts';
 import type { TaskRequest, TaskResult, Tasks } from './worker.ts';
 
-const MAX_THREAD_COUNT = 4;
+/** Two, so that one long task does not hold up every other. */
+const MAX_THREAD_COUNT = 2;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 /** Runs CPU-heavy functions on worker threads, so that they delay no other request. */
@@ -25,7 +25,7 @@ export function createWorkerPool(): WorkerPool {
   const pool = new Piscina<TaskRequest, TaskResult>({
     filename: workerUrl.href,
     minThreads: 0,
-    maxThreads: Math.min(MAX_THREAD_COUNT, availableParallelism()),
+    maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
 

@@ -6,6 +6,8 @@ export interface Position {
 /** The mean radius of the WGS 84 ellipsoid. */
 export const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Along a meridian. */
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** The great-circle distance between two positions. */
 export function getDistanceM(from: Position, to: Position): number {

@@ -1,13 +1,12 @@
 import simplify from 'simplify-js';
 
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, type Position } from './haversine.ts';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Position } from './haversine.ts';
 
 export const MAX_TRACK_POINT_COUNT = 2000;
 
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 const INITIAL_TOLERANCE_M = 2;
-/** Douglas-Peucker is recursive and quadratic on laps and zigzags, so its input is bounded. */
-const MAX_INPUT_POINT_COUNT = 6000;
+/** Douglas-Peucker is recursive and quadratic on laps and zigzags, so it runs on chunks. */
+const CHUNK_SIZE = 256;
 
 interface ProjectedPoint {
   x: number;
@@ -33,16 +32,25 @@ function selectLargestSegments(
   return segments.filter((segment) => largestSegments.has(segment));
 }
 
-/** Projects every `stride`-th position, and the last, to metres on a plane. */
-function projectSegment(segment: readonly Position[], stride: number): ProjectedPoint[] {
+/** Projects the positions to metres on a plane. */
+function projectSegment(segment: readonly Position[]): ProjectedPoint[] {
   const longitudeScale = Math.cos((segment[0]?.lat ?? 0) * RADIANS_PER_DEGREE);
-  return segment
-    .filter((_, index) => index % stride === 0 || index === segment.length - 1)
-    .map(({ lat, lon }) => ({
-      x: lon * longitudeScale * METRES_PER_DEGREE,
-      y: lat * METRES_PER_DEGREE,
-      position: { lat, lon },
-    }));
+  return segment.map((position) => ({
+    x: position.lon * longitudeScale * METRES_PER_DEGREE,
+    y: position.lat * METRES_PER_DEGREE,
+    position,
+  }));
+}
+
+function simplifyLine(line: readonly ProjectedPoint[], toleranceM: number): ProjectedPoint[] {
+  const keptPoints = line.slice(0, 1);
+  for (let startIndex = 0; startIndex < line.length - 1; startIndex += CHUNK_SIZE) {
+    // Each chunk starts with the last point of the previous one.
+    const chunk = line.slice(startIndex, startIndex + CHUNK_SIZE + 1);
+    // simplify-js returns a subset of its input objects, which its types do not express.
+    keptPoints.push(...(simplify(chunk, toleranceM).slice(1) as ProjectedPoint[]));
+  }
+  return keptPoints;
 }
 
 /** Reduces the segments of a track to at most `maxPointCount` points in all, for display. */
@@ -50,16 +58,13 @@ export function simplifyTrack(
   segments: readonly (readonly Position[])[],
   maxPointCount = MAX_TRACK_POINT_COUNT,
 ): Position[][] {
-  const selectedSegments = selectLargestSegments(segments, maxPointCount);
-  const stride = Math.ceil(countPoints(selectedSegments) / MAX_INPUT_POINT_COUNT);
-  let lines = selectedSegments.map((segment) => projectSegment(segment, stride));
+  let lines = selectLargestSegments(segments, maxPointCount).map(projectSegment);
 
   let toleranceM = INITIAL_TOLERANCE_M;
   do {
-    // simplify-js returns a subset of its input objects, which its types do not express.
-    lines = lines.map((line) => simplify(line, toleranceM) as ProjectedPoint[]);
+    lines = lines.map((line) => simplifyLine(line, toleranceM));
     toleranceM *= 2;
   } while (countPoints(lines) > maxPointCount);
 
-  return lines.map((line) => line.map((point) => point.position));
+  return lines.map((line) => line.map(({ position: { lat, lon } }) => ({ lat, lon })));
 }

@@ -65,3 +65,11 @@ export function addSampleToTotals(totals: RideTotals, sample: RideSample): void 
   totals.distanceM =
     totals.positionDistanceM > 0 ? totals.positionDistanceM : totals.speedDistanceM;
 }
+
+/** Over moving time; null for a ride without distance. */
+export function getAverageSpeedMs({
+  distanceM,
+  movingS,
+}: Pick<RideTotals, 'distanceM' | 'movingS'>): number | null {
+  return distanceM > 0 && movingS > 0 ? distanceM / movingS : null;
+}

@@ -1,8 +1,8 @@
 import type { RideAnalysis } from '#core/contract/rides.ts';
 
-export const DISTANCE_PER_POINT_M = 1000;
-export const ASCENT_PER_POINT_M = 10;
-export const TSS_PER_POINT = 10;
+const DISTANCE_PER_POINT_M = 1000;
+const ASCENT_PER_POINT_M = 10;
+const TSS_PER_POINT = 10;
 
 type ScoredTotals = Pick<RideAnalysis, 'distanceM' | 'ascentM' | 'tss'>;
 

@@ -1,10 +1,11 @@
 import type { ProfileUpdate, User } from '@bunchline/core/contract/users.ts';
 import type { ServerContext } from '#server/context.ts';
+import { fillInRideSettings } from '#server/features/rides/service.ts';
 import { emitTeamDataChanged } from '#server/features/teams/broadcast.ts';
 
 import { getUser, updateUser } from './queries.ts';
 
-type Dependencies = Pick<ServerContext, 'database' | 'broadcaster'>;
+type Dependencies = Pick<ServerContext, 'database' | 'broadcaster' | 'workerPool'>;
 
 export async function updateProfile(
   dependencies: Dependencies,
@@ -13,6 +14,7 @@ export async function updateProfile(
 ): Promise<User> {
   const { database, broadcaster } = dependencies;
   await updateUser(database, userId, update);
+  await fillInRideSettings(dependencies, userId);
 
   const user = await getUser(database, userId);
   broadcaster.emitDataChanged([userId], ['me']);
