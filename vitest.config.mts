@@ -31,6 +31,7 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
+      { test: { name: 'builds', include: ['test/builds/*.test.ts'] } },
       createServerProject('api', 60_000),
       createServerProject('corpus', 120_000),
       createServerProject('faults', 180_000),

@@ -5,6 +5,7 @@ import common from './common.json';
 import format from './format.json';
 import home from './home.json';
 import map from './map.json';
+import media from './media.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
 import recording from './recording.json';
@@ -15,18 +16,19 @@ import team from './team.json';
 
 /** One namespace per area of the app. */
 export const en = {
-app,
-auth,
-chat,
-common,
-format,
-home,
-map,
-notifications,
-onboarding,
-recording,
-rides,
-sensors,
-settings,
-team,
+  app,
+  auth,
+  chat,
+  common,
+  format,
+  home,
+  map,
+  media,
+  notifications,
+  onboarding,
+  recording,
+  rides,
+  sensors,
+  settings,
+  team,
 };
