@@ -80,8 +80,8 @@ it.each([true, false])('stops updates only if they have started (%s)', async (ha
 
 it.each([
   { expected: 'servicesOff', isEnabled: false },
-  { expected: 'undetermined', foreground: { granted: false, status: 'undetermined' } },
-  { expected: 'denied', foreground: { granted: false, status: 'denied' } },
+  { expected: 'undetermined', foreground: { granted: false, canAskAgain: true } },
+  { expected: 'denied', foreground: { granted: false, canAskAgain: false } },
   { expected: 'approximate', foreground: { granted: true, ios: { accuracy: 'reduced' } } },
   { expected: 'approximate', foreground: { granted: true, android: { accuracy: 'coarse' } } },
   { expected: 'whileInUse', background: { granted: false } },

@@ -57,9 +57,10 @@ async function getAccess(): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) {
     return 'servicesOff';
   }
-  const { status, granted, ios, android } = await Location.getForegroundPermissionsAsync();
+  const { granted, canAskAgain, ios, android } = await Location.getForegroundPermissionsAsync();
   if (!granted) {
-    return status === Location.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+    // Android reports an expired one-time permission as denied, although it will prompt again.
+    return canAskAgain ? 'undetermined' : 'denied';
   }
   if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') {
     return 'approximate';

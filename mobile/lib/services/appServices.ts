@@ -5,6 +5,7 @@ import { createApiClient, type ApiClient } from '#mobile/lib/api/client.ts';
 import type { Unsubscribe } from '#mobile/lib/native/subscription.ts';
 
 import { createDeviceContext, type AppDependencies, type DeviceContext } from './deviceContext.ts';
+import { defineLocationTask } from './recording/locationTask.ts';
 import { createSessionService, type SessionService } from './session.ts';
 import { revokeQueuedToken } from './tokenRevocation.ts';
 
@@ -14,14 +15,12 @@ export interface AppServices extends DeviceContext {
   session: SessionService;
 }
 
-/** Needs no React tree, so that background tasks can use the services too. */
+/** Call it at module scope: it defines the location task, which runs without a React tree. */
 export function createAppServices(dependencies: AppDependencies): AppServices {
   const device = createDeviceContext(dependencies);
-  return {
-    ...device,
-    publicApi: createApiClient(device.apiUrl),
-    session: createSessionService(device),
-  };
+  const session = createSessionService(device);
+  defineLocationTask(device, session);
+  return { ...device, publicApi: createApiClient(device.apiUrl), session };
 }
 
 /** Restores the session and follows the phone's state while the screens are mounted. */

@@ -1,0 +1,67 @@
+import { type Fix, isAccurateFix } from '@bunchline/core/recorder/fix.ts';
+import { Recorder } from '@bunchline/core/recorder/recorder.ts';
+import { createTimeline, isPaused } from '@bunchline/core/recorder/timeline.ts';
+import type { RideDetails, StoredRide } from '#mobile/lib/database/activeRide.ts';
+
+/** After a longer interruption the rider may be at home, and decides for themselves. */
+const MAX_AUTOMATIC_RESUME_DELAY_MS = 5 * 60_000;
+/** Android can end a background process between two deliveries, which is no pause. */
+const MAX_DELIVERY_GAP_MS = 10_000;
+
+/** A ride between Start and Save or Discard. */
+export interface ActiveRide extends Omit<StoredRide, 'timeline' | 'observations'> {
+  recorder: Recorder;
+  latestFix: Fix | null;
+  /** Whether the timer was running when the previous process ended. */
+  wasRunning: boolean;
+}
+
+export function createActiveRide(details: RideDetails, startedAtMs: number): ActiveRide {
+  return {
+    details,
+    phase: 'running',
+    isInterruptionNotified: false,
+    recorder: new Recorder(createTimeline(startedAtMs), details.isIndoor),
+    latestFix: null,
+    wasRunning: false,
+  };
+}
+
+/** The time since the last write is a pause. */
+export function restoreActiveRide({ timeline, observations, ...ride }: StoredRide): ActiveRide {
+  const recorder = new Recorder(timeline, ride.details.isIndoor, observations);
+  recorder.pauseAt(timeline.timeMs);
+  return {
+    ...ride,
+    phase: ride.phase === 'running' ? 'interrupted' : ride.phase,
+    recorder,
+    latestFix: null,
+    wasRunning: ride.phase === 'running' && !isPaused(timeline),
+  };
+}
+
+export function canResume({ phase, recorder }: ActiveRide): boolean {
+  return phase !== 'saving' && !recorder.isFull();
+}
+
+export function addFixes(ride: ActiveRide, fixes: Fix[]): void {
+  for (const fix of fixes) {
+    ride.recorder.addFix(fix);
+    const latestTimeMs = ride.latestFix?.timeMs ?? ride.recorder.getTimeline().startedAtMs;
+    if (isAccurateFix(fix) && fix.timeMs >= latestTimeMs) {
+      ride.latestFix = fix;
+    }
+  }
+}
+
+/** Continues an interrupted ride whose process the system has restarted to deliver `fixes`. */
+export function resumeAfterRestart(ride: ActiveRide, fixes: Fix[], timeMs: number): void {
+  const interruptedAtMs = ride.recorder.getTimeline().timeMs;
+  if (!ride.wasRunning || timeMs - interruptedAtMs > MAX_AUTOMATIC_RESUME_DELAY_MS) {
+    return;
+  }
+  const newFixTimesMs = fixes.map((fix) => fix.timeMs).filter((fixMs) => fixMs > interruptedAtMs);
+  const gapMs = Math.min(timeMs, ...newFixTimesMs) - interruptedAtMs;
+  ride.recorder.resumeAt(interruptedAtMs + (gapMs > MAX_DELIVERY_GAP_MS ? gapMs : 0));
+  ride.phase = 'running';
+}

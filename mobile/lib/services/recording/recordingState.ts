@@ -1,0 +1,94 @@
+import type { RideSample } from '@bunchline/core/contract/rides.ts';
+import type { Fix } from '@bunchline/core/recorder/fix.ts';
+import { getUnpausedMs, isPaused } from '@bunchline/core/recorder/timeline.ts';
+import type { RideDetails } from '#mobile/lib/database/activeRide.ts';
+
+import { type ActiveRide, canResume } from './activeRide.ts';
+
+/** An `interrupted` ride was recovered after its process ended, and awaits the rider's choice. */
+export type RecordingStatus =
+  'idle' | 'recording' | 'autoPaused' | 'paused' | 'interrupted' | 'stopped';
+
+export interface StoppedRide extends RideDetails {
+  startedAt: string;
+  samples: RideSample[];
+}
+
+interface RideState {
+  status: RecordingStatus;
+  details: RideDetails | null;
+  /** The time up to which the ride is recorded. */
+  timeMs: number;
+  /** Time since Start without manual pauses and interruptions. An auto-pause does not stop it. */
+  unpausedMs: number;
+  durationS: number;
+  distanceM: number;
+  /** From the wheel sensor or GPS. The other live readings are in the sensor service. */
+  speedMs: number | null;
+  /** The most recent accurate fix, also during a pause. */
+  latestFix: Fix | null;
+  /** Set while `status` is `stopped`. */
+  stoppedRide: StoppedRide | null;
+  canResume: boolean;
+}
+
+export interface RecordingState extends RideState {
+  /** The last write failed. The ride is kept in memory, and the write is retried. */
+  hasStorageError: boolean;
+  /** Nothing keeps the process running while the screen is off. */
+  isBackgroundBlocked: boolean;
+}
+
+export const IDLE_STATE: RecordingState = {
+  status: 'idle',
+  details: null,
+  timeMs: 0,
+  unpausedMs: 0,
+  durationS: 0,
+  distanceM: 0,
+  speedMs: null,
+  latestFix: null,
+  stoppedRide: null,
+  canResume: false,
+  hasStorageError: false,
+  isBackgroundBlocked: false,
+};
+
+/** Whether the ride is between Start and Stop, paused or not. */
+export function isRideInProgress(status: RecordingStatus): boolean {
+  return status === 'recording' || status === 'autoPaused' || status === 'paused';
+}
+
+function getStatus({ phase, recorder }: ActiveRide): RecordingStatus {
+  if (phase !== 'running') {
+    return phase === 'interrupted' ? 'interrupted' : 'stopped';
+  }
+  if (isPaused(recorder.getTimeline())) {
+    return 'paused';
+  }
+  return recorder.isAutoPaused() ? 'autoPaused' : 'recording';
+}
+
+export function getStoppedRide({ details, recorder }: ActiveRide): StoppedRide {
+  const startedAt = new Date(recorder.getTimeline().startedAtMs).toISOString();
+  return { ...details, startedAt, samples: recorder.getSamples() };
+}
+
+export function getRideState(ride: ActiveRide): RideState {
+  const { recorder, details, latestFix } = ride;
+  const status = getStatus(ride);
+  const timeline = recorder.getTimeline();
+  const { durationS, distanceM } = recorder.getTotals();
+  return {
+    status,
+    details,
+    timeMs: timeline.timeMs,
+    unpausedMs: getUnpausedMs(timeline),
+    durationS,
+    distanceM,
+    speedMs: recorder.getLiveSample().speedMs ?? null,
+    latestFix,
+    stoppedRide: status === 'stopped' ? getStoppedRide(ride) : null,
+    canResume: canResume(ride),
+  };
+}
