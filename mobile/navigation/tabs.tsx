@@ -6,6 +6,7 @@ import { ProfileScreen } from '#mobile/app/tabs/ProfileScreen.tsx';
 import { RideScreen } from '#mobile/app/tabs/RideScreen.tsx';
 import { TabBar } from '#mobile/components/navigation/TabBar.tsx';
 import { createTabBarIcon } from '#mobile/components/navigation/TabBarItem.tsx';
+import { RideTabIcon } from '#mobile/components/recording/RideTabIcon.tsx';
 import { i18n } from '#mobile/lib/i18n/index.ts';
 
 const t = i18n.getFixedT(null, 'app', 'tabs');
@@ -30,7 +31,7 @@ export const tabs = createBottomTabNavigator({
     Ride: {
       screen: RideScreen,
       linking: 'ride',
-      options: { title: t('ride'), tabBarIcon: createTabBarIcon('bicycle-outline', 'bicycle') },
+      options: { title: t('ride'), tabBarIcon: (props) => <RideTabIcon {...props} /> },
     },
     Profile: {
       screen: ProfileScreen,

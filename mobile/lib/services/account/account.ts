@@ -44,7 +44,7 @@ export async function openAccount(
   const notifications = await loadNotificationService(context, { profile });
   const sensors = await loadSensorService(context);
   const rides = await loadRideService(context, { profile });
-  const recording = await loadRecordingService(context, { profile, sensors, rides });
+  const recording = await loadRecordingService(context, { sensors, rides });
   const chat = await loadChatService(context, { profile, notifications });
   return { ...context, profile, notifications, sensors, rides, recording, chat };
 }
