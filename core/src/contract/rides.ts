@@ -101,6 +101,9 @@ const rideAnalysisSchema = trainingSettingsSchema.extend({
 });
 export type RideAnalysis = z.infer<typeof rideAnalysisSchema>;
 
+const lineSchema = z.array(z.object({ lat: z.number(), lon: z.number() }));
+
+/** For the ride's owner only, since `outline` holds positions. */
 export const rideSchema = rideAnalysisSchema.extend({
   id: idSchema,
   userId: idSchema,
@@ -110,6 +113,7 @@ export const rideSchema = rideAnalysisSchema.extend({
   startedAt: instantSchema,
   timeZone: z.string(),
   localDate: z.iso.date().describe('The date of startedAt in timeZone'),
+  outline: lineSchema.describe('The track in at most 50 points, for a thumbnail'),
 });
 export type Ride = z.infer<typeof rideSchema>;
 
@@ -137,7 +141,7 @@ const chartValuesSchema = z
 /** The samples of a ride, reduced for display. */
 export const rideSeriesSchema = z.object({
   track: z
-    .array(z.array(z.object({ lat: z.number(), lon: z.number() })))
+    .array(lineSchema)
     .describe('Simplified segments, split at pauses; at most 2,000 points in all'),
   intervalS: z.int().describe('The timer time that each chart value covers'),
   powerW: chartValuesSchema,

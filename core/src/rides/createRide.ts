@@ -1,5 +1,9 @@
 import type { Ride, RideAnalysis, SaveRideRequest } from '#core/contract/rides.ts';
+import type { Position } from '#core/geo/haversine.ts';
+import { simplifyTrack } from '#core/geo/simplifyTrack.ts';
 import { getLocalDate } from '#core/localDate.ts';
+
+const MAX_OUTLINE_POINT_COUNT = 50;
 
 type RideMetadata = Pick<Ride, 'id' | 'userId'> & Omit<SaveRideRequest, 'samples'>;
 
@@ -7,6 +11,7 @@ type RideMetadata = Pick<Ride, 'id' | 'userId'> & Omit<SaveRideRequest, 'samples
 export function createRide(
   { id, userId, startedAt, timeZone, title, workoutId }: RideMetadata,
   analysis: RideAnalysis,
+  track: Position[][],
 ): Ride {
   const start = new Date(startedAt);
   return {
@@ -19,5 +24,6 @@ export function createRide(
     startedAt: start.toISOString(),
     timeZone,
     localDate: getLocalDate(start.getTime(), timeZone),
+    outline: simplifyTrack([track.flat()], MAX_OUTLINE_POINT_COUNT).flat(),
   };
 }

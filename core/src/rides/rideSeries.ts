@@ -28,6 +28,10 @@ function getTrackSegments(interval: readonly RideSample[]): Position[][] {
   return segments;
 }
 
+export function getRideTrack(samples: readonly RideSample[]): Position[][] {
+  return simplifyTrack(splitTimerIntervals(samples).flatMap(getTrackSegments));
+}
+
 function getChartValues(
   samples: readonly RideSample[],
   reading: Reading,
@@ -45,7 +49,7 @@ function getChartValues(
 export function getRideSeries(samples: readonly RideSample[]): RideSeries {
   const intervalS = Math.ceil(samples.length / MAX_CHART_VALUE_COUNT);
   return {
-    track: simplifyTrack(splitTimerIntervals(samples).flatMap(getTrackSegments)),
+    track: getRideTrack(samples),
     intervalS,
     powerW: getChartValues(samples, 'powerW', intervalS),
     hr: getChartValues(samples, 'hr', intervalS),

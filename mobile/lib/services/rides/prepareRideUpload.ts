@@ -28,9 +28,11 @@ export function prepareRideUpload(
   { id, ...request }: FinishedRide,
   user: TrainingSettings & { id: string },
 ): PreparedUpload {
+  const analysis = analyzeRide(request.samples, user);
+  const series = getRideSeries(request.samples);
   return {
-    ride: createRide({ ...request, id, userId: user.id }, analyzeRide(request.samples, user)),
-    series: getRideSeries(request.samples),
+    ride: createRide({ ...request, id, userId: user.id }, analysis, series.track),
+    series,
     body: gzipSync(strToU8(JSON.stringify(request))),
   };
 }

@@ -42,8 +42,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on rides (user_id, started_at, id);
 
+    -- Holds every position, which keeps the rows of rides small and safe to show to a coach.
     create table ride_streams (
       ride_id uuid primary key references rides on delete cascade,
+      outline jsonb not null,
       stream bytea not null
     );
   `.execute(database);

@@ -8,12 +8,13 @@ export interface RideTables {
     id: string;
     userId: string;
   };
-  rides: Omit<Ride, 'status' | 'startedAt' | 'powerBests'> & {
+  rides: Omit<Ride, 'status' | 'startedAt' | 'powerBests' | 'outline'> & {
     startedAt: Date;
     powerBests: JSONColumnType<RidePowerBest[]>;
   };
   rideStreams: {
     rideId: string;
+    outline: JSONColumnType<Ride['outline']>;
     /** The result of `encodeSampleStream`. */
     stream: Uint8Array;
   };

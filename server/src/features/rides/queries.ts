@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 
 import type {
   Ride,
@@ -8,20 +8,30 @@ import type {
   TrainingSettings,
 } from '@bunchline/core/contract/rides.ts';
 import type { Database } from '#server/database/database.ts';
-import type { RideTables } from '#server/database/tables/rides.ts';
+import type { Tables } from '#server/database/tables/index.ts';
 import { NotFoundError } from '#server/errors.ts';
 
 /** Names a ride together with its owner, so that no query reaches another user's ride. */
 export type RideKey = Pick<Ride, 'id' | 'userId'>;
 
+type RideRow = Selectable<Tables['rides']> & Pick<Ride, 'outline'>;
+
 const SETTING_NAMES = ['ftpW', 'maxHr', 'restHr'] as const;
 
-function convertRow(row: Selectable<RideTables['rides']>): Ride {
-  return { ...row, status: 'saved', startedAt: row.startedAt.toISOString() };
+function selectRides(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<Tables, 'rides' | 'rideStreams', RideRow> {
+  return database
+    .selectFrom('rides')
+    .innerJoin('rideStreams', 'rideStreams.rideId', 'rides.id')
+    .selectAll('rides')
+    .select('outline')
+    .where('userId', '=', userId);
 }
 
-function createNotFoundError(): Error {
-  return new NotFoundError('Ride');
+function convertRow(row: RideRow): Ride {
+  return { ...row, status: 'saved', startedAt: row.startedAt.toISOString() };
 }
 
 export function getTrainingSettings(database: Database, userId: string): Promise<TrainingSettings> {
@@ -32,10 +42,10 @@ export function getTrainingSettings(database: Database, userId: string): Promise
     .executeTakeFirstOrThrow();
 }
 
-/** Call it in a transaction. Returns false, and stores nothing, if the id was ever saved before. */
+/** Returns false, and stores nothing, if the id was ever saved before. */
 export async function insertRide(
   transaction: Database,
-  { status, ...ride }: Ride,
+  { status, outline, ...ride }: Ride,
   stream: Uint8Array,
 ): Promise<boolean> {
   const newId = await transaction
@@ -55,27 +65,22 @@ export async function insertRide(
       powerBests: JSON.stringify(ride.powerBests),
     })
     .execute();
-  await transaction.insertInto('rideStreams').values({ rideId: ride.id, stream }).execute();
+  await transaction
+    .insertInto('rideStreams')
+    .values({ rideId: ride.id, outline: JSON.stringify(outline), stream })
+    .execute();
   return true;
 }
 
-export async function findRide(
-  database: Database,
-  { id, userId }: RideKey,
-): Promise<Ride | undefined> {
-  const row = await database
-    .selectFrom('rides')
-    .selectAll()
-    .where('id', '=', id)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+export async function findRide(database: Database, key: RideKey): Promise<Ride | undefined> {
+  const row = await selectRides(database, key.userId).where('id', '=', key.id).executeTakeFirst();
   return row && convertRow(row);
 }
 
 export async function getRide(database: Database, key: RideKey): Promise<Ride> {
   const ride = await findRide(database, key);
   if (!ride) {
-    throw createNotFoundError();
+    throw new NotFoundError('Ride');
   }
   return ride;
 }
@@ -87,31 +92,27 @@ export async function requireRideId(database: Database, { id, userId }: RideKey)
     .select('id')
     .where('id', '=', id)
     .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(createNotFoundError);
+    .executeTakeFirstOrThrow(() => new NotFoundError('Ride'));
 }
 
 export async function findRideStream(
   database: Database,
-  ride: Ride,
+  key: RideKey,
 ): Promise<Uint8Array | undefined> {
-  const row = await database
-    .selectFrom('rideStreams')
+  const row = await selectRides(database, key.userId)
+    .clearSelect()
     .select('stream')
-    .where('rideId', '=', ride.id)
+    .where('id', '=', key.id)
     .executeTakeFirst();
   return row?.stream;
 }
 
-export async function getRideWithStream(
-  database: Database,
-  key: RideKey,
-): Promise<{ ride: Ride; stream: Uint8Array }> {
-  const ride = await getRide(database, key);
-  const stream = await findRideStream(database, ride);
+export async function getRideStream(database: Database, key: RideKey): Promise<Uint8Array> {
+  const stream = await findRideStream(database, key);
   if (!stream) {
-    throw createNotFoundError();
+    throw new NotFoundError('Ride');
   }
-  return { ride, stream };
+  return stream;
 }
 
 /** Lists the user's rides, newest first. */
@@ -120,13 +121,7 @@ export async function listRides(
   userId: string,
   { cursor, limit }: RideListQuery,
 ): Promise<RidePage> {
-  let query = database
-    .selectFrom('rides')
-    .selectAll()
-    .where('userId', '=', userId)
-    .orderBy('startedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
+  let query = selectRides(database, userId).orderBy('startedAt', 'desc').orderBy('id', 'desc');
   if (cursor) {
     const [startedAt, id] = cursor;
     query = query.where((builder) =>
@@ -134,7 +129,7 @@ export async function listRides(
     );
   }
 
-  const rows = await query.execute();
+  const rows = await query.limit(limit + 1).execute();
   const items = rows.slice(0, limit).map(convertRow);
   const lastRide = rows.length > limit ? items.at(-1) : undefined;
   return { items, cursor: lastRide ? `${lastRide.startedAt}_${lastRide.id}` : null };
@@ -147,10 +142,7 @@ export async function listRidesMissingSettings(
   settings: TrainingSettings,
 ): Promise<Ride[]> {
   const knownNames = SETTING_NAMES.filter((name) => settings[name] !== null);
-  const rows = await database
-    .selectFrom('rides')
-    .selectAll()
-    .where('userId', '=', userId)
+  const rows = await selectRides(database, userId)
     .where((builder) => builder.or(knownNames.map((name) => builder(name, 'is', null))))
     .execute();
   return rows.map(convertRow);
@@ -177,15 +169,13 @@ export async function updateRideTitle(
   database: Database,
   { id, userId }: RideKey,
   title: string | null,
-): Promise<Ride> {
-  const row = await database
+): Promise<void> {
+  await database
     .updateTable('rides')
     .set({ title })
     .where('id', '=', id)
     .where('userId', '=', userId)
-    .returningAll()
-    .executeTakeFirstOrThrow(createNotFoundError);
-  return convertRow(row);
+    .execute();
 }
 
 export async function deleteRideRow(database: Database, { id, userId }: RideKey): Promise<void> {

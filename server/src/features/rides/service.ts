@@ -6,7 +6,8 @@ import {
   deleteRideRow,
   findRide,
   findRideStream,
-  getRideWithStream,
+  getRide,
+  getRideStream,
   getTrainingSettings,
   insertRide,
   listRidesMissingSettings,
@@ -90,9 +91,9 @@ export async function renameRide(
   key: RideKey,
   title: string | null,
 ): Promise<Ride> {
-  const ride = await updateRideTitle(dependencies.database, key, title);
+  await updateRideTitle(dependencies.database, key, title);
   emitRidesChanged(dependencies, key.userId);
-  return ride;
+  return getRide(dependencies.database, key);
 }
 
 export async function deleteRide(dependencies: Dependencies, key: RideKey): Promise<void> {
@@ -105,15 +106,15 @@ export async function loadRideSeries(
   { database, workerPool }: Dependencies,
   key: RideKey,
 ): Promise<RideSeries> {
-  const { stream } = await getRideWithStream(database, key);
-  return workerPool.runTask('createRideSeries', stream);
+  return workerPool.runTask('createRideSeries', await getRideStream(database, key));
 }
 
 export async function exportRideGpx(
   { database, workerPool }: Dependencies,
   key: RideKey,
 ): Promise<Uint8Array> {
-  const { ride, stream } = await getRideWithStream(database, key);
+  const ride = await getRide(database, key);
+  const stream = await getRideStream(database, key);
   const name = ride.title ?? `Ride on ${ride.localDate}`;
   return workerPool.runTask('createRideGpx', stream, { name, startedAt: ride.startedAt });
 }

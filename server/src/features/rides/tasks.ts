@@ -6,7 +6,7 @@ import type {
 } from '@bunchline/core/contract/rides.ts';
 import { analyzeRide } from '@bunchline/core/rides/analyzeRide.ts';
 import { createRide } from '@bunchline/core/rides/createRide.ts';
-import { getRideSeries } from '@bunchline/core/rides/rideSeries.ts';
+import { getRideSeries, getRideTrack } from '@bunchline/core/rides/rideSeries.ts';
 import { hasPosition, sanitizeSample } from '@bunchline/core/rides/samples.ts';
 import { RequestError } from '#server/errors.ts';
 import { writeRideGpx, type GpxMetadata } from '#server/formats/rideGpx.ts';
@@ -29,7 +29,11 @@ function processRideUpload({ id, userId, body, settings, nowMs }: RideUpload): {
   const request = parseRideUpload(body, nowMs);
   const samples = request.samples.map(sanitizeSample);
   return {
-    ride: createRide({ ...request, id, userId }, analyzeRide(samples, settings)),
+    ride: createRide(
+      { ...request, id, userId },
+      analyzeRide(samples, settings),
+      getRideTrack(samples),
+    ),
     stream: encodeSampleStream(samples),
   };
 }

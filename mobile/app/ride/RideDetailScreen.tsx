@@ -1,0 +1,30 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '#mobile/components/layout/Header.tsx';
+import { Screen } from '#mobile/components/layout/Screen.tsx';
+import { RideHeading } from '#mobile/components/rides/RideHeading.tsx';
+import { RideMenu } from '#mobile/components/rides/RideMenu.tsx';
+import { RideReport } from '#mobile/components/rides/RideReport.tsx';
+import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
+import { useRide, useRideSeries } from '#mobile/lib/hooks/useRides.ts';
+
+export function RideDetailScreen({ route }: StaticScreenProps<{ rideId: string }>): ReactNode {
+  const { t } = useTranslation('rides');
+  const { ride, query } = useRide(route.params.rideId);
+  const seriesQuery = useRideSeries(route.params.rideId);
+
+  return (
+    <Screen
+      isPadded={false}
+      header={<Header title={t('detail.title')} actions={ride && <RideMenu ride={ride} />} />}
+    >
+      {ride ? (
+        <RideReport ride={ride} series={seriesQuery.data} heading={<RideHeading ride={ride} />} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+}

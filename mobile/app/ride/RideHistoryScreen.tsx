@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Header } from '#mobile/components/layout/Header.tsx';
+import { Screen } from '#mobile/components/layout/Screen.tsx';
+import { useScrollProps } from '#mobile/components/layout/useScrollProps.tsx';
+import { createHistoryRows, type HistoryRow } from '#mobile/components/rides/historyRows.ts';
+import { MonthHeading } from '#mobile/components/rides/MonthHeading.tsx';
+import { RideCard } from '#mobile/components/rides/RideCard.tsx';
+import { RideListStatus } from '#mobile/components/rides/RideListStatus.tsx';
+import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
+import { SPACING } from '#mobile/constants/tokens.ts';
+import { useRideList } from '#mobile/lib/hooks/useRides.ts';
+
+function renderRow({ item }: { item: HistoryRow }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {item.type === 'month' ? <MonthHeading month={item} /> : <RideCard ride={item.ride} />}
+    </View>
+  );
+}
+
+export function RideHistoryScreen(): ReactNode {
+  const { t } = useTranslation('rides');
+  const { rides, query } = useRideList();
+  const scrollProps = useScrollProps({ onRefresh: query.refetch });
+  const hasUnloadedRides = query.hasNextPage || !query.data;
+
+  function loadOlderRides(): void {
+    if (hasUnloadedRides && !query.isFetchingNextPage) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <Screen header={<Header title={t('history.title')} />} isScrollable={false}>
+      <FlashList
+        {...scrollProps}
+        data={createHistoryRows(rides, hasUnloadedRides)}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        onEndReached={loadOlderRides}
+        ListEmptyComponent={<RideListStatus query={query} />}
+        ListFooterComponent={
+          rides.length > 0 && hasUnloadedRides ? (
+            <QueryFallback
+              query={{ error: query.error, isPaused: query.isPaused, refetch: loadOlderRides }}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: SPACING.md } });

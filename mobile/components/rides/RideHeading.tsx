@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '#mobile/components/ui/IconButton.tsx';
+import { Text } from '#mobile/components/ui/Text.tsx';
+import { SPACING } from '#mobile/constants/tokens.ts';
+import type { LocalRide } from '#mobile/lib/services/rides/localRides.ts';
+
+import { RenameRideSheet } from './RenameRideSheet.tsx';
+import { SyncNotice } from './SyncNotice.tsx';
+import { useRideLabels } from './useRideLabels.ts';
+
+/** A saved ride's editable title, start and sync state. */
+export function RideHeading({ ride }: { ride: LocalRide }): ReactNode {
+  const { t } = useTranslation('rides');
+  const { defaultTitle, startLabel } = useRideLabels(ride);
+  const [isRenaming, setIsRenaming] = useState(false);
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title">
+            {ride.title ?? defaultTitle}
+          </Text>
+          <Text variant="bodySmall" color="onSurfaceTertiary">
+            {startLabel}
+          </Text>
+        </View>
+        <IconButton
+          icon="pencil-outline"
+          variant="plain"
+          label={t('detail.rename')}
+          onPress={() => setIsRenaming(true)}
+        />
+      </View>
+      <SyncNotice ride={ride} />
+      <RenameRideSheet ride={ride} isVisible={isRenaming} onClose={() => setIsRenaming(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1 },
+});
