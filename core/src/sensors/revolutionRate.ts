@@ -49,8 +49,8 @@ export class RevolutionRate {
       this.lastChange = { revolutions, timeMs, rpm };
       return rpm;
     }
-    // Some cadence sensors also send a wheel count that is always 0. That is no speed reading.
-    if (this.counterName === 'wheel' && revolutions.count === 0) {
+    // Some sensors send both counters and leave the one that they do not measure at 0.
+    if (revolutions.count === 0) {
       return undefined;
     }
     // A count repeats between slow revolutions too, so the rate is held until it expires.

@@ -8,8 +8,8 @@ import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { usePairedSensors, useSensorConnections } from '#mobile/lib/hooks/useSensors.ts';
 
-import { BluetoothNotice } from './SensorNotices.tsx';
 import { PairedSensorRow } from './PairedSensorRow.tsx';
+import { BluetoothNotice } from './SensorNotices.tsx';
 
 /** The paired sensors before a ride. It connects them, and opens the pairing screen. */
 export function SensorStatusCard(): ReactNode {
