@@ -4,7 +4,7 @@ import { saveRide } from '#test/builders/rides.ts';
 import { signInUser } from '#test/builders/users.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
-import { replays } from './replays.ts';
+import { getErrorPct, getMedianAscentErrorPct, replays } from './replays.ts';
 
 const server = await startServerForFile();
 
@@ -18,10 +18,6 @@ const savedReplays = await Promise.all(
     return { ...replay, ride };
   }),
 );
-
-function getErrorPct({ ride, session }, field: string) {
-  return Math.abs(ride[field] / session[field] - 1) * 100;
-}
 
 test.each(savedReplays.filter(({ session }) => session.npW))(
   '$name has an NP within 2.5% of the head unit',
@@ -56,12 +52,5 @@ test.each(savedReplays.filter(({ computed }) => computed.powerCurveW))(
 );
 
 test('the median ascent error is at most 15% on the rides that climb 100 m', () => {
-  const errorsPct = savedReplays
-    .filter(({ session }) => session.ascentM >= 100)
-    .map((replay) => getErrorPct(replay, 'ascentM'))
-    .sort((a, b) => a - b);
-
-  const middleIndex = (errorsPct.length - 1) / 2;
-  const medianPct = (errorsPct[Math.floor(middleIndex)] + errorsPct[Math.ceil(middleIndex)]) / 2;
-  expect(medianPct).toBeLessThanOrEqual(15);
+  expect(getMedianAscentErrorPct(savedReplays)).toBeLessThanOrEqual(15);
 });

@@ -11,6 +11,9 @@ import { analyzeRide } from '@bunchline/core/rides/analyzeRide.ts';
 import { createRide } from '@bunchline/core/rides/createRide.ts';
 import { getRideSeries } from '@bunchline/core/rides/rideSeries.ts';
 
+/** The rider waits for the compression: half of the default level's time, for 9% more bytes. */
+const GZIP_LEVEL = 1;
+
 export interface FinishedRide extends SaveRideRequest {
   id: string;
   /** Sanitized. */
@@ -33,6 +36,6 @@ export function prepareRideUpload(
   return {
     ride: createRide({ ...request, id, userId: user.id }, analysis, series.track),
     series,
-    body: gzipSync(strToU8(JSON.stringify(request))),
+    body: gzipSync(strToU8(JSON.stringify(request)), { level: GZIP_LEVEL }),
   };
 }

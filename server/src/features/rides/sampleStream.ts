@@ -3,6 +3,8 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import type { RideSample } from '@bunchline/core/contract/rides.ts';
 import { READING_FORMATS, type Reading } from '@bunchline/core/rides/samples.ts';
 
+/** A quarter of the default level's time, for 5% more bytes. */
+const GZIP_LEVEL = 4;
 const READINGS = Object.keys(READING_FORMATS) as Reading[];
 
 /**
@@ -31,7 +33,7 @@ export function encodeSampleStream(samples: readonly RideSample[]): Uint8Array {
   for (const reading of READINGS) {
     columns[reading] = encodeReading(samples, reading);
   }
-  return gzipSync(JSON.stringify(columns));
+  return gzipSync(JSON.stringify(columns), { level: GZIP_LEVEL });
 }
 
 export function decodeSampleStream(stream: Uint8Array): RideSample[] {
