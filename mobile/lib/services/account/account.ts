@@ -2,6 +2,7 @@ import type { User } from '@bunchline/core/contract/users.ts';
 import type { Credentials } from '#mobile/lib/api/client.ts';
 import { loadChatService, type ChatService } from '#mobile/lib/services/chat/chatService.ts';
 import type { DeviceContext } from '#mobile/lib/services/deviceContext.ts';
+import { createMediaService, type MediaService } from '#mobile/lib/services/media/mediaService.ts';
 import {
   loadNotificationService,
   type NotificationService,
@@ -27,6 +28,7 @@ export interface Account extends AccountContext {
   sensors: SensorService;
   rides: RideService;
   recording: RecordingService;
+  media: MediaService;
   chat: ChatService;
 }
 
@@ -45,8 +47,9 @@ export async function openAccount(
   const sensors = await loadSensorService(context);
   const rides = await loadRideService(context, { profile });
   const recording = await loadRecordingService(context, { sensors, rides });
+  const media = createMediaService(context);
   const chat = await loadChatService(context, { profile, notifications });
-  return { ...context, profile, notifications, sensors, rides, recording, chat };
+  return { ...context, profile, notifications, sensors, rides, recording, media, chat };
 }
 
 export async function closeAccount({ lifecycle, queryClient, database }: Account): Promise<void> {

@@ -6,6 +6,7 @@ import { createKeyValueStore, type KeyValueStore } from '#mobile/lib/database/ke
 import { createLocalDatabase, type LocalDatabase } from '#mobile/lib/database/localDatabase.ts';
 import { accountMigrations } from '#mobile/lib/database/migrations/index.ts';
 import type { DeviceContext } from '#mobile/lib/services/deviceContext.ts';
+import { createFileService, type FileService } from '#mobile/lib/services/files/fileService.ts';
 import { loadOutbox, type Outbox } from '#mobile/lib/services/outbox/outbox.ts';
 
 import { AccountLifecycle } from './lifecycle.ts';
@@ -18,6 +19,7 @@ export interface AccountContext extends DeviceContext, Pick<QueryCache, 'queryCl
   socket: AppSocket;
   database: LocalDatabase;
   accountStorage: KeyValueStore;
+  files: FileService;
   outbox: Outbox;
   lifecycle: AccountLifecycle;
 }
@@ -27,6 +29,7 @@ export async function loadAccountContext(
   userId: string,
   credentials: Credentials,
 ): Promise<AccountContext> {
+  const api = createApiClient(device.apiUrl, credentials);
   const database = createLocalDatabase(device.native.sqlite, `${userId}.db`, accountMigrations);
   const outbox = await loadOutbox(database, {
     ...device,
@@ -42,11 +45,12 @@ export async function loadAccountContext(
   return {
     ...device,
     userId,
-    api: createApiClient(device.apiUrl, credentials),
+    api,
     socket: createSocket(device.apiUrl),
     database,
     accountStorage: createKeyValueStore(database, 'account'),
     queryClient: queryCache.queryClient,
+    files: createFileService(device.native.files, api, userId),
     outbox,
     lifecycle,
   };
