@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 import type { Config } from '#server/config.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** The operating system's default takes two hours to notice a dead LISTEN connection. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // By default pg reads a date as a local-time instant and a bigint as a string.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
@@ -18,6 +20,7 @@ export function createPool(
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
 
   // The pool reports errors of idle clients only. An unhandled error of a checked-out client would

@@ -15,5 +15,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       points integer not null default 0,
       expire bigint
     );
+
+    -- When each job runner last confirmed that it is running a long job.
+    create table job_heartbeats (
+      worker_id text primary key,
+      recorded_at timestamptz not null
+    );
   `.execute(database);
 }

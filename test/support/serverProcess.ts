@@ -1,0 +1,74 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+
+import { parseConfig } from '@bunchline/server/config.ts';
+import { createDatabase } from '@bunchline/server/database/database.ts';
+import { createPool } from '@bunchline/server/database/pool.ts';
+import { createLogger } from '@bunchline/server/logger.ts';
+
+import { createTestEnvironment } from './testEnvironment.ts';
+
+const serverDirectory = path.join(import.meta.dirname, '../../server');
+
+/** Starts Node with `args` and resolves once the process prints the URL that it listens at. */
+export async function startListeningProcess(args: string[], environment: NodeJS.ProcessEnv = {}) {
+  const child = spawn(process.execPath, args, {
+    env: environment,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface({ input: child.stdout }).on('line', (line) => {
+      if (process.env.PRINT_SERVER_LOG) {
+        console.error(line);
+      }
+      const match = line.match(/listening at (http:\/\/[\d.:]+)/);
+      if (match) {
+        resolve(match[1]);
+      }
+    });
+    exited.then(([code]) => reject(new Error(`${args.at(-1)} exited with code ${code}`)), reject);
+  });
+
+  return {
+    url,
+    pid: child.pid,
+    /** Sends `signal` and resolves once the process has exited. */
+    async kill(signal: NodeJS.Signals = 'SIGKILL') {
+      child.kill(signal);
+      const [exitCode] = await exited;
+      return { exitCode };
+    },
+  };
+}
+
+/** Builds the production server, to run any number of its processes on one temporary database. */
+export async function createServerCluster() {
+  await promisify(execFile)('npm', ['run', 'build'], { cwd: serverDirectory });
+  const { variables, remove } = await createTestEnvironment();
+  const pool = createPool({ config: parseConfig(variables), logger: createLogger('silent') }, 1);
+  const database = createDatabase(pool);
+  const instances: ListeningProcess[] = [];
+
+  return {
+    database,
+    databaseUrl: variables.DATABASE_URL,
+    async startInstance(environment: NodeJS.ProcessEnv = {}) {
+      const entryPath = path.join(serverDirectory, 'dist/main.js');
+      const instance = await startListeningProcess([entryPath], { ...variables, ...environment });
+      instances.push(instance);
+      return instance;
+    },
+    async stop() {
+      await Promise.all(instances.map((instance) => instance.kill()));
+      await database.destroy();
+      await remove();
+    },
+  };
+}
+
+export type ListeningProcess = Awaited<ReturnType<typeof startListeningProcess>>;
