@@ -1,0 +1,124 @@
+// The package root would bundle every weight.
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { DashPathEffect, Group, LinearGradient, useFont, vec } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import {
+  Area,
+  CartesianChart,
+  Line,
+  Scatter,
+  type ChartBounds,
+  type PointsArray,
+} from 'victory-native';
+
+import { applyOpacity } from '#mobile/constants/theme.ts';
+import { SPACING, TYPOGRAPHY } from '#mobile/constants/tokens.ts';
+import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
+
+import type { ChartSeries } from './series.ts';
+
+const DEFAULT_TICK_COUNT = 4;
+const DASH_INTERVALS = [4, 6];
+
+/** Converts a value to a distance from the canvas's left or top edge. */
+interface Scale {
+  (value: number): number;
+  invert: (offset: number) => number;
+  range: () => number[];
+}
+
+export type ChartScales = Record<'x' | 'y', Scale>;
+
+interface ChartCanvasProps {
+  xValues: readonly number[];
+  series: readonly ChartSeries[];
+  xTicks: number[] | undefined;
+  minY: number | undefined;
+  formatXTick: (x: number) => string;
+  formatYTick: (y: number) => string;
+  onScalesChange: (scales: ChartScales) => void;
+}
+
+interface SeriesPathsProps {
+  series: ChartSeries;
+  points: PointsArray;
+  bounds: ChartBounds;
+}
+
+function SeriesPaths({ series, points, bounds }: SeriesPathsProps): ReactNode {
+  const { color, variant, hasPoints } = series;
+  return (
+    <Group>
+      {variant === 'area' && (
+        <Area points={points} y0={bounds.bottom}>
+          <LinearGradient
+            start={vec(0, bounds.top)}
+            end={vec(0, bounds.bottom)}
+            colors={[applyOpacity(color, 0.3), applyOpacity(color, 0.03)]}
+          />
+        </Area>
+      )}
+      <Line points={points} color={color} strokeWidth={2} strokeCap="round" strokeJoin="round">
+        {variant === 'dashed' && <DashPathEffect intervals={DASH_INTERVALS} />}
+      </Line>
+      {hasPoints && <Scatter points={points} radius={3} color={color} />}
+    </Group>
+  );
+}
+
+export function ChartCanvas({
+  xValues,
+  series,
+  xTicks,
+  minY,
+  formatXTick,
+  formatYTick,
+  onScalesChange,
+}: ChartCanvasProps): ReactNode {
+  const { colors } = useTheme();
+  const font = useFont(Inter_500Medium, TYPOGRAPHY.tabLabel.fontSize);
+  const labelStyle = { font, labelColor: colors.onSurfaceTertiary, labelOffset: SPACING.xs };
+  const rows = xValues.map((x, index): { x: number; [key: `y${number}`]: number | null } => ({
+    ...Object.fromEntries(
+      series.map(({ values }, seriesIndex) => [`y${seriesIndex}`, values[index] ?? null]),
+    ),
+    x,
+  }));
+
+  return (
+    <CartesianChart
+      data={rows}
+      xKey="x"
+      yKeys={series.map((_, seriesIndex) => `y${seriesIndex}` as const)}
+      domain={minY === undefined ? undefined : { y: [minY] }}
+      domainPadding={{ left: SPACING.xs, right: SPACING.xs, top: SPACING.md, bottom: SPACING.xs }}
+      xAxis={{
+        ...labelStyle,
+        lineWidth: 0,
+        tickValues: xTicks,
+        tickCount: xTicks?.length ?? DEFAULT_TICK_COUNT,
+        formatXLabel: formatXTick,
+      }}
+      yAxis={[
+        {
+          ...labelStyle,
+          lineColor: colors.outline,
+          tickCount: DEFAULT_TICK_COUNT,
+          formatYLabel: (y) => (y === null ? '' : formatYTick(y)),
+        },
+      ]}
+      onScaleChange={(x, y) => onScalesChange({ x, y })}
+    >
+      {({ points, chartBounds }) =>
+        series.map((item, seriesIndex) => (
+          <SeriesPaths
+            key={item.label}
+            series={item}
+            points={points[`y${seriesIndex}`] ?? []}
+            bounds={chartBounds}
+          />
+        ))
+      }
+    </CartesianChart>
+  );
+}

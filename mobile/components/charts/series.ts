@@ -1,0 +1,23 @@
+export interface ChartSeries {
+  label: string;
+  color: string;
+  /** One value per x value, in the unit that is shown. Null is a gap. */
+  values: readonly (number | null)[];
+  variant?: 'line' | 'area' | 'dashed';
+  /** Marks each value with a dot. */
+  hasPoints?: boolean;
+}
+
+/** Returns null for an empty list. */
+export function findNearestIndex(values: readonly number[], target: number): number | null {
+  let nearestIndex = null;
+  let nearestDistance = Infinity;
+  for (const [index, value] of values.entries()) {
+    const distance = Math.abs(value - target);
+    if (distance < nearestDistance) {
+      nearestIndex = index;
+      nearestDistance = distance;
+    }
+  }
+  return nearestIndex;
+}
