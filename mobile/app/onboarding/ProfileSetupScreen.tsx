@@ -1,10 +1,39 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LargeHeader } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
+import { StepTitle } from '#mobile/components/onboarding/StepTitle.tsx';
+import {
+  DisplayNameField,
+  TrainingFields,
+  WeeklyHoursField,
+} from '#mobile/components/profile/ProfileFields.tsx';
+import { ProfileSaveFailure } from '#mobile/components/profile/ProfileSaveFailure.tsx';
+import { UnitsControl } from '#mobile/components/profile/PreferenceControls.tsx';
+import { Button } from '#mobile/components/ui/Button.tsx';
+import { useProfileForm } from '#mobile/lib/hooks/useProfileForm.ts';
 
+/** The root navigator leaves this screen as soon as the user has a name. */
 export function ProfileSetupScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen header={<LargeHeader title={t('appName')} />} />;
+  const { t } = useTranslation(['onboarding', 'common']);
+  const { control, isSubmitting, saveProfile } = useProfileForm();
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('common:actions.continue')}
+          size="large"
+          isLoading={isSubmitting}
+          onPress={saveProfile}
+        />
+      }
+    >
+      <StepTitle title={t('profile.title')} intro={t('profile.intro')} />
+      <ProfileSaveFailure />
+      <DisplayNameField control={control} />
+      <UnitsControl />
+      <TrainingFields control={control} />
+      <WeeklyHoursField control={control} />
+    </Screen>
+  );
 }

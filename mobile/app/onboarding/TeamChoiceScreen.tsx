@@ -1,10 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { LargeHeader } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
+import { BrandBanner } from '#mobile/components/onboarding/BrandBanner.tsx';
+import { ChoiceCard } from '#mobile/components/onboarding/ChoiceCard.tsx';
+import { StepTitle } from '#mobile/components/onboarding/StepTitle.tsx';
+import { Button } from '#mobile/components/ui/Button.tsx';
+import { Text } from '#mobile/components/ui/Text.tsx';
+import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
+import { useSignOut } from '#mobile/lib/hooks/useSignOut.ts';
 
 export function TeamChoiceScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <Screen header={<LargeHeader title={t('appName')} />} />;
+  const { t } = useTranslation(['onboarding', 'auth']);
+  const navigation = useNavigation();
+  const { email } = useCurrentUser();
+  const { confirmSignOut } = useSignOut();
+  return (
+    <Screen>
+      <BrandBanner />
+      <StepTitle title={t('choice.title')} intro={t('choice.intro')} />
+      <ChoiceCard
+        icon="people"
+        title={t('join.title')}
+        summary={t('join.summary')}
+        onPress={() => navigation.navigate('JoinTeam')}
+      />
+      <ChoiceCard
+        icon="flag"
+        title={t('create.title')}
+        summary={t('create.summary')}
+        onPress={() => navigation.navigate('CreateTeam')}
+      />
+      <View>
+        <Text variant="caption" color="onSurfaceTertiary" align="center">
+          {t('choice.signedInAs', { email })}
+        </Text>
+        <Button label={t('auth:signOut.action')} variant="text" onPress={confirmSignOut} />
+      </View>
+    </Screen>
+  );
 }

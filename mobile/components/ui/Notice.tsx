@@ -23,7 +23,19 @@ interface NoticeProps {
   tone?: keyof typeof STATUS_ICONS;
   icon?: IconName;
   action?: ButtonAction;
+  /** Shown after `action`. */
+  secondaryAction?: ButtonAction;
   style?: StyleProp<ViewStyle>;
+}
+
+function NoticeButton({ label, onPress, color }: ButtonAction & { color: string }): ReactNode {
+  return (
+    <Touchable feedback="fade" onPress={() => onPress()} style={styles.button}>
+      <Text variant="label" style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
 }
 
 /** An inline message that stays as long as its cause does. */
@@ -33,6 +45,7 @@ export function Notice({
   tone = 'info',
   icon,
   action,
+  secondaryAction,
   style,
 }: NoticeProps): ReactNode {
   const { container, content } = useTheme().tones[tone];
@@ -45,11 +58,10 @@ export function Notice({
           <Text variant="bodySmall">{message}</Text>
         </View>
         {action && (
-          <Touchable feedback="fade" onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="label" style={{ color: content }}>
-              {action.label}
-            </Text>
-          </Touchable>
+          <View style={styles.actions}>
+            <NoticeButton {...action} color={content} />
+            {secondaryAction && <NoticeButton {...secondaryAction} color={content} />}
+          </View>
         )}
       </View>
     </View>
@@ -65,5 +77,11 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   body: { flex: 1, justifyContent: 'center' },
-  action: { justifyContent: 'center', minHeight: SIZES.touchTarget, marginBottom: -SPACING.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    marginBottom: -SPACING.md,
+  },
+  button: { justifyContent: 'center', minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget },
 });

@@ -8,7 +8,7 @@ import { SelectionIndicator } from './SelectionIndicator.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   /** Names the choice for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];

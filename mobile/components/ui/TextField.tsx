@@ -1,18 +1,19 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import {
   type StyleProp,
+  StyleSheet,
   type TextInput,
   type TextInputProps,
   View,
   type ViewStyle,
 } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '#mobile/constants/tokens.ts';
-import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
+import { SIZES, SPACING } from '#mobile/constants/tokens.ts';
 
 import { FieldError } from './FieldError.tsx';
 import { Text } from './Text.tsx';
 import { ThemedTextInput } from './ThemedTextInput.tsx';
+import { useFieldFrameStyle } from './useFieldFrameStyle.ts';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -35,16 +36,14 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const frameStyle = useFieldFrameStyle({ isFocused, isInvalid: error !== undefined });
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant="label" color="onSurfaceVariant">
         {label}
       </Text>
-      <View
-        style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}
-      >
+      <View style={[frameStyle, styles.box]}>
         <ThemedTextInput
           aria-label={label}
           accessibilityHint={error ?? unit}
@@ -75,20 +74,9 @@ export function TextField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.fieldOutline,
-    borderRadius: RADII.md,
-    borderCurve: 'continuous',
-    backgroundColor: colors.fieldContainer,
-  },
-  // A shadow thickens the border without moving the content.
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  box: { flexDirection: 'row', alignItems: 'center' },
   input: { flex: 1, minHeight: SIZES.field, paddingHorizontal: SPACING.lg },
   multilineInput: {
     minHeight: 2 * SIZES.field,
@@ -97,4 +85,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     textAlignVertical: 'top',
   },
   unit: { paddingRight: SPACING.lg },
-}));
+});

@@ -37,18 +37,25 @@ export function useMembers(): UseQueryResult<Member[]> {
   });
 }
 
-/** Stays pending until the team and the user's own membership show the change. */
+/** Returns a function that fetches the user's membership, the team and its members again. */
+export function useRefreshTeam(): () => Promise<void> {
+  const { profile, queryClient } = useAccount();
+  return async () => {
+    // The user comes first, because a user who has left can no longer fetch the team.
+    await profile.refreshUser();
+    await queryClient.invalidateQueries({ queryKey: ['team'] });
+  };
+}
+
+/** Stays pending until the cached data shows the change. */
 function useTeamMutation<Variables>(
   sendRequest: (api: ApiClient, variables: Variables) => Promise<void>,
 ): TeamMutation<Variables> {
-  const { api, profile, queryClient } = useAccount();
+  const { api } = useAccount();
+  const refreshTeam = useRefreshTeam();
   return useMutation({
     mutationFn: (variables: Variables) => sendRequest(api, variables),
-    // The user comes first, because a user who has left can no longer fetch the team.
-    async onSuccess() {
-      await profile.refreshUser();
-      await queryClient.invalidateQueries({ queryKey: ['team'] });
-    },
+    onSuccess: refreshTeam,
   });
 }
 

@@ -13,6 +13,7 @@ import { getCaller, getTeamCaller } from '#server/access/httpAccess.ts';
 import type { ServerContext } from '#server/context.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
 
+import { renderInvitePage } from './invitePage.ts';
 import { getTeam, listMembers } from './queries.ts';
 import { changeRole, createTeam, joinTeam, regenerateInviteCode, removeMember } from './service.ts';
 
@@ -37,6 +38,14 @@ export function registerTeamEndpoints(server: HttpServer, context: ServerContext
       reply
         .status(201)
         .send(await joinTeam(context, getCaller(request).userId, request.body.inviteCode)),
+  );
+
+  // The code is not looked up, so the page reveals nothing about any team.
+  server.get(
+    '/join/:inviteCode',
+    { config: { access: 'public' }, schema: { params: joinTeamRequestSchema } },
+    (request, reply) =>
+      reply.type('text/html; charset=utf-8').send(renderInvitePage(request.params.inviteCode)),
   );
 
   server.get(

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '#mobile/components/layout/Header.tsx';
+import { Screen } from '#mobile/components/layout/Screen.tsx';
+import { ThemeControl, UnitsControl } from '#mobile/components/profile/PreferenceControls.tsx';
+import { ProfileSaveFailure } from '#mobile/components/profile/ProfileSaveFailure.tsx';
+import { Card } from '#mobile/components/ui/Card.tsx';
+import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
+import { ListRow } from '#mobile/components/ui/ListRow.tsx';
+import { Text } from '#mobile/components/ui/Text.tsx';
+import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
+import { useServices } from '#mobile/lib/hooks/useServices.ts';
+import { useSignOut } from '#mobile/lib/hooks/useSignOut.ts';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation(['settings', 'auth', 'notifications']);
+  const navigation = useNavigation();
+  const { appVersion } = useServices();
+  const { email } = useCurrentUser();
+  const { confirmSignOut, confirmSignOutOtherDevices } = useSignOut();
+
+  return (
+    <Screen header={<Header title={t('title')} />}>
+      <ProfileSaveFailure />
+      <ListGroup>
+        <ListRow
+          icon="person-outline"
+          title={t('profile.edit')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <ListRow
+          icon="notifications-outline"
+          title={t('notifications:title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      </ListGroup>
+      <Card>
+        <UnitsControl />
+        <ThemeControl />
+      </Card>
+      <ListGroup title={t('account.title')}>
+        <ListRow icon="mail-outline" title={t('account.email')} subtitle={email} />
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('auth:signOutOthers.action')}
+          accessory="none"
+          onPress={confirmSignOutOtherDevices}
+        />
+        <ListRow
+          icon="log-out-outline"
+          title={t('auth:signOut.action')}
+          isDestructive
+          onPress={confirmSignOut}
+        />
+      </ListGroup>
+      <Text variant="caption" color="onSurfaceTertiary" align="center">
+        {t('version', { version: appVersion })}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  captureScreen,
+  getButton,
+  openPreview,
+  openPreviewAs,
+  openTab,
+  previewServer,
+  test,
+} from '#test/support/browser/fixtures.ts';
+
+test('Sign-in and onboarding', async ({ page }, { project }) => {
+  const email = `${project.name}@example.test`;
+  await openPreview(page);
+  await getButton(page, 'Email me a code').waitFor();
+  await captureScreen(page, 'onboarding-sign-in');
+
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await getButton(page, 'Email me a code').click();
+  await page.getByLabel('Sign-in code').fill('482');
+  await captureScreen(page, 'onboarding-sign-in-code');
+
+  await page.getByLabel('Sign-in code').fill(await previewServer.getSignInCode(email));
+  await getButton(page, /Join a team/).waitFor();
+  await captureScreen(page, 'onboarding-team-choice');
+
+  await getButton(page, /Join a team/).click();
+  await page.getByLabel('Invite code').fill('ABCD-2345');
+  await getButton(page, 'Join team').click();
+  await page.getByText('No team has that code').waitFor();
+  await captureScreen(page, 'onboarding-join-team');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /Create a team/).click();
+  await page.getByLabel('Team name').fill('Vélo Club des Grimpeurs du Dimanche');
+  await captureScreen(page, 'onboarding-create-team');
+
+  await getButton(page, 'Create team').click();
+  await page.getByLabel('Name', { exact: true }).fill('Annemiek van Vleuten-Featherstonehaugh');
+  await captureScreen(page, 'onboarding-profile-setup');
+
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Share invite').waitFor();
+  await captureScreen(page, 'onboarding-new-team');
+});
+
+test('Profile, settings and team', async ({ page }) => {
+  await openPreviewAs(page, 'admin');
+  await openTab(page, 'Profile');
+  await getButton(page, /^Team.*members/).waitFor();
+  await captureScreen(page, 'account-profile');
+
+  await getButton(page, /^Team/).click();
+  await captureScreen(page, 'account-team');
+
+  await getButton(page, /Tomás Ferreira/).click();
+  await captureScreen(page, 'account-team-member');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'account-settings');
+
+  await getButton(page, 'Edit profile').click();
+  await page.getByLabel('FTP', { exact: true }).fill('900');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'account-edit-profile');
+});
