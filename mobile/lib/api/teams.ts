@@ -30,7 +30,7 @@ export function fetchTeam(api: ApiClient, teamId: string): Promise<Team> {
 }
 
 export function regenerateInviteCode(api: ApiClient, teamId: string): Promise<void> {
-  return api.sendRequest(`/teams/${teamId}/invite-code`, { method: 'POST' });
+  return api.sendRequest(`/teams/${teamId}/invite-code`, { method: 'POST', data: {} });
 }
 
 export async function fetchMembers(api: ApiClient, teamId: string): Promise<Member[]> {
