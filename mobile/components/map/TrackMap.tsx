@@ -75,7 +75,11 @@ export function TrackMap({
     : fitContent([...route, ...track, markers.map(({ position }) => position)].flat(), viewport);
 
   return (
-    <View style={[styles.map, style]} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View
+      testID="map"
+      style={[styles.map, style]}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       {camera && (
         <View
           accessible

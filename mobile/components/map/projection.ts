@@ -1,3 +1,4 @@
+import { clamp } from 'react-native-reanimated';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import {
@@ -27,10 +28,6 @@ export const ZOOM_RANGE = { min: 1, max: 18 };
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 const MAX_LATITUDE = 85;
 
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 function getWorldSize(zoom: number): number {
   return WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom;
 }
@@ -41,7 +38,7 @@ function wrapLongitude(lon: number): number {
 
 /** The distance south of the equator, as a fraction of the world's size. */
 function getMercatorY(lat: number): number {
-  const latitudeRadians = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
+  const latitudeRadians = clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return -Math.asinh(Math.tan(latitudeRadians)) / (2 * Math.PI);
 }
 
@@ -65,7 +62,7 @@ export function unprojectPoint({ x, y }: Point, { center, zoom }: MapCamera): Po
 }
 
 export function getMetresPerPoint({ center, zoom }: MapCamera): number {
-  const latitudeRadians = clampValue(center.lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
+  const latitudeRadians = clamp(center.lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return (2 * Math.PI * EARTH_RADIUS_M * Math.cos(latitudeRadians)) / getWorldSize(zoom);
 }
 

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
 
 import type { MapCamera } from '#mobile/lib/native/map.tsx';
 
-import { clampValue, unprojectPoint, ZOOM_RANGE } from './projection.ts';
+import { unprojectPoint, ZOOM_RANGE } from './projection.ts';
 
 export interface PanelCameraOptions {
   automaticCamera: MapCamera;
@@ -45,7 +46,7 @@ export function usePanelCamera({
     .onChange(({ scaleChange }) =>
       setManualCamera((current) => ({
         ...current,
-        zoom: clampValue(current.zoom + Math.log2(scaleChange), ZOOM_RANGE.min, ZOOM_RANGE.max),
+        zoom: clamp(current.zoom + Math.log2(scaleChange), ZOOM_RANGE.min, ZOOM_RANGE.max),
       })),
     );
   return { camera, gesture: Gesture.Simultaneous(pan, pinch) };

@@ -101,7 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: RADII.md,
-    backgroundColor: colors.surfaceContainerHigh,
+    backgroundColor: colors.surfaceContainerLow,
   },
   failure: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
   upload: {

@@ -5,9 +5,11 @@ import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
+  setIsAudioActiveAsync,
   type RecordingOptions,
 } from 'expo-audio';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 interface RecordingStatus {
   /** False once a call or another app has taken the microphone. */
@@ -72,6 +74,11 @@ async function startRecording(maxDurationS: number): Promise<AudioRecording> {
   async function releaseRecorder(): Promise<void> {
     recorder.release();
     await setAudioMode(false);
+    // Lets the rider's music resume. On Android the same call would disable all playback.
+    if (Platform.OS === 'ios') {
+      // It rejects while speech is playing, which must not cost the recording.
+      await setIsAudioActiveAsync(false).catch(() => undefined);
+    }
   }
 
   async function stop(): Promise<string> {
