@@ -7,12 +7,12 @@ import type { Environment } from '@bunchline/mobile/config/environment.ts';
 import type { NativeAdapters } from '@bunchline/mobile/lib/native/index.ts';
 import { createAppServices } from '@bunchline/mobile/lib/services/appServices.ts';
 import { ThemeProvider } from '@bunchline/mobile/providers/ThemeProvider.tsx';
-import { generateRide } from '#dev/simulation/generateRide.ts';
-import { createRidePlayer } from '#dev/simulation/ridePlayer.ts';
 
 import { DevMenu } from './DevMenu.tsx';
+import { createDefaultPlayer, followRecording } from './rideSimulation.ts';
 import { createSimulatedBluetooth } from './simulatedBluetooth.ts';
 import { createSimulatedLocation } from './simulatedLocation.ts';
+import { SimulationControls } from './SimulationControls.tsx';
 import { TestLoginPicker } from './TestLoginPicker.tsx';
 
 /** The adapters that the phone or browser supplies. GPS and sensors are simulated on both. */
@@ -24,13 +24,14 @@ export function createDevRoot(
   hostAdapters: HostAdapters,
   overlay?: ReactNode,
 ): ComponentType {
-  const player = createRidePlayer(generateRide({ seed: 1 }));
+  const player = createDefaultPlayer();
   const native = {
     ...hostAdapters,
     bluetooth: createSimulatedBluetooth(player),
     location: createSimulatedLocation(player),
   };
   const services = createAppServices({ apiUrl, appVersion, clock: player.clock, native });
+  const simulationSettings = followRecording(player, services);
 
   return function DevRoot() {
     const themePreference = useStore(services.preferences, (preferences) => preferences.theme);
@@ -39,7 +40,12 @@ export function createDevRoot(
         <App services={services} />
         <ThemeProvider preference={themePreference}>
           <DevMenu>
-            {(closeMenu) => <TestLoginPicker services={services} onSignedIn={closeMenu} />}
+            {(closeMenu) => (
+              <>
+                <TestLoginPicker services={services} onSignedIn={closeMenu} />
+                <SimulationControls player={player} settings={simulationSettings} />
+              </>
+            )}
           </DevMenu>
           {overlay}
         </ThemeProvider>

@@ -1,7 +1,8 @@
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@bunchline/core/geo/haversine.ts';
+
 import { createRandom, type Random } from './random.ts';
 
 export const COURSE_STEP_M = 10;
-export const METRES_PER_DEGREE = 111_195.08;
 
 const DEFAULT_START = { lat: 45.8992, lon: 6.1294, ele: 450 };
 const JUNCTION_COUNT = 7;
@@ -100,7 +101,7 @@ export function generateCourse(options: CourseOptions): CoursePoint[] {
     );
 
   const [startX, startY] = vertices[0] ?? [0, 0];
-  const metresPerLonDegree = METRES_PER_DEGREE * Math.cos((start.lat * Math.PI) / 180);
+  const metresPerLonDegree = METRES_PER_DEGREE * Math.cos(start.lat * RADIANS_PER_DEGREE);
   const baseEle = start.ele - getHeightM(0);
   return vertices.map(([x, y], index) => ({
     lat: start.lat + (y - startY) / METRES_PER_DEGREE,

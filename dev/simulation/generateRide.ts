@@ -1,11 +1,11 @@
 import type { RideSample } from '@bunchline/core/contract/rides.ts';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@bunchline/core/geo/haversine.ts';
 
 import {
   COURSE_STEP_M,
   type CourseOptions,
   type CoursePoint,
   generateCourse,
-  METRES_PER_DEGREE,
 } from './generateCourse.ts';
 import { createDriftingNoise, createRandom } from './random.ts';
 
@@ -105,7 +105,7 @@ export function generateRide(options: RideOptions): Required<RideSample>[] {
     hr = Math.min(maxHr, hr + (targetHr - hr) / 30);
 
     if (!stop?.isPause) {
-      const metresPerLonDegree = METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+      const metresPerLonDegree = METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
       samples.push({
         t,
         lat: roundTo(lat + getNorthNoiseM() / METRES_PER_DEGREE, 1e7),

@@ -21,8 +21,10 @@ export interface RidePlayer {
   setSamples: (samples: RideSample[]) => void;
   setSpeed: (speed: number) => void;
   setMode: (mode: RiderMode) => void;
-  /** Continues from second `t`, with `clock` at `timeMs` or at the system time if that is later. */
-  seekTo: (t: number, timeMs: number) => void;
+  /** Continues from the sample at `t`. */
+  seekTo: (t: number) => void;
+  /** Does nothing if `clock` has passed `timeMs`: it never runs backwards. */
+  advanceClockTo: (timeMs: number) => void;
 }
 
 export function createRidePlayer(initialSamples: RideSample[]): RidePlayer {
@@ -38,7 +40,7 @@ export function createRidePlayer(initialSamples: RideSample[]): RidePlayer {
 
   const getTimeMs = (): number => Date.now() + clockOffsetMs;
 
-  function moveClockTo(timeMs: number): void {
+  function advanceClockTo(timeMs: number): void {
     clockOffsetMs = Math.max(clockOffsetMs, timeMs - Date.now());
   }
 
@@ -62,11 +64,11 @@ export function createRidePlayer(initialSamples: RideSample[]): RidePlayer {
     const endMs = getTimeMs() + (isSpedUp ? (speed - 1) * TICK_INTERVAL_MS : 0);
     nextFrameMs = Math.max(nextFrameMs, getTimeMs() - MAX_FRAME_DELAY_MS);
     for (; nextFrameMs <= endMs; nextFrameMs += 1000) {
-      moveClockTo(nextFrameMs);
+      advanceClockTo(nextFrameMs);
       const sample = readNextSample();
       listeners.forEach((listener) => listener(sample, nextFrameMs));
     }
-    moveClockTo(endMs);
+    advanceClockTo(endMs);
   }
 
   return {
@@ -94,10 +96,10 @@ export function createRidePlayer(initialSamples: RideSample[]): RidePlayer {
     setMode(newMode) {
       mode = newMode;
     },
-    seekTo(t, timeMs) {
+    advanceClockTo,
+    seekTo(t) {
       nextT = t;
       sampleIndex = 0;
-      clockOffsetMs = Math.max(0, timeMs - Date.now());
       // Half a second in, so that timer jitter cannot move a frame into the neighbouring second.
       nextFrameMs = getTimeMs() + 500;
     },

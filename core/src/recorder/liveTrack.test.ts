@@ -2,7 +2,13 @@ import { expect, it } from 'vitest';
 
 import { buildFix } from '@bunchline/test/builders/recording.ts';
 
-import { getLiveTrack } from './liveTrack.ts';
+import { LiveTrack } from './liveTrack.ts';
+
+function getLiveTrack(positions) {
+  const track = new LiveTrack();
+  positions.forEach((position) => track.addPosition(position));
+  return track.getSegments();
+}
 
 function buildPositions(count, startM = 0) {
   return Array.from({ length: count }, (_, index) => buildFix(0, startM + index * 10));
@@ -30,4 +36,26 @@ it('draws no line where the rider was carried during a pause', () => {
   const positions = [...buildPositions(10), ...buildPositions(10, 5000)];
 
   expect(getLiveTrack(positions).map((segment) => segment.length)).toEqual([10, 10]);
+});
+
+it('stays within 2,000 points while it grows', () => {
+  const track = new LiveTrack();
+  const pointCounts = buildPositions(8000).map((position) => {
+    track.addPosition(position);
+    return track.getSegments()[0].length;
+  });
+
+  expect(Math.max(...pointCounts)).toBeLessThanOrEqual(2000);
+});
+
+it('forgets the positions that are truncated', () => {
+  const positions = buildPositions(1000);
+  const track = new LiveTrack();
+  positions.forEach((position) => track.addPosition(position));
+  track.getSegments();
+
+  track.truncateTo(100);
+  track.addPosition(positions[101]);
+
+  expect(track.getSegments()).toEqual([[...positions.slice(0, 100), positions[101]]]);
 });

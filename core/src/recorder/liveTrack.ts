@@ -1,31 +1,61 @@
 import { getDistanceM, type Position } from '#core/geo/haversine.ts';
 import { MAX_TRACK_POINT_COUNT } from '#core/geo/simplifyTrack.ts';
-import { MAX_SPEED_MS } from '#core/rides/samples.ts';
 
-/** The map follows the rider, so the last five minutes are drawn in full. */
-const RECENT_POINT_COUNT = 300;
-const MIN_GAP_M = 200;
+// The map follows the rider, so the last minutes are drawn in full.
+const MIN_RECENT_POINT_COUNT = 300;
+const MAX_RECENT_POINT_COUNT = 400;
 
-/**
- * The segments of a growing track, split where it jumps. Unlike `simplifyTrack` it visits only the
- * points that it returns, so its cost does not grow with `positions`.
- */
-export function getLiveTrack(positions: readonly Position[]): Position[][] {
-  const olderCount = positions.length - RECENT_POINT_COUNT;
-  const stride = Math.ceil(olderCount / (MAX_TRACK_POINT_COUNT - RECENT_POINT_COUNT));
-  const segments: Position[][] = [];
-  let segment: Position[] = [];
-  let index = 0;
-  let stepCount = 1;
-  for (let position = positions[0]; position; position = positions[index]) {
-    const previous = segment.at(-1);
-    if (!previous || getDistanceM(previous, position) > MIN_GAP_M + stepCount * MAX_SPEED_MS) {
-      segment = [];
-      segments.push(segment);
+/** A longer step, as across a pause or a lost signal, is drawn as a gap. */
+const MAX_STEP_M = 200;
+
+const EMPTY_HISTORY = { positionCount: 0, stride: 1, points: [] as Position[] };
+
+/** The growing track of a ride. Unlike `simplifyTrack`, its cost does not grow with its length. */
+export class LiveTrack {
+  private readonly positions: Position[] = [];
+  private segmentStartIndexes: number[] = [];
+  /** Every `stride`-th of the first `positionCount` positions. */
+  private history = EMPTY_HISTORY;
+
+  /** Returns the number of positions. */
+  addPosition(position: Position): number {
+    const previous = this.positions.at(-1);
+    if (!previous || getDistanceM(previous, position) > MAX_STEP_M) {
+      this.segmentStartIndexes.push(this.positions.length);
     }
-    segment.push(position);
-    stepCount = index < olderCount ? Math.min(stride, olderCount - index) : 1;
-    index += stepCount;
+    return this.positions.push(position);
   }
-  return segments;
+
+  truncateTo(positionCount: number): void {
+    this.positions.length = positionCount;
+    this.segmentStartIndexes = this.segmentStartIndexes.filter((index) => index < positionCount);
+    if (positionCount < this.history.positionCount) {
+      this.history = EMPTY_HISTORY;
+    }
+  }
+
+  /** At most `MAX_TRACK_POINT_COUNT` points in all. */
+  getSegments(): Position[][] {
+    if (this.positions.length - this.history.positionCount > MAX_RECENT_POINT_COUNT) {
+      this.rebuildHistory();
+    }
+    const { positionCount, stride, points } = this.history;
+    const segments = this.segmentStartIndexes.map((startIndex, segmentIndex) => {
+      const endIndex = this.segmentStartIndexes[segmentIndex + 1] ?? this.positions.length;
+      return points
+        .slice(Math.ceil(startIndex / stride), Math.ceil(endIndex / stride))
+        .concat(this.positions.slice(Math.max(startIndex, positionCount), endIndex));
+    });
+    return segments.filter((segment) => segment.length > 0);
+  }
+
+  private rebuildHistory(): void {
+    const positionCount = this.positions.length - MIN_RECENT_POINT_COUNT;
+    const stride = Math.ceil(positionCount / (MAX_TRACK_POINT_COUNT - MAX_RECENT_POINT_COUNT));
+    const points = Array.from(
+      { length: Math.ceil(positionCount / stride) },
+      (_, index) => this.positions[index * stride],
+    ).filter((position) => position !== undefined);
+    this.history = { positionCount, stride, points };
+  }
 }

@@ -16,7 +16,7 @@ import type { ReadingEvent } from '#core/sensors/readings.ts';
 import { countStandstillS, isAutoPaused } from './autoPause.ts';
 import { deriveSample } from './deriveSample.ts';
 import { type Fix, isAccurateFix } from './fix.ts';
-import { getLiveTrack } from './liveTrack.ts';
+import { LiveTrack } from './liveTrack.ts';
 import { mergeFix, mergeReadings, type Observation } from './observation.ts';
 import { endPause, getSecond, isSecondPaused, startPause, type Timeline } from './timeline.ts';
 
@@ -53,7 +53,7 @@ export class Recorder {
   private readonly observations: Map<number, Observation>;
   private readonly unstoredObservations = new Map<number, Observation>();
   private readonly samples: RideSample[] = [];
-  private readonly positions: Position[] = [];
+  private readonly track = new LiveTrack();
   private readonly checkpoints: Progress[] = [];
   private firstChangedT = Infinity;
   private progress: Progress = {
@@ -133,7 +133,7 @@ export class Recorder {
   }
 
   getTrack(): Position[][] {
-    return getLiveTrack(this.positions);
+    return this.track.getSegments();
   }
 
   getUnstoredObservations(): Observation[] {
@@ -165,7 +165,7 @@ export class Recorder {
     if (checkpoint && this.firstChangedT < this.progress.t) {
       this.progress = copyProgress(checkpoint);
       this.samples.length = checkpoint.totals.durationS;
-      this.positions.length = checkpoint.positionCount;
+      this.track.truncateTo(checkpoint.positionCount);
     }
     this.firstChangedT = Infinity;
   }
@@ -187,7 +187,7 @@ export class Recorder {
     this.samples.push(sample);
     addSampleToTotals(progress.totals, sample);
     if (hasPosition(sample)) {
-      progress.positionCount = this.positions.push(sample);
+      progress.positionCount = this.track.addPosition(sample);
     }
   }
 }

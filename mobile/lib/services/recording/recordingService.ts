@@ -46,7 +46,7 @@ export interface RecordingService {
 
 export async function loadRecordingService(
   context: AccountContext,
-  { sensors, rides }: { sensors: SensorService; rides: RideService; profile?: object },
+  { sensors, rides }: { sensors: SensorService; rides: RideService },
 ): Promise<RecordingService> {
   const { accountStorage, clock, database, lifecycle, links, native } = context;
   const settings = createPersistedStore<RecordingSettings>(accountStorage, 'recording', {

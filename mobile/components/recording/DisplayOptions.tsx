@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '#mobile/components/ui/ListRow.tsx';
+import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useRecordingSettings } from '#mobile/lib/hooks/useRecording.ts';
+
+export function DisplayOptions(): ReactNode {
+  const { t } = useTranslation('recording');
+  const { settings } = useAccount().recording;
+  const { keepsScreenAwake, forcesLightTheme } = useRecordingSettings();
+  return (
+    <>
+      <ListRow
+        title={t('options.keepAwake')}
+        subtitle={t('options.keepAwakeHint')}
+        icon="phone-portrait-outline"
+        accessory="switch"
+        isChecked={keepsScreenAwake}
+        onPress={() => settings.setState({ keepsScreenAwake: !keepsScreenAwake })}
+      />
+      <ListRow
+        title={t('options.forceLight')}
+        subtitle={t('options.forceLightHint')}
+        icon="sunny-outline"
+        accessory="switch"
+        isChecked={forcesLightTheme}
+        onPress={() => settings.setState({ forcesLightTheme: !forcesLightTheme })}
+      />
+    </>
+  );
+}

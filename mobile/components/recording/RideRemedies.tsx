@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '#mobile/components/ui/Notice.tsx';
+import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
+import { useLocationRequests } from '#mobile/lib/hooks/useLocationRequests.ts';
+import {
+  useHasBatteryOptimization,
+  useLocationAccess,
+} from '#mobile/lib/hooks/useRideReadiness.ts';
+import type { en } from '#mobile/locales/en/index.ts';
+
+interface RemedyProps {
+  name: keyof typeof en.recording.remedies;
+  onApply: () => Promise<void>;
+}
+
+function Remedy({ name, onApply }: RemedyProps): ReactNode {
+  const { t } = useTranslation('recording');
+  const showError = useErrorToast();
+  return (
+    <Notice
+      tone={name === 'undetermined' ? 'info' : 'warning'}
+      title={t(`remedies.${name}.title`)}
+      message={t(`remedies.${name}.message`)}
+      action={{
+        label: t(`remedies.${name}.action`),
+        onPress: () => void onApply().catch(showError),
+      }}
+    />
+  );
+}
+
+export function LocationRemedy(): ReactNode {
+  const { openSettings } = useAccount().native.system;
+  const { requestMissingAccess, upgradeToAlways } = useLocationRequests();
+  const access = useLocationAccess();
+  switch (access) {
+    case null:
+    case 'always':
+      return null;
+    case 'undetermined':
+      return <Remedy name={access} onApply={requestMissingAccess} />;
+    case 'whileInUse':
+      return <Remedy name={access} onApply={upgradeToAlways} />;
+    default:
+      return <Remedy name={access} onApply={openSettings} />;
+  }
+}
+
+export function BatteryRemedy(): ReactNode {
+  const { openBatteryOptimizationSettings } = useAccount().native.notifications;
+  const isOptimized = useHasBatteryOptimization();
+  return (
+    isOptimized && <Remedy name="batteryOptimization" onApply={openBatteryOptimizationSettings} />
+  );
+}

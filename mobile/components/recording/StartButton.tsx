@@ -1,0 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#mobile/components/ui/Button.tsx';
+import { useToast } from '#mobile/components/ui/Toast.tsx';
+import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
+import { useLocationRequests } from '#mobile/lib/hooks/useLocationRequests.ts';
+
+/** Asks for location first, and starts the ride whatever the answer. */
+export function StartButton(): ReactNode {
+  const { t } = useTranslation('recording');
+  const { recording, reportError } = useAccount();
+  const { requestMissingAccess } = useLocationRequests();
+  const { showToast } = useToast();
+
+  async function startRide(): Promise<void> {
+    if (!recording.settings.getState().isIndoor) {
+      const previousAccess = recording.locationAccess.getState();
+      await requestMissingAccess().catch(reportError);
+      // On later rides the panel has shown this warning before Start.
+      if (previousAccess !== 'whileInUse' && recording.locationAccess.getState() === 'whileInUse') {
+        showToast(t('remedies.whileInUse.title'), 'info');
+      }
+    }
+    await recording.startRide();
+  }
+
+  const start = useMutation({
+    mutationFn: startRide,
+    networkMode: 'always',
+    onError: useErrorToast(),
+  });
+
+  return (
+    <Button
+      label={t('controls.start')}
+      icon="play"
+      size="ride"
+      isLoading={start.isPending}
+      onPress={start.mutate}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import {
+  captureScreen,
+  getButton,
+  openPreviewAs,
+  openTab,
+  test,
+} from '#test/support/browser/fixtures.ts';
+import {
+  holdStop,
+  pairSimulatedSensors,
+  setSimulationSpeed,
+} from '#test/support/browser/riding.ts';
+
+test('recording a ride', async ({ page }) => {
+  await openPreviewAs(page, 'rider');
+  await openTab(page, 'Ride');
+  await page.getByRole('radio', { name: 'Indoors' }).click();
+  await captureScreen(page, 'recording-indoor');
+
+  await page.getByRole('radio', { name: 'Outdoors' }).click();
+  await pairSimulatedSensors(page);
+  await page.getByText('GPS ready').waitFor();
+  await captureScreen(page, 'recording-ready');
+
+  await setSimulationSpeed(page, 60);
+  await getButton(page, 'Start').click();
+  await page.getByLabel(/^Distance: ([4-9]|\d\d)\./).waitFor({ timeout: 120_000 });
+  await setSimulationSpeed(page, 1);
+  await captureScreen(page, 'recording-tiles');
+
+  await getButton(page, 'Show map').click();
+  await getButton(page, 'Pause').click();
+  await captureScreen(page, 'recording-map');
+
+  await page.reload();
+  await page.getByRole('heading', { name: 'Your ride was interrupted' }).waitFor();
+  await captureScreen(page, 'recording-recovery');
+
+  await getButton(page, 'Resume').click();
+  await holdStop(page);
+  await captureScreen(page, 'recording-summary');
+});
