@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
+import { RideCharts } from '#mobile/components/rides/RideCharts.tsx';
 import { RideHeading } from '#mobile/components/rides/RideHeading.tsx';
 import { RideMenu } from '#mobile/components/rides/RideMenu.tsx';
 import { RideReport } from '#mobile/components/rides/RideReport.tsx';
@@ -14,6 +15,7 @@ export function RideDetailScreen({ route }: StaticScreenProps<{ rideId: string }
   const { t } = useTranslation('rides');
   const { ride, query } = useRide(route.params.rideId);
   const seriesQuery = useRideSeries(route.params.rideId);
+  const series = seriesQuery.data;
 
   return (
     <Screen
@@ -21,7 +23,17 @@ export function RideDetailScreen({ route }: StaticScreenProps<{ rideId: string }
       header={<Header title={t('detail.title')} actions={ride && <RideMenu ride={ride} />} />}
     >
       {ride ? (
-        <RideReport ride={ride} series={seriesQuery.data} heading={<RideHeading ride={ride} />} />
+        <RideReport
+          ride={ride}
+          track={series?.track ?? [ride.outline]}
+          heading={<RideHeading ride={ride} />}
+        >
+          {series ? (
+            <RideCharts ride={ride} series={series} />
+          ) : (
+            <QueryFallback query={seriesQuery} />
+          )}
+        </RideReport>
       ) : (
         <QueryFallback query={query} />
       )}

@@ -9,6 +9,7 @@ import { analyzeRide } from '@bunchline/core/rides/analyzeRide.ts';
 import { getRideSeries } from '@bunchline/core/rides/rideSeries.ts';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
+import { RideCharts } from '#mobile/components/rides/RideCharts.tsx';
 import { RideReport } from '#mobile/components/rides/RideReport.tsx';
 import { parseRideTitle, RideTitleField } from '#mobile/components/rides/RideTitleField.tsx';
 import { useRideDiscarding } from '#mobile/components/rides/useRideDiscarding.ts';
@@ -51,7 +52,11 @@ function SummaryReport({ ride }: RideProps): ReactNode {
     [samples, ftpW, maxHr, restHr],
   );
   const series = useMemo(() => getRideSeries(samples), [samples]);
-  return <RideReport ride={analysis} series={series} heading={<TitleDraftField ride={ride} />} />;
+  return (
+    <RideReport ride={analysis} track={series.track} heading={<TitleDraftField ride={ride} />}>
+      <RideCharts ride={analysis} series={series} />
+    </RideReport>
+  );
 }
 
 function SummaryActions({ ride }: RideProps): ReactNode {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,16 +8,37 @@ import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
+import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import type { LocalRide } from '#mobile/lib/services/rides/localRides.ts';
+
+import { useRideLabels } from './useRideLabels.ts';
 
 /** The header button of a saved ride, and its actions. */
 export function RideMenu({ ride }: { ride: LocalRide }): ReactNode {
   const { t } = useTranslation(['rides', 'common']);
   const navigation = useNavigation();
-  const { rides } = useAccount();
+  const { rides, files } = useAccount();
   const { showToast } = useToast();
   const requestConfirmation = useConfirmation();
+  const showError = useErrorToast();
+  const { defaultTitle } = useRideLabels(ride);
   const [isOpen, setIsOpen] = useState(false);
+
+  const exporting = useMutation({
+    mutationFn: () =>
+      files.shareDownload(`/rides/${ride.id}/gpx`, {
+        title: `${ride.localDate} ${ride.title ?? defaultTitle}`,
+        extension: 'gpx',
+      }),
+    onError: showError,
+  });
+
+  function getExportUnavailableReason(): string | undefined {
+    if (ride.outline.length === 0) {
+      return t('detail.exportNeedsTrack');
+    }
+    return ride.syncState === 'synced' ? undefined : t('detail.exportNeedsSync');
+  }
 
   function confirmDeletion(): void {
     requestConfirmation({
@@ -38,12 +60,20 @@ export function RideMenu({ ride }: { ride: LocalRide }): ReactNode {
         icon="ellipsis-horizontal"
         variant="neutral"
         label={t('common:actions.more')}
+        isLoading={exporting.isPending}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
         actions={[
+          {
+            label: t('detail.exportGpx'),
+            icon: 'share-outline',
+            description: getExportUnavailableReason(),
+            isDisabled: getExportUnavailableReason() !== undefined,
+            onPress: () => exporting.mutate(),
+          },
           {
             label: t('detail.delete'),
             icon: 'trash-outline',
