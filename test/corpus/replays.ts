@@ -1,16 +1,9 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { parseReplay } from '@bunchline/dev/simulation/parseReplay.ts';
 
-function readCorpusFile(fileName: string) {
-  const { CORPUS_DIRECTORY } = process.env;
-  if (!CORPUS_DIRECTORY) {
-    throw new Error('CORPUS_DIRECTORY must name the directory that contains expected.json');
-  }
-  return readFileSync(path.join(CORPUS_DIRECTORY, fileName));
-}
+import { readCorpusFile } from './corpusFiles.ts';
 
 interface ExpectedActivity {
   replay: string;

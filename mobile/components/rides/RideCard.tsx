@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TrackThumbnail } from '#mobile/components/map/TrackThumbnail.tsx';
-import { IconAvatar } from '#mobile/components/ui/Avatar.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { Stat } from '#mobile/components/ui/Stat.tsx';
 import { StatusPill } from '#mobile/components/ui/StatusPill.tsx';
@@ -25,11 +24,7 @@ export function RideCard({ ride }: { ride: LocalRide }): ReactNode {
   return (
     <Card onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}>
       <View style={styles.heading}>
-        {ride.outline.length > 0 ? (
-          <TrackThumbnail track={[ride.outline]} />
-        ) : (
-          <IconAvatar icon="bicycle" size="md" />
-        )}
+        <TrackThumbnail track={[ride.outline]} />
         <View style={styles.titles}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {ride.title ?? defaultTitle}

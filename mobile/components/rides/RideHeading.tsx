@@ -28,7 +28,7 @@ export function RideHeading({ ride }: { ride: LocalRide }): ReactNode {
           </Text>
         </View>
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           variant="plain"
           label={t('detail.rename')}
           onPress={() => setIsRenaming(true)}

@@ -39,19 +39,20 @@ export function TimeChartCard({
   minY,
   children,
 }: TimeChartCardProps): ReactNode {
-  const { t } = useTranslation('format');
+  const { t } = useTranslation(['rides', 'format']);
   const { colors } = useTheme();
   const { formatClock, formatDuration, formatNumber } = useFormatters();
+  const label = t('charts.legend', { unit, interval: formatDuration(intervalS) });
   return (
     <ReportCard title={title} summary={summary}>
       <LineChart
         summary={summary}
         xValues={values.map((_, index) => index * intervalS)}
-        series={[{ label: unit, color: colors[color], values, variant: 'area' }]}
+        series={[{ label, color: colors[color], values, variant: 'area' }]}
         xTicks={getTimeTicksS((values.length - 1) * intervalS)}
         formatXTick={formatDuration}
         formatX={formatClock}
-        formatY={(value) => t('measurement', { value: formatNumber(value), unit })}
+        formatY={(value) => t('format:measurement', { value: formatNumber(value), unit })}
         minY={minY}
       />
       {children}
