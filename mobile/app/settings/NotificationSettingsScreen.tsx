@@ -8,20 +8,22 @@ import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
+import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import { useNotificationPermission } from '#mobile/lib/hooks/useNotificationPermission.ts';
 
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation(['notifications', 'common']);
-  const { native, profile, reportError } = useAccount();
+  const { native, profile } = useAccount();
+  const showErrorToast = useErrorToast();
   const { email, mentionEmails } = useCurrentUser();
   const hasPermission = useNotificationPermission();
 
   function openSystemSettings(): void {
-    native.system.openSettings().catch(reportError);
+    native.system.openSettings().catch(showErrorToast);
   }
 
   function toggleMentionEmails(): void {
-    profile.updateProfile({ mentionEmails: !mentionEmails }).catch(reportError);
+    profile.updateProfile({ mentionEmails: !mentionEmails }).catch(showErrorToast);
   }
 
   return (

@@ -90,7 +90,24 @@ export async function findNotification(
   return row && toNotification(row);
 }
 
-/** The newest notifications after `cursor` from the user's current membership, oldest first. */
+export async function getLastSequenceNumber(
+  database: Database,
+  teamId: string | null,
+): Promise<number> {
+  const row = await database
+    .selectFrom('notifications')
+    .select('sequenceNumber')
+    .where('teamId', '=', teamId)
+    .orderBy('sequenceNumber', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.sequenceNumber ?? 0;
+}
+
+/**
+ * The newest notifications after `cursor` from the user's current membership, oldest first. It
+ * omits those of messages that the user has read or can no longer see.
+ */
 export async function listNotifications(
   database: Database,
   userId: string,
@@ -103,6 +120,15 @@ export async function listNotifications(
     .where('userId', '=', userId)
     .where(sql<boolean>`user_id = any(user_ids)`)
     .whereRef('createdAt', '>=', 'joinedAt')
+    .where(
+      sql<boolean>`not exists (
+        select from messages
+        join chats on chats.id = messages.chat_id
+        left join read_positions on read_positions.chat_id = chats.id and read_positions.user_id = ${userId}
+        where messages.id = source_id
+          and (messages.sequence_number <= read_sequence_number or ${userId} != all(member_ids))
+      )`,
+    )
     .where('sequenceNumber', '>', cursor)
     .orderBy('sequenceNumber', 'desc')
     .limit(MAX_LIST_LENGTH)

@@ -7,7 +7,7 @@ import type { ServerContext } from '#server/context.ts';
 import type { PushSender } from '#server/integrations/pushSender.ts';
 
 import { hasDevice } from './deviceQueries.ts';
-import { listNotifications } from './queries.ts';
+import { getLastSequenceNumber, listNotifications } from './queries.ts';
 
 /** Call it from a job. The calls start together, so that `pushSender` can batch them. */
 export async function sendNotification(
@@ -23,11 +23,13 @@ export async function getNotificationList(
   caller: Caller,
   cursor: number,
 ): Promise<NotificationList> {
+  // Read first, so that the next request includes whatever is stored between the two queries.
+  const nextCursor = await getLastSequenceNumber(database, caller.teamId);
   const items = await listNotifications(database, caller.userId, cursor);
   const hasPushGateway = config.PUSH_GATEWAY_URL !== undefined;
   return {
     items,
-    cursor: items.at(-1)?.sequenceNumber ?? cursor,
+    cursor: nextCursor,
     hasPushGateway,
     isDeviceRegistered: hasPushGateway && (await hasDevice(database, caller.sessionId)),
   };
