@@ -1,10 +1,11 @@
 import { milliseconds } from 'date-fns/milliseconds';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { enqueueNotification } from '@bunchline/server/features/notifications/jobs.ts';
 import { createPushSender } from '@bunchline/server/features/notifications/pushSender.ts';
 import { eraseMessageNotifications } from '@bunchline/server/features/notifications/queries.ts';
 import { sendNotification } from '@bunchline/server/features/notifications/service.ts';
+import { createChatTeam } from '#test/builders/chat.ts';
 import { buildNotification } from '#test/builders/notifications.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
@@ -150,6 +151,42 @@ test('a job that runs after the erasure sends nothing', async () => {
 
   expect(emitToUsers).not.toHaveBeenCalled();
   expect(await listNotifications(rider)).toEqual([]);
+});
+
+describe('a missed notification of a group message', () => {
+  async function sendGroupMessage() {
+    const { sender, reader } = await createChatTeam(server);
+    const chatId = await sender.createGroup([reader]);
+    const message = await sender.sendMessage(chatId);
+    await waitForJobs(server);
+    expect(await listNotifications(reader)).toHaveLength(1);
+    return { sender, reader, chatId, message };
+  }
+
+  test('ends when the message is read', async () => {
+    const { reader, chatId, message } = await sendGroupMessage();
+    const { sequenceNumber } = message;
+
+    await requireSuccess(reader.put(`/chats/${chatId}/read-position`, { sequenceNumber }));
+
+    expect(await listNotifications(reader)).toEqual([]);
+  });
+
+  test('ends when the message is deleted', async () => {
+    const { sender, reader, message } = await sendGroupMessage();
+
+    await requireSuccess(sender.delete(`/messages/${message.id}`));
+
+    expect(await listNotifications(reader)).toEqual([]);
+  });
+
+  test('ends when the recipient leaves the group', async () => {
+    const { reader, chatId } = await sendGroupMessage();
+
+    await requireSuccess(reader.delete(`/chats/${chatId}/members/${reader.id}`));
+
+    expect(await listNotifications(reader)).toEqual([]);
+  });
 });
 
 test('a long body is shortened without splitting an emoji', async () => {

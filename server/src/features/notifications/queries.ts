@@ -49,7 +49,7 @@ export async function insertNotification(
     from added
     where user_ids is not null
     on conflict (source_id, kind) do update
-      set user_ids = notifications.user_ids || excluded.user_ids
+      set user_ids = notifications.user_ids || excluded.user_ids, body = excluded.body
       where notifications.team_id is not null
     returning sequence_number, (select user_ids from added) as added_user_ids
   `.execute(database);
