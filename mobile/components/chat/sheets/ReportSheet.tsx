@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Message } from '@bunchline/core/contract/messages.ts';
+import {
+  MAX_REPORT_COMMENT_LENGTH,
+  REPORT_REASONS,
+  reportMessageRequestSchema,
+  type ReportMessageRequest,
+} from '@bunchline/core/contract/moderation.ts';
+import { Button } from '#mobile/components/ui/Button.tsx';
+import { FormTextField } from '#mobile/components/ui/FormTextField.tsx';
+import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
+import { ListRow } from '#mobile/components/ui/ListRow.tsx';
+import { Sheet } from '#mobile/components/ui/Sheet.tsx';
+import { Text } from '#mobile/components/ui/Text.tsx';
+import { useToast } from '#mobile/components/ui/Toast.tsx';
+import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { translateError } from '#mobile/lib/i18n/errorMessages.ts';
+
+const formSchema = reportMessageRequestSchema.required();
+
+interface ReportSheetProps {
+  /** Undefined hides the sheet. What was typed stays until a report is sent. */
+  message: Message | undefined;
+  onClose: () => void;
+}
+
+export function ReportSheet({ message, onClose }: ReportSheetProps): ReactNode {
+  const { t } = useTranslation('chat');
+  const { changeMessage } = useAccount().chat;
+  const { showToast } = useToast();
+  const { control, handleSubmit, reset, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { comment: '' },
+  });
+  const { value: selectedReason, onChange: selectReason } = useController({
+    control,
+    name: 'reason',
+  }).field;
+
+  async function queueReport(report: ReportMessageRequest): Promise<void> {
+    if (message) {
+      await changeMessage({
+        type: 'report',
+        chatId: message.chatId,
+        messageId: message.id,
+        report,
+      });
+      onClose();
+      reset();
+      showToast(t('report.queued'), 'success');
+    }
+  }
+
+  function submitForm(): void {
+    handleSubmit(queueReport)().catch((error: unknown) =>
+      setError('comment', { type: 'server', message: translateError(error) }),
+    );
+  }
+
+  return (
+    <Sheet
+      isVisible={message !== undefined}
+      title={t('report.title')}
+      footer={
+        <Button label={t('report.submit')} isDisabled={!selectedReason} onPress={submitForm} />
+      }
+      onClose={onClose}
+    >
+      <Text variant="bodySmall" color="onSurfaceVariant">
+        {t('report.disclosure')}
+      </Text>
+      <ListGroup>
+        {REPORT_REASONS.map((reason) => (
+          <ListRow
+            key={reason}
+            title={t(`report.reasons.${reason}`)}
+            accessory="radio"
+            isChecked={reason === selectedReason}
+            onPress={() => selectReason(reason)}
+          />
+        ))}
+      </ListGroup>
+      <FormTextField
+        control={control}
+        name="comment"
+        label={t('report.comment')}
+        invalidMessage={t('report.commentInvalid', { maxLength: MAX_REPORT_COMMENT_LENGTH })}
+        multiline
+      />
+    </Sheet>
+  );
+}
