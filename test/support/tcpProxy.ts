@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 
 /** Starts a loopback proxy to the host and port of `targetUrl`, whose connections a test can cut. */
 export async function startTcpProxy(targetUrl: string) {
   const target = new URL(targetUrl);
   const clientSockets = new Set<Socket>();
   let isReachable = true;
+  const mutedSockets = new WeakSet<Socket>();
 
   const server = createServer({ noDelay: true }, (client) => {
     if (!isReachable) {
@@ -19,7 +20,11 @@ export async function startTcpProxy(targetUrl: string) {
       port: Number(target.port || 5432),
       noDelay: true,
     });
-    pipeline(client, upstream, client, () => clientSockets.delete(client));
+    const replyFilter = new Transform({
+      transform: (chunk, _encoding, callback) =>
+        callback(null, mutedSockets.has(client) ? undefined : chunk),
+    });
+    pipeline(client, upstream, replyFilter, client, () => clientSockets.delete(client));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
@@ -35,6 +40,8 @@ export async function startTcpProxy(targetUrl: string) {
     /** `targetUrl` with the proxy's address. */
     url: targetUrl.replace(target.host, `127.0.0.1:${port}`),
     setReachable,
+    /** The open connections go on delivering requests, but lose every reply until they are cut. */
+    dropReplies: () => clientSockets.forEach((socket) => mutedSockets.add(socket)),
     async stop() {
       setReachable(false);
       await once(server.close(), 'close');

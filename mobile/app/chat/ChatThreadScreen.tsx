@@ -1,6 +1,6 @@
 import { useFocusEffect, type StaticScreenProps } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -46,7 +46,7 @@ function ChatThread({ chat, messageId }: { chat: StoredChat; messageId?: string 
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const { notifications } = useAccount();
+  const { notifications, media } = useAccount();
   const showError = useErrorToast();
   const thread = useThread(chat, messageId);
   const { threadWindow, rows, generation, hasOlder, hasNewer } = thread;
@@ -58,6 +58,7 @@ function ChatThread({ chat, messageId }: { chat: StoredChat; messageId?: string 
   useFocusEffect(
     useCallback(() => notifications.suppressChatNotifications(chat.id), [chat.id, notifications]),
   );
+  useEffect(() => media.player.stopPlayback, [media]);
 
   function jumpToLatest(): void {
     if (hasNewer) {

@@ -31,7 +31,7 @@ export function useChatList(): ChatListItem[] {
     .map((chat) => ({
       chat,
       latestMessage:
-        unsentMessages.findLast((message) => message.chatId === chat.id) ??
+        unsentMessages.filter((message) => message.chatId === chat.id).at(-1) ??
         (chat.lastMessage && applyChanges(chat.lastMessage)),
     }))
     .filter(

@@ -65,12 +65,13 @@ export function useResolveReport(
 ): UseMutationResult<void, Error, 'dismiss' | 'deleteMessage'> {
   const { api, queryClient } = useAccount();
   const { teamId } = useMembership();
+  const showError = useErrorToast();
   return useMutation({
     mutationFn: (resolution) =>
       resolution === 'dismiss'
         ? dismissReport(api, teamId, report.id)
         : deleteMessage(api, report.message.id),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: REPORTS_QUERY_KEY }),
-    onError: useErrorToast(),
+    onError: (error) => showError(error),
   });
 }

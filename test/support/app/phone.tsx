@@ -67,6 +67,7 @@ export async function createPhone(server: { url: string }) {
       network.setReachable(isOnline);
       native.connectivity.setOnline(isOnline);
     },
+    dropReplies: network.dropReplies,
     /** Stores the session of `user`, without the sign-in screens. */
     async storeSession(user: TestUser) {
       await getServices().session.signIn({

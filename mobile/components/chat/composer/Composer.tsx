@@ -4,10 +4,13 @@ import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { EditMessageRequest, Message } from '@bunchline/core/contract/messages.ts';
+import { AttachPhotoButton } from '#mobile/components/media/AttachPhotoButton.tsx';
+import { VoiceRecordButton } from '#mobile/components/media/VoiceRecordButton.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import type { TextDraft } from '#mobile/lib/services/chat/chatService.ts';
 import type { StoredChat } from '#mobile/lib/services/chat/replica.ts';
+import type { MediaDraft } from '#mobile/lib/services/media/mediaFiles.ts';
 
 import { ComposerBanner } from './ComposerBanner.tsx';
 import { MessageInput } from './MessageInput.tsx';
@@ -51,6 +54,11 @@ export function Composer({ chat, replyTo, onCancelReply, onQueued }: ComposerPro
     });
   }
 
+  async function sendMedia(mediaDraft: MediaDraft): Promise<void> {
+    await sendMessage({ chatId, body: '', mentions: [], replyTo, mediaDraft });
+    onQueued();
+  }
+
   return (
     <MessageInput
       inputRef={inputRef}
@@ -58,6 +66,8 @@ export function Composer({ chat, replyTo, onCancelReply, onQueued }: ComposerPro
       draft={draft}
       onChange={changeDraft}
       onSubmit={sendText}
+      leadingButton={<AttachPhotoButton onPicked={sendMedia} />}
+      idleButton={<VoiceRecordButton onRecorded={sendMedia} />}
       banner={
         replyTo && (
           <ComposerBanner

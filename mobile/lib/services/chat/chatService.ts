@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { NamedUser } from '@bunchline/core/chat/mentions.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
+import type { MediaService } from '#mobile/lib/services/media/mediaService.ts';
 import type { NotificationService } from '#mobile/lib/services/notifications/notificationService.ts';
 import { createPersistedStore } from '#mobile/lib/stores/persistedStore.ts';
 
@@ -29,6 +30,7 @@ export interface ChatService extends Blocks, ChatSync, ChatWrites, Typing {
 
 interface ChatDependencies {
   notifications: NotificationService;
+  media: MediaService;
 }
 
 /** A notification goes when its chat is read or left, or its message is deleted. */
@@ -54,9 +56,9 @@ function registerNotificationCleanup(
 
 export async function loadChatService(
   context: AccountContext,
-  { notifications }: ChatDependencies,
+  { notifications, media }: ChatDependencies,
 ): Promise<ChatService> {
-  const { database, userId, accountStorage } = context;
+  const { database, userId, accountStorage, reportError } = context;
   const blocks = createBlocks(context);
   const replica = new ChatReplica(database, userId, blocks.blockedIds.getState);
   const sync = createChatSync(context, replica);
@@ -67,14 +69,18 @@ export async function loadChatService(
   );
 
   registerNotificationCleanup(replica, notifications);
-  blocks.blockedIds.subscribe(() => void replica.publishChats().catch(context.reportError));
-  replica.addListener({ onChatRemoved: (chatId) => drafts.setState({ [chatId]: undefined }) });
+  blocks.blockedIds.subscribe(() => void replica.publishChats().catch(reportError));
+  replica.addListener({
+    onChatRemoved: (chatId) => drafts.setState({ [chatId]: undefined }),
+    onMessagesErased: (messages) =>
+      void Promise.all(messages.map(media.eraseMedia)).catch(reportError),
+  });
   await Promise.all([replica.publishChats(), drafts.hydration]);
 
   return {
     ...blocks,
     ...sync,
-    ...createChatWrites(context, replica, sync),
+    ...createChatWrites(context, replica, sync, media),
     ...createTyping(context),
     replica,
     drafts,

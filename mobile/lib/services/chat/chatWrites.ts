@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
+import type { Message } from '@bunchline/core/contract/messages.ts';
 import { sendChatChange, type ChatChange } from '#mobile/lib/api/chats.ts';
 import { emitMessage, emitReaction } from '#mobile/lib/api/chatSocket.ts';
 import { deleteMessage, editMessage } from '#mobile/lib/api/messages.ts';
 import { sendReport } from '#mobile/lib/api/moderation.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
-import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
+import type { MediaService } from '#mobile/lib/services/media/mediaService.ts';
 import type { OperationQueue } from '#mobile/lib/services/outbox/outbox.ts';
 
 import type { ChatSync } from './chatSync.ts';
@@ -41,19 +42,33 @@ export function createChatWrites(
   { api, socket, outbox, userId, reportError }: AccountContext,
   replica: ChatReplica,
   { syncChats }: ChatSync,
+  media: MediaService,
 ): ChatWrites {
   const sendQueue = outbox.registerOperation<OutgoingMessage>({
     name: 'sendMessage',
     isTeamScoped: true,
     maxAttemptCount: MAX_SEND_ATTEMPT_COUNT,
     expiresAfterMs: MESSAGE_EXPIRY_MS,
-    async send({ replyTo, ...request }) {
-      const message = await emitMessage(socket, {
-        ...request,
-        kind: 'text',
-        replyToId: replyTo?.id,
-      });
-      await replica.storeChange(message);
+    async send({ replyTo, mediaDraft, ...request }) {
+      if (mediaDraft) {
+        await media.uploadDraft(request.chatId, mediaDraft);
+      }
+      // The user may have deleted the message during its upload.
+      if (sendQueue.listEntries().some((entry) => entry.id === request.clientId)) {
+        const message = await emitMessage(socket, {
+          ...request,
+          kind: mediaDraft?.kind ?? 'text',
+          mediaId: mediaDraft?.mediaId,
+          waveform: mediaDraft?.kind === 'voice' ? mediaDraft.waveform : null,
+          replyToId: replyTo?.id,
+        });
+        await replica.storeChange(message);
+      }
+    },
+    async discard({ mediaDraft }) {
+      if (mediaDraft) {
+        await media.discardDraft(mediaDraft);
+      }
     },
   });
 
@@ -87,19 +102,30 @@ export function createChatWrites(
     },
   });
 
-  function discardEntries(isMatch: (entry: OutboxEntry) => boolean): void {
-    for (const entry of outbox.store.getState().entries.filter(isMatch)) {
-      outbox.discardEntry(entry.id).catch(reportError);
+  /** A message that is in the replica is sent, even if every acknowledgement of it was lost. */
+  async function completeSends(storedMessages: Message[]): Promise<void> {
+    const ownMessages = storedMessages.filter((message) => message.senderId === userId);
+    const sentEntries = sendQueue
+      .listEntries()
+      .filter((entry) => ownMessages.some((message) => message.clientId === entry.id));
+    for (const { id, payload } of sentEntries) {
+      await outbox.completeEntry(id);
+      if (payload.mediaDraft) {
+        await media.completeDraft(payload.mediaDraft);
+      }
+    }
+  }
+
+  async function discardWrites(chatId: string): Promise<void> {
+    const { entries } = outbox.store.getState();
+    for (const entry of entries.filter(({ queueKey }) => queueKey === getQueueKey(chatId))) {
+      await outbox.discardEntry(entry.id);
     }
   }
 
   replica.addListener({
-    // A message that the server has is sent, even if every acknowledgement of it was lost.
-    onMessagesStored(_chatId, messages) {
-      const ownMessages = messages.filter((message) => message.senderId === userId);
-      discardEntries((entry) => ownMessages.some((message) => message.clientId === entry.id));
-    },
-    onChatRemoved: (chatId) => discardEntries((entry) => entry.queueKey === getQueueKey(chatId)),
+    onMessagesStored: (_chatId, messages) => void completeSends(messages).catch(reportError),
+    onChatRemoved: (chatId) => void discardWrites(chatId).catch(reportError),
   });
 
   return {

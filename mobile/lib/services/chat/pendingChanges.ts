@@ -1,3 +1,4 @@
+import { getMediaPath } from '@bunchline/core/contract/media.ts';
 import type {
   EditMessageRequest,
   Message,
@@ -7,6 +8,7 @@ import type {
 import type { ReportMessageRequest } from '@bunchline/core/contract/moderation.ts';
 import type { Membership } from '@bunchline/core/contract/teams.ts';
 import type { ChatChange } from '#mobile/lib/api/chats.ts';
+import type { MediaDraft } from '#mobile/lib/services/media/mediaFiles.ts';
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
 
 import type { StoredChat } from './replica.ts';
@@ -15,7 +17,8 @@ export interface OutgoingMessage extends Pick<
   SendMessageRequest,
   'clientId' | 'chatId' | 'body' | 'mentions'
 > {
-  replyTo: (Quote & { id: string }) | null;
+  replyTo?: (Quote & { id: string }) | null;
+  mediaDraft?: MediaDraft;
 }
 
 export type MessageChange = { chatId: string; messageId: string } & (
@@ -60,12 +63,14 @@ export function createUnsentMessage(
   entry: OutboxEntry<OutgoingMessage>,
   senderId: string,
 ): ThreadMessage {
-  const { replyTo, ...request } = entry.payload;
+  const { replyTo = null, mediaDraft, ...request } = entry.payload;
   return {
     ...EMPTY_CONTENT,
     ...request,
     id: entry.id,
     kind: 'text',
+    ...mediaDraft,
+    mediaPath: mediaDraft ? getMediaPath(request.chatId, mediaDraft.mediaId) : null,
     senderId,
     sequenceNumber: Infinity,
     changeSequenceNumber: 0,

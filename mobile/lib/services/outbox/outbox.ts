@@ -18,6 +18,8 @@ export interface Outbox {
   sender: OutboxSender;
   registerOperation: <Payload>(operation: OutboxOperation<Payload>) => OperationQueue<Payload>;
   retryEntry: (id: string) => Promise<void>;
+  /** Removes an entry whose write is known to have reached the server. */
+  completeEntry: (id: string) => Promise<void>;
   discardEntry: (id: string) => Promise<void>;
   discardTeamEntries: () => Promise<void>;
 }
@@ -78,5 +80,13 @@ export async function loadOutbox(
     }
   }
 
-  return { store, sender, registerOperation, retryEntry, discardEntry, discardTeamEntries };
+  return {
+    store,
+    sender,
+    registerOperation,
+    retryEntry,
+    completeEntry: store.removeEntry,
+    discardEntry,
+    discardTeamEntries,
+  };
 }

@@ -1,0 +1,40 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { fillField, openTab, pressButton } from './actions.ts';
+import type { Phone } from './phone.tsx';
+
+/** Opens a chat from the Chat tab. The team channel has the team's name. */
+export async function openChat(name = 'Hill Club') {
+  await openTab('Chat');
+  await pressButton(new RegExp(`^${name}, `));
+  await screen.findByRole('button', { name: 'Chat details' });
+}
+
+export async function sendText(text: string) {
+  await fillField('Message', text);
+  await pressButton('Send');
+}
+
+export async function openMessageActions(text: string | RegExp) {
+  fireEvent(await screen.findByText(text), 'longPress');
+}
+
+export async function chooseMessageAction(text: string | RegExp, actionLabel: string) {
+  await openMessageActions(text);
+  await pressButton(actionLabel);
+}
+
+/** Finds the timestamp of an own message: "Sending", "Not sent", "Sent" or "Seen". */
+export function findDeliveryStatus(status: string) {
+  return screen.findByLabelText(new RegExp(`^[^,]+, ${status}$`));
+}
+
+export async function waitForSocket(phone: Phone) {
+  const { socket } = await phone.getAccount();
+  await waitFor(() => expect(socket.connected).toBe(true));
+}
+
+export async function waitForEmptyOutbox(phone: Phone) {
+  const { outbox } = await phone.getAccount();
+  await waitFor(() => expect(outbox.store.getState().entries).toEqual([]));
+}
