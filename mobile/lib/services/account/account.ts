@@ -48,7 +48,7 @@ export async function openAccount(
   const rides = await loadRideService(context, { profile });
   const recording = await loadRecordingService(context, { sensors, rides });
   const media = createMediaService(context);
-  const chat = await loadChatService(context, { profile, notifications });
+  const chat = await loadChatService(context, { notifications, media });
   return { ...context, profile, notifications, sensors, rides, recording, media, chat };
 }
 
