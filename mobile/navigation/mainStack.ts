@@ -1,7 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { calendarScreens } from '#mobile/app/calendar/screens.ts';
 import { chatScreens } from '#mobile/app/chat/screens.ts';
+import { performanceScreens } from '#mobile/app/performance/screens.ts';
+import { planScreens } from '#mobile/app/plans/screens.ts';
 import { rideScreens } from '#mobile/app/ride/screens.ts';
+import { routeScreens } from '#mobile/app/routes/screens.ts';
 import { sensorScreens } from '#mobile/app/sensors/screens.ts';
 import { settingsScreens } from '#mobile/app/settings/screens.ts';
 import { teamScreens } from '#mobile/app/team/screens.ts';
@@ -17,5 +21,9 @@ export const mainStack = createNativeStackNavigator({
     ...chatScreens,
     ...rideScreens,
     ...sensorScreens,
+    ...routeScreens,
+    ...calendarScreens,
+    ...performanceScreens,
+    ...planScreens,
   },
 });

@@ -1,7 +1,9 @@
 import { RequestError } from './errors.ts';
+import { rideImportTasks } from './features/rideImports/tasks.ts';
 import { rideTasks } from './features/rides/tasks.ts';
+import { routeTasks } from './features/routes/tasks.ts';
 
-const tasks = { ...rideTasks };
+const tasks = { ...rideTasks, ...routeTasks, ...rideImportTasks };
 export type Tasks = typeof tasks;
 
 export interface TaskRequest {

@@ -9,7 +9,17 @@ export const socketAuthSchema = z.object({ token: z.string() });
 export const INVALID_SESSION_CODE = 'invalid_session';
 
 /** A group of resources that change together. The app's query keys start with their topic. */
-export type Topic = 'me' | 'team' | 'chats' | 'rides' | 'moderation';
+export type Topic =
+  | 'me'
+  | 'team'
+  | 'chats'
+  | 'rides'
+  | 'moderation'
+  | 'routes'
+  | 'events'
+  | 'rideImports'
+  | 'leaderboards'
+  | 'plans';
 
 export interface ServerEvents extends ChatServerEvents, NotificationServerEvents {
   /** Tells the client to fetch the resources of these topics again. */

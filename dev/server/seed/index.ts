@@ -1,8 +1,18 @@
+import { seedChat } from './chat.ts';
 import type { SeedContext, SeedTeam } from './context.ts';
+import { seedEvents } from './events.ts';
+import { seedPlans } from './plans.ts';
 import { seedRides } from './rides.ts';
+import { seedRoutes } from './routes.ts';
 import { seedTeam } from './team.ts';
 
-const seedSteps: ((context: SeedContext, team: SeedTeam) => Promise<void>)[] = [seedRides];
+const seedSteps: ((context: SeedContext, team: SeedTeam) => Promise<void>)[] = [
+  seedRides,
+  seedChat,
+  seedRoutes,
+  seedEvents,
+  seedPlans,
+];
 
 /** Creates the demonstration team and its history through the running server. */
 export async function seedDatabase(context: SeedContext): Promise<void> {

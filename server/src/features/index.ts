@@ -6,10 +6,17 @@ import { registerAuthEndpoints } from './auth/endpoints.ts';
 import { authJobs } from './auth/jobs.ts';
 import { registerChatEndpoints } from './chat/endpoints.ts';
 import { chatJobs } from './chat/jobs.ts';
+import { registerEventEndpoints } from './events/endpoints.ts';
 import { registerHealthEndpoints } from './health/endpoints.ts';
 import { registerNotificationEndpoints } from './notifications/endpoints.ts';
 import { notificationJobs } from './notifications/jobs.ts';
+import { registerPerformanceEndpoints } from './performance/endpoints.ts';
+import { registerPlanEndpoints } from './plans/endpoints.ts';
+import { registerRideImportEndpoints } from './rideImports/endpoints.ts';
+import { rideImportJobs } from './rideImports/jobs.ts';
 import { registerRideEndpoints } from './rides/endpoints.ts';
+import { registerRouteEndpoints } from './routes/endpoints.ts';
+import { registerScoringEndpoints } from './scoring/endpoints.ts';
 import { registerTeamEndpoints } from './teams/endpoints.ts';
 import { registerUserEndpoints } from './users/endpoints.ts';
 
@@ -21,6 +28,12 @@ export function registerEndpoints(server: HttpServer, context: ServerContext): v
   registerChatEndpoints(server, context);
   registerNotificationEndpoints(server, context);
   registerRideEndpoints(server, context);
+  registerRouteEndpoints(server, context);
+  registerEventEndpoints(server, context);
+  registerPerformanceEndpoints(server, context);
+  registerScoringEndpoints(server, context);
+  registerRideImportEndpoints(server, context);
+  registerPlanEndpoints(server, context);
 }
 
-export const jobs: Job[] = [...authJobs, ...chatJobs, ...notificationJobs];
+export const jobs: Job[] = [...authJobs, ...chatJobs, ...notificationJobs, ...rideImportJobs];
