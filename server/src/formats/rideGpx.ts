@@ -1,8 +1,7 @@
 import type { RideSample } from '@bunchline/core/contract/rides.ts';
+import { escapeXmlText } from '@bunchline/core/formats/xml.ts';
 import type { Position } from '@bunchline/core/geo/haversine.ts';
 import { hasPosition, splitTimerIntervals } from '@bunchline/core/rides/samples.ts';
-
-import { escapeXmlText } from './xml.ts';
 
 export interface GpxMetadata {
   name: string;
