@@ -20,6 +20,7 @@ import scoring from './scoring.json';
 import sensors from './sensors.json';
 import settings from './settings.json';
 import team from './team.json';
+import workoutExport from './workoutExport.json';
 
 /** One namespace per area of the app. */
 export const en = {
@@ -45,4 +46,5 @@ export const en = {
   sensors,
   settings,
   team,
+  workoutExport,
 };
