@@ -1,3 +1,6 @@
+export const DAYS_PER_WEEK = 7;
+const MS_PER_DAY = 86_400_000;
+
 /** The wall-clock time of an instant in a time zone. */
 interface LocalTime {
   /** YYYY-MM-DD. */
@@ -42,4 +45,21 @@ export function getLocalDate(timeMs: number, timeZone: string): string {
 /** The YYYY-MM of a YYYY-MM-DD date. */
 export function getMonth(date: string): string {
   return date.slice(0, 7);
+}
+
+// A YYYY-MM-DD date parses as midnight in UTC, where every day has 24 hours.
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Negative if `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
+}
+
+/** The Monday on or before `date`. */
+export function getWeekStart(date: string): string {
+  const daysSinceSunday = new Date(date).getUTCDay();
+  return addDaysToDate(date, -((daysSinceSunday + 6) % DAYS_PER_WEEK));
 }

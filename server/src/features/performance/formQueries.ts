@@ -1,0 +1,67 @@
+import type { CurrentForm, FormHistory } from '@bunchline/core/contract/performance.ts';
+import { getLocalDate } from '@bunchline/core/localDate.ts';
+import { getCurrentForm, getFormHistory, getFormStartDate } from '@bunchline/core/training/form.ts';
+import type { ServerContext } from '#server/context.ts';
+import type { Database } from '#server/database/database.ts';
+
+/** UTC−12, where every date starts last. */
+const WESTERNMOST_TIME_ZONE = 'Etc/GMT+12';
+
+type Dependencies = Pick<ServerContext, 'database' | 'clock'>;
+
+/** Returns each user's total TSS by date. */
+async function listDailyTss(
+  database: Database,
+  userIds: string[],
+  startDate: string,
+): Promise<Map<string, Map<string, number>>> {
+  const rows = await database
+    .selectFrom('rides')
+    .select(({ fn }) => ['userId', 'localDate', fn.sum<number | null>('tss').as('tss')])
+    .where('userId', 'in', userIds)
+    .where('localDate', '>=', startDate)
+    .groupBy(['userId', 'localDate'])
+    .execute();
+
+  const dailyTss = new Map(userIds.map((userId) => [userId, new Map<string, number>()]));
+  for (const { userId, localDate, tss } of rows) {
+    dailyTss.get(userId)?.set(localDate, tss ?? 0);
+  }
+  return dailyTss;
+}
+
+async function listFormHistories(
+  { database, clock }: Dependencies,
+  userIds: string[],
+): Promise<(FormHistory & { userId: string })[]> {
+  if (userIds.length === 0) {
+    return [];
+  }
+  const nowMs = clock.getTimeMs();
+  const startDate = getFormStartDate(getLocalDate(nowMs, WESTERNMOST_TIME_ZONE));
+  const dailyTss = await listDailyTss(database, userIds, startDate);
+  const users = await database
+    .selectFrom('users')
+    .select(['id', 'timeZone', 'weeklyHours', 'createdAt'])
+    .where('id', 'in', userIds)
+    .execute();
+
+  return users.map(({ id, timeZone, weeklyHours, createdAt }) => ({
+    userId: id,
+    ...getFormHistory({
+      today: getLocalDate(nowMs, timeZone),
+      accountCreationDate: getLocalDate(createdAt.getTime(), timeZone),
+      weeklyHours,
+      tssByDate: dailyTss.get(id) ?? new Map(),
+    }),
+  }));
+}
+
+/** Returns today's form by user id, in two queries. The caller checks access. */
+export async function listCurrentForms(
+  dependencies: Dependencies,
+  userIds: string[],
+): Promise<Map<string, CurrentForm>> {
+  const histories = await listFormHistories(dependencies, userIds);
+  return new Map(histories.map((history) => [history.userId, getCurrentForm(history)]));
+}
