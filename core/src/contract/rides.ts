@@ -108,6 +108,13 @@ export const rideSchema = rideAnalysisSchema.extend({
   id: idSchema,
   userId: idSchema,
   status: z.literal('saved'),
+  source: z.enum(['recorded', 'imported']),
+  duplicateOfId: idSchema
+    .nullable()
+    .describe('The overlapping ride that is listed and counted instead of this one'),
+  isScored: z
+    .boolean()
+    .describe('False for an import older than the account, which earns no points or badges'),
   title: z.string().nullable().describe('Null until the rider names the ride'),
   workoutId: idSchema.nullable(),
   startedAt: instantSchema,

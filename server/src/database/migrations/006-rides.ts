@@ -12,6 +12,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table rides (
       id uuid primary key references ride_ids on delete cascade,
       user_id uuid not null references users on delete cascade,
+      source text not null check (source in ('recorded', 'imported')),
+      duplicate_of_id uuid references rides on delete cascade,
+      is_scored boolean not null,
       title text,
       workout_id uuid,
       started_at timestamptz not null,
@@ -41,6 +44,22 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       points integer not null
     );
     create index on rides (user_id, started_at, id);
+    create index on rides (user_id, local_date) where duplicate_of_id is null;
+    create index on rides (duplicate_of_id) where duplicate_of_id is not null;
+
+    create view counted_rides as select * from rides where duplicate_of_id is null;
+    create view scored_rides as select * from counted_rides where is_scored;
+
+    -- Repeats rides.power_bests, so that an all-time best is an index lookup.
+    create table power_bests (
+      ride_id uuid not null references rides on delete cascade,
+      user_id uuid not null,
+      duration_s integer not null,
+      watts integer not null,
+      started_at timestamptz not null,
+      primary key (ride_id, duration_s)
+    );
+    create index on power_bests (user_id, duration_s, watts desc, started_at);
 
     -- Holds every position, which keeps the rows of rides small and safe to show to a coach.
     create table ride_streams (

@@ -2,15 +2,28 @@ import type { JSONColumnType } from 'kysely';
 
 import type { Ride, RidePowerBest } from '@bunchline/core/contract/rides.ts';
 
+type RideColumns = Omit<Ride, 'status' | 'startedAt' | 'powerBests' | 'outline'> & {
+  startedAt: Date;
+  powerBests: JSONColumnType<RidePowerBest[]>;
+};
+
 export interface RideTables {
   /** Every id that was ever saved. One without a row in `rides` belongs to a deleted ride. */
   rideIds: {
     id: string;
     userId: string;
   };
-  rides: Omit<Ride, 'status' | 'startedAt' | 'powerBests' | 'outline'> & {
+  /** Includes duplicates. Lists and totals read one of the views below. */
+  rides: RideColumns;
+  /** A view of one row per ride that was ridden: the basis of history, form and power bests. */
+  countedRides: RideColumns;
+  /** A view of the counted rides that earn points and badges. */
+  scoredRides: RideColumns;
+  /** Includes the bests of duplicates, so join `countedRides`. */
+  powerBests: RidePowerBest & {
+    rideId: string;
+    userId: string;
     startedAt: Date;
-    powerBests: JSONColumnType<RidePowerBest[]>;
   };
   rideStreams: {
     rideId: string;

@@ -57,14 +57,18 @@ export async function insertRide(
   if (!newId) {
     return false;
   }
+  const startedAt = new Date(ride.startedAt);
   await transaction
     .insertInto('rides')
-    .values({
-      ...ride,
-      startedAt: new Date(ride.startedAt),
-      powerBests: JSON.stringify(ride.powerBests),
-    })
+    .values({ ...ride, startedAt, powerBests: JSON.stringify(ride.powerBests) })
     .execute();
+  if (ride.powerBests.length > 0) {
+    const rideColumns = { rideId: ride.id, userId: ride.userId, startedAt };
+    await transaction
+      .insertInto('powerBests')
+      .values(ride.powerBests.map((best) => ({ ...best, ...rideColumns })))
+      .execute();
+  }
   await transaction
     .insertInto('rideStreams')
     .values({ rideId: ride.id, outline: JSON.stringify(outline), stream })

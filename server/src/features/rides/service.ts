@@ -2,6 +2,7 @@ import type { Ride, RideSeries } from '@bunchline/core/contract/rides.ts';
 import type { ServerContext } from '#server/context.ts';
 import { RequestError } from '#server/errors.ts';
 
+import { emitRidesChanged } from './broadcast.ts';
 import {
   deleteRideRow,
   findRide,
@@ -18,10 +19,6 @@ import {
 } from './queries.ts';
 
 type Dependencies = Pick<ServerContext, 'database' | 'broadcaster' | 'workerPool'>;
-
-function emitRidesChanged({ broadcaster }: Dependencies, userId: string): void {
-  broadcaster.emitDataChanged([userId], ['rides']);
-}
 
 /** Scores the rides that were saved without an FTP or heart rate that the profile now has. */
 export async function fillInRideSettings(
@@ -48,7 +45,7 @@ export async function fillInRideSettings(
       hasConflict ||= !isReplaced;
     }
   }
-  emitRidesChanged(dependencies, userId);
+  await emitRidesChanged(dependencies, userId);
   if (hasConflict) {
     // The concurrent call that updated the ride first may have known fewer settings.
     await fillInRideSettings(dependencies, userId);
@@ -75,7 +72,7 @@ export async function saveRide(
   if (isNew) {
     // A phone that comes back online sends its profile update and its ride at the same time.
     await fillInRideSettings(dependencies, key.userId);
-    emitRidesChanged(dependencies, key.userId);
+    await emitRidesChanged(dependencies, key.userId);
   }
 
   const storedRide = await findRide(database, key);
@@ -92,14 +89,14 @@ export async function renameRide(
   title: string | null,
 ): Promise<Ride> {
   await updateRideTitle(dependencies.database, key, title);
-  emitRidesChanged(dependencies, key.userId);
+  await emitRidesChanged(dependencies, key.userId);
   return getRide(dependencies.database, key);
 }
 
 export async function deleteRide(dependencies: Dependencies, key: RideKey): Promise<void> {
   await requireRideId(dependencies.database, key);
   await deleteRideRow(dependencies.database, key);
-  emitRidesChanged(dependencies, key.userId);
+  await emitRidesChanged(dependencies, key.userId);
 }
 
 export async function loadRideSeries(
