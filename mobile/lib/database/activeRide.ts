@@ -1,3 +1,5 @@
+import type { Workout } from '@bunchline/core/contract/plans.ts';
+import type { Route } from '@bunchline/core/contract/routes.ts';
 import type { Observation } from '@bunchline/core/recorder/observation.ts';
 import type { Timeline } from '@bunchline/core/recorder/timeline.ts';
 
@@ -9,6 +11,12 @@ export interface RideDetails {
   timeZone: string;
   isIndoor: boolean;
   workoutId: string | null;
+}
+
+/** Complete copies, so that a ride depends neither on the network nor on later edits. */
+export interface RideSelection {
+  route: Route | null;
+  workout: Workout | null;
 }
 
 export interface StoredRide {

@@ -4,7 +4,11 @@ import type { StoreApi } from 'zustand';
 
 import type { Position } from '@bunchline/core/geo/haversine.ts';
 import type { Fix } from '@bunchline/core/recorder/fix.ts';
-import { findActiveRide, type StoredRide } from '#mobile/lib/database/activeRide.ts';
+import {
+  findActiveRide,
+  type RideSelection,
+  type StoredRide,
+} from '#mobile/lib/database/activeRide.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import type { RideService } from '#mobile/lib/services/rides/rideService.ts';
 import type { SensorService } from '#mobile/lib/services/sensors/sensorService.ts';
@@ -30,7 +34,10 @@ export interface RecordingService {
   /** Changes on every fix and sensor packet, so its subscribers run with timers stopped too. */
   store: StoreApi<RecordingState>;
   settings: PersistedStore<RecordingSettings>;
+  /** The route and workout of the next ride. */
+  selection: PersistedStore<RideSelection>;
   locationAccess: LocationAccessStore;
+  updateSelection: (change: Partial<RideSelection>) => void;
   startRide: (options?: { workoutId?: string | null }) => Promise<void>;
   pauseRide: () => Promise<void>;
   /** Continues a paused, stopped or interrupted ride. */
@@ -54,6 +61,10 @@ export async function loadRecordingService(
     keepsScreenAwake: false,
     forcesLightTheme: false,
     backgroundDisclosure: null,
+  });
+  const selection = createPersistedStore<RideSelection>(accountStorage, 'rideSelection', {
+    route: null,
+    workout: null,
   });
   const locationAccess = createLocationAccessStore(native.location);
   const activeRide = createActiveRideStore(context);
@@ -147,7 +158,7 @@ export async function loadRecordingService(
 
   // The ride stays in this account's database, and is offered again at its next sign-in.
   lifecycle.onClose(stopRide);
-  await settings.hydration;
+  await Promise.all([settings.hydration, selection.hydration]);
   const storedRide = await findActiveRide(database);
   if (storedRide) {
     await recoverRide(storedRide);
@@ -156,7 +167,9 @@ export async function loadRecordingService(
   return {
     store: activeRide.store,
     settings,
+    selection,
     locationAccess,
+    updateSelection: selection.setState,
     startRide,
     pauseRide,
     resumeRide,

@@ -1,0 +1,13 @@
+import type { RideSelection } from '#mobile/lib/database/activeRide.ts';
+import { RIDE_TAB_PATH } from '#mobile/lib/services/recording/rideNotifications.ts';
+
+import { useAccount } from './useAccount.ts';
+
+/** Returns a function that selects a route, a workout or both, and opens the Ride tab. */
+export function usePrepareRide(): (selection: Partial<RideSelection>) => void {
+  const { links, recording } = useAccount();
+  return (selection) => {
+    recording.updateSelection(selection);
+    links.openPath(RIDE_TAB_PATH);
+  };
+}
