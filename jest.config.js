@@ -14,6 +14,8 @@ const transformedPackages = [
   'victory-native',
   'd3-',
   'internmap',
+  'flatbush',
+  'flatqueue',
 ];
 
 function createProject(platform) {
@@ -28,7 +30,10 @@ function createProject(platform) {
     testMatch: ['<rootDir>/{mobile,test/app,test/acceptance}/**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/test/support/jest/environment.cjs',
     setupFiles: ['<rootDir>/test/support/jest/mockNativeModules.cjs'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/jest/configureTestingLibrary.ts', '<rootDir>/test/support/configureFastCheck.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/jest/configureTestingLibrary.ts',
+      '<rootDir>/test/support/configureFastCheck.ts',
+    ],
     transform: {
       '\\.[jt]sx?$': ['babel-jest', babelOptions],
       '\\.mjs$': ['babel-jest', babelOptions],
