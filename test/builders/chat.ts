@@ -1,4 +1,6 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
+import { stringify } from 'node:querystring';
 
 import type { Chat } from '@bunchline/core/contract/chats.ts';
 import type { UploadMediaQuery } from '@bunchline/core/contract/media.ts';
@@ -16,6 +18,10 @@ export function buildSendRequest(
   overrides: SendOverrides = {},
 ): SendMessageRequest {
   return { clientId: randomUUID(), chatId, kind: 'text', body: 'hi', mentions: [], ...overrides };
+}
+
+async function listChats(user: Pick<TestUser, 'get'>): Promise<Chat[]> {
+  return (await requireSuccess(user.get('/chats'))).items;
 }
 
 /** Returns the current state of every message of the chat, in order of change. */
@@ -59,7 +65,7 @@ export async function connectChatUser(server: Pick<ServerHandle, 'url'>, user: T
   ) {
     const form = new FormData();
     form.set('file', new Blob([bytes]), 'upload');
-    return user.put(`/chats/${chatId}/media/${mediaId}?${new URLSearchParams(query)}`, form);
+    return user.put(`/chats/${chatId}/media/${mediaId}?${stringify(query)}`, form);
   }
 
   return {
@@ -83,13 +89,17 @@ export async function connectChatUser(server: Pick<ServerHandle, 'url'>, user: T
       return (await requireSuccess(user.put(`/chats/${randomUUID()}`, body))).id;
     },
     async findChat(chatId: string): Promise<Chat | undefined> {
-      return (await requireSuccess(user.get('/chats'))).items.find((chat) => chat.id === chatId);
+      return (await listChats(user)).find((chat) => chat.id === chatId);
     },
   };
 }
 
+export type ChatUser = Awaited<ReturnType<typeof connectChatUser>>;
+
 export async function getTeamChatId(user: Pick<TestUser, 'get'>): Promise<string> {
-  return (await requireSuccess(user.get('/chats'))).items.find((chat) => chat.kind === 'team').id;
+  const teamChat = (await listChats(user)).find((chat) => chat.kind === 'team');
+  assert(teamChat, 'user is not in a team');
+  return teamChat.id;
 }
 
 /** Creates a team whose admin and two riders are connected. `chatId` is the team channel. */

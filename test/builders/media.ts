@@ -8,10 +8,10 @@ export function buildImage(width = 40, height = 30) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } }).jpeg();
 }
 
-/** A silent, mono, 8-bit WAV file. */
-export function buildWav(durationS: number) {
+/** A mono, 8-bit WAV file. `getAmplitude` returns -1 to 1; the default is silence. */
+export function buildWav(durationS: number, getAmplitude: (timeS: number) => number = () => 0) {
   const sampleCount = Math.round(durationS * WAV_SAMPLE_RATE_HZ);
-  const file = Buffer.alloc(WAV_HEADER_BYTES + sampleCount, 0x80);
+  const file = Buffer.alloc(WAV_HEADER_BYTES + sampleCount);
   file.write('RIFF', 0);
   file.writeUInt32LE(file.length - 8, 4);
   file.write('WAVEfmt ', 8);
@@ -24,5 +24,8 @@ export function buildWav(durationS: number) {
   file.writeUInt16LE(8, 34); // Bits per sample
   file.write('data', 36);
   file.writeUInt32LE(sampleCount, 40);
+  for (let index = 0; index < sampleCount; index += 1) {
+    file[WAV_HEADER_BYTES + index] = 128 + 127 * getAmplitude(index / WAV_SAMPLE_RATE_HZ);
+  }
   return file;
 }
