@@ -7,6 +7,7 @@ import {
   loadNotificationService,
   type NotificationService,
 } from '#mobile/lib/services/notifications/notificationService.ts';
+import { createPlanService, type PlanService } from '#mobile/lib/services/plans/planService.ts';
 import { loadProfileService, type ProfileService } from '#mobile/lib/services/profile.ts';
 import {
   loadRecordingService,
@@ -30,6 +31,7 @@ export interface Account extends AccountContext {
   recording: RecordingService;
   media: MediaService;
   chat: ChatService;
+  plans: PlanService;
 }
 
 /** Makes no network request. `initialUser` is required the first time that a user signs in here. */
@@ -49,7 +51,8 @@ export async function openAccount(
   const recording = await loadRecordingService(context, { sensors, rides });
   const media = createMediaService(context);
   const chat = await loadChatService(context, { notifications, media });
-  return { ...context, profile, notifications, sensors, rides, recording, media, chat };
+  const plans = createPlanService(context);
+  return { ...context, profile, notifications, sensors, rides, recording, media, chat, plans };
 }
 
 export async function closeAccount({ lifecycle, queryClient, database }: Account): Promise<void> {
