@@ -4,12 +4,11 @@ import {
   getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
-  setAudioModeAsync,
-  setIsAudioActiveAsync,
   type RecordingOptions,
 } from 'expo-audio';
 import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
+
+import { releaseAudioSession, setAudioMode } from './audioSession.ts';
 
 interface RecordingStatus {
   /** False once a call or another app has taken the microphone. */
@@ -58,15 +57,6 @@ const VOICE_OPTIONS: RecordingOptions = {
 const SILENCE_DB = -160;
 const PLAYBACK_UPDATE_INTERVAL_MS = 100;
 
-/** iOS resets every omitted field, so each call passes all three. */
-function setAudioMode(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({
-    allowsRecording,
-    playsInSilentMode: true,
-    interruptionMode: allowsRecording ? 'doNotMix' : 'duckOthers',
-  });
-}
-
 async function startRecording(maxDurationS: number): Promise<AudioRecording> {
   // useAudioRecorder is the only factory, and would tie the recording to a mounted component.
   const recorder = new AudioModule.AudioRecorder(VOICE_OPTIONS);
@@ -74,11 +64,7 @@ async function startRecording(maxDurationS: number): Promise<AudioRecording> {
   async function releaseRecorder(): Promise<void> {
     recorder.release();
     await setAudioMode(false);
-    // Lets the rider's music resume. On Android the same call would disable all playback.
-    if (Platform.OS === 'ios') {
-      // It rejects while speech is playing, which must not cost the recording.
-      await setIsAudioActiveAsync(false).catch(() => undefined);
-    }
+    await releaseAudioSession();
   }
 
   async function stop(): Promise<string> {
