@@ -15,7 +15,6 @@ const transformedPackages = [
   'd3-',
   'internmap',
   'flatbush',
-  'flatqueue',
 ];
 
 function createProject(platform) {

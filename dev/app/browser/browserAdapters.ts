@@ -1,5 +1,6 @@
 import { appStateAdapter } from '@bunchline/mobile/lib/native/appState.ts';
 import { createConnectivityAdapter } from '@bunchline/mobile/lib/native/connectivity.ts';
+import { cueAdapter } from '@bunchline/mobile/lib/native/cues.ts';
 import { photoAdapter } from '@bunchline/mobile/lib/native/photos.ts';
 import { sqliteAdapter } from '@bunchline/mobile/lib/native/sqlite.ts';
 import type { HostAdapters } from '#dev/app/createDevRoot.tsx';
@@ -20,6 +21,7 @@ export function createBrowserAdapters(): HostAdapters {
     audio: browserAudio,
     connectivity: createConnectivityAdapter(),
     crashReporter: { reportError: console.error },
+    cues: cueAdapter,
     dialogs: browserDialogs,
     files: browserFiles,
     map: plainMap,

@@ -5,6 +5,7 @@ import { audioAdapter } from './audio.ts';
 import { bluetoothAdapter } from './bluetooth.ts';
 import { createConnectivityAdapter } from './connectivity.ts';
 import { startCrashReporter } from './crashReporter.ts';
+import { cueAdapter } from './cues.ts';
 import { dialogAdapter } from './dialogs.ts';
 import { fileAdapter } from './files.ts';
 import type { NativeAdapters } from './index.ts';
@@ -24,6 +25,7 @@ export function createDeviceAdapters(environment: Environment): NativeAdapters {
     bluetooth: bluetoothAdapter,
     connectivity: createConnectivityAdapter(),
     crashReporter: startCrashReporter(environment.bugsnag?.apiKey),
+    cues: cueAdapter,
     dialogs: dialogAdapter,
     files: fileAdapter,
     location: locationAdapter,

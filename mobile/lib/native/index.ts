@@ -3,6 +3,7 @@ import type { AudioAdapter } from './audio.ts';
 import type { BluetoothAdapter } from './bluetooth.ts';
 import type { ConnectivityAdapter } from './connectivity.ts';
 import type { CrashReporter } from './crashReporter.ts';
+import type { CueAdapter } from './cues.ts';
 import type { DialogAdapter } from './dialogs.ts';
 import type { FileAdapter } from './files.ts';
 import type { LocationAdapter } from './location.ts';
@@ -20,6 +21,7 @@ export interface NativeAdapters {
   bluetooth: BluetoothAdapter;
   connectivity: ConnectivityAdapter;
   crashReporter: CrashReporter;
+  cues: CueAdapter;
   dialogs: DialogAdapter;
   files: FileAdapter;
   location: LocationAdapter;

@@ -3,6 +3,7 @@ import { FakeAudio } from './audio.ts';
 import { createFakeBluetooth } from './bluetooth.ts';
 import { createFakeConnectivity } from './connectivity.ts';
 import { createFakeCrashReporter } from './crashReporter.ts';
+import { FakeCues } from './cues.ts';
 import { createFakeDialogs } from './dialogs.ts';
 import { FakeFiles } from './files.ts';
 import { FakeLocation } from './location.ts';
@@ -22,6 +23,7 @@ export function createFakeAdapters() {
     bluetooth: createFakeBluetooth(),
     connectivity: createFakeConnectivity(),
     crashReporter: createFakeCrashReporter(),
+    cues: new FakeCues(),
     dialogs: createFakeDialogs(),
     files,
     location: new FakeLocation(),
