@@ -32,6 +32,26 @@ export function createListSchema<Item extends z.ZodType>(
   return z.object({ items: z.array(itemSchema) });
 }
 
+/** The query of a list that is paged by instant and id, newest first. */
+export const pageQuerySchema = z.object({
+  cursor: z
+    .string()
+    .transform((cursor) => cursor.split('_'))
+    .pipe(z.tuple([instantSchema, idSchema]))
+    .optional()
+    .describe('The cursor of the previous page'),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; cursor: z.ZodNullable<z.ZodString> }> {
+  return createListSchema(itemSchema).extend({
+    cursor: z.string().nullable().describe('Requests the next, older page; null on the last page'),
+  });
+}
+
 export const errorResponseSchema = z.object({
   code: z.string().describe('Stable snake_case identifier of the cause'),
   message: z.string(),

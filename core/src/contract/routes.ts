@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, instantSchema } from './common.ts';
+import { createPageSchema, createTextSchema, idSchema, instantSchema } from './common.ts';
+import type { Membership } from './teams.ts';
 
 export const MAX_ROUTE_FILE_BYTES = 10 * 1024 * 1024;
 export const MAX_ROUTE_POINT_COUNT = 50_000;
@@ -10,7 +11,7 @@ export const MAX_ROUTE_NAME_LENGTH = 120;
 const positionSchema = z.object({ lat: z.number(), lon: z.number() });
 
 const coursePointSchema = positionSchema.extend({
-  ele: z.number().nullable().describe('Smoothed elevation in metres'),
+  ele: z.number().nullable().describe('Metres, as in the file'),
   distanceM: z.number().describe('From the start, along every point of the file'),
 });
 export type CoursePoint = z.infer<typeof coursePointSchema>;
@@ -65,7 +66,22 @@ export const routeSummarySchema = courseStatisticsSchema.extend({
 });
 export type RouteSummary = z.infer<typeof routeSummarySchema>;
 
+export const routePageSchema = createPageSchema(routeSummarySchema);
+export type RoutePage = z.infer<typeof routePageSchema>;
+
 export const routeSchema = routeSummarySchema.extend(courseSchema.shape);
 export type Route = z.infer<typeof routeSchema>;
 
+export const importRouteQuerySchema = z.object({
+  fileName: z.string().optional().describe('Replaces the file name of the multipart field'),
+});
+
 export const routeUpdateSchema = z.object({ name: createTextSchema(1, MAX_ROUTE_NAME_LENGTH) });
+
+/** The owner and admins may rename or delete a route that is in the library. */
+export function canEditRoute(
+  { userId, role }: Pick<Membership, 'userId' | 'role'>,
+  ownerId: string | null,
+): boolean {
+  return ownerId !== null && (ownerId === userId || role === 'admin');
+}

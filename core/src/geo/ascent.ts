@@ -1,14 +1,14 @@
 /**
- * Sums the climbs of an altitude series with hysteresis. A climb starts `thresholdM` above the last
- * minimum, counts in full from that minimum, and ends `thresholdM` below its maximum.
+ * The ascent up to each altitude of a series, with hysteresis. A climb starts `thresholdM` above the
+ * last minimum, counts in full from that minimum, and ends `thresholdM` below its maximum.
  */
-export function sumAscentM(altitudesM: readonly number[], thresholdM: number): number {
+export function accumulateAscentM(altitudesM: readonly number[], thresholdM: number): number[] {
   let ascentM = 0;
   let isClimbing = false;
   // The maximum of the current climb, or the minimum since the last climb.
   let extremeM = altitudesM[0] ?? 0;
 
-  for (const altitudeM of altitudesM) {
+  return altitudesM.map((altitudeM) => {
     const changeM = altitudeM - extremeM;
     if (isClimbing ? changeM > 0 : changeM >= thresholdM) {
       ascentM += changeM;
@@ -18,6 +18,10 @@ export function sumAscentM(altitudesM: readonly number[], thresholdM: number): n
       extremeM = altitudeM;
       isClimbing = false;
     }
-  }
-  return ascentM;
+    return ascentM;
+  });
+}
+
+export function sumAscentM(altitudesM: readonly number[], thresholdM: number): number {
+  return accumulateAscentM(altitudesM, thresholdM).at(-1) ?? 0;
 }

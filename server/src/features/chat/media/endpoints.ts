@@ -1,5 +1,3 @@
-import type { FastifyRequest } from 'fastify';
-
 import {
   MAX_MEDIA_BYTES,
   mediaParamsSchema,
@@ -9,29 +7,15 @@ import {
 import { getCaller, getTeamCaller } from '#server/access/httpAccess.ts';
 import type { RateLimit } from '#server/access/rateLimiter.ts';
 import type { ServerContext } from '#server/context.ts';
-import { NotFoundError, RequestError } from '#server/errors.ts';
+import { NotFoundError } from '#server/errors.ts';
 import { findChat, requireChatMember } from '#server/features/chat/queries.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
+import { readUploadedFile } from '#server/http/readUploadedFile.ts';
 
 import { findReadableMedia, getStorageKey } from './queries.ts';
 import { storeMedia } from './service.ts';
 
 const UPLOAD_LIMIT: RateLimit = { name: 'media uploads', maxCount: 100, windowS: 600 };
-
-async function readUploadedFile(request: Pick<FastifyRequest, 'file'>): Promise<Buffer> {
-  const part = await request.file({
-    limits: { fileSize: MAX_MEDIA_BYTES },
-    throwFileSizeLimit: false,
-  });
-  if (!part) {
-    throw new RequestError(400, 'invalid_request', 'The multipart field file is required');
-  }
-  const bytes = await part.toBuffer();
-  if (part.file.truncated) {
-    throw new RequestError(413, 'media_too_large', `file exceeds ${MAX_MEDIA_BYTES} bytes`);
-  }
-  return bytes;
-}
 
 export function registerMediaEndpoints(server: HttpServer, context: ServerContext): void {
   const { database, rateLimiter, storage } = context;
@@ -51,7 +35,7 @@ export function registerMediaEndpoints(server: HttpServer, context: ServerContex
       const { userId } = getCaller(request);
       requireChatMember(await findChat(database, request.params.chatId), userId);
       await rateLimiter.consumeAttempt(UPLOAD_LIMIT, userId);
-      const bytes = await readUploadedFile(request);
+      const { bytes } = await readUploadedFile(request, MAX_MEDIA_BYTES, 'media_too_large');
       return storeMedia(context, {
         ...request.params,
         ...request.query,
