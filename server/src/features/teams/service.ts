@@ -16,6 +16,7 @@ import {
   createTeamChat,
   removeMemberFromChats,
 } from '#server/features/chat/teamMembership.ts';
+import { insertStandardWorkouts } from '#server/features/plans/library.ts';
 
 import { emitTeamDataChanged } from './broadcast.ts';
 import { generateInviteCode } from './inviteCode.ts';
@@ -55,6 +56,7 @@ export async function createTeam(
       joinedAt: now,
     });
     await createTeamChat(transaction, membership, request.name);
+    await insertStandardWorkouts(transaction, teamId);
     return getTeam(transaction, membership);
   });
   broadcaster.emitDataChanged([userId], ['me']);
