@@ -1,1 +1,10 @@
-export interface EventTables {}
+import type { TeamEvent } from '@bunchline/core/contract/events.ts';
+
+export interface EventTables {
+  /** Every id that was ever created. */
+  eventIds: {
+    id: string;
+    teamId: string;
+  };
+  events: Omit<TeamEvent, 'route'>;
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { createListSchema, createTextSchema, idSchema } from './common.ts';
+import { routeSummarySchema } from './routes.ts';
+
+export const MAX_EVENT_NAME_LENGTH = 80;
+export const MAX_EVENT_LOCATION_LENGTH = 120;
+export const MAX_EVENT_NOTES_LENGTH = 2000;
+export const EVENT_PAGE_DAY_COUNT = 180;
+
+export const EVENT_KINDS = ['race', 'group_ride'] as const;
+export type EventKind = (typeof EVENT_KINDS)[number];
+
+const eventDateSchema = z.iso.date().regex(/^20/, 'The year must be between 2000 and 2099');
+
+/** What a coach enters. */
+export const eventFieldsSchema = z.object({
+  kind: z.enum(EVENT_KINDS),
+  name: createTextSchema(1, MAX_EVENT_NAME_LENGTH),
+  date: eventDateSchema.describe('A calendar date, the same in every time zone'),
+  startTime: z.iso
+    .time({ precision: z.TimePrecision.Minute })
+    .nullable()
+    .describe('HH:mm on the clock at the start line'),
+  location: createTextSchema(0, MAX_EVENT_LOCATION_LENGTH).describe('May be empty'),
+  notes: createTextSchema(0, MAX_EVENT_NOTES_LENGTH).describe('May be empty'),
+  routeId: idSchema.nullable().describe('The course'),
+});
+export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+export const eventChangesSchema = eventFieldsSchema.partial();
+export type EventChanges = z.infer<typeof eventChangesSchema>;
+
+export const eventSchema = eventFieldsSchema.extend({
+  id: idSchema,
+  teamId: idSchema,
+  route: routeSummarySchema
+    .pick({ id: true, name: true, distanceM: true, ascentM: true, outline: true })
+    .nullable(),
+});
+/** A race or group ride. `Event` is the name of a global. */
+export type TeamEvent = z.infer<typeof eventSchema>;
+
+export const eventListQuerySchema = z.object({
+  cursor: eventDateSchema.optional().describe('The cursor of the previous page'),
+});
+
+export const eventPageSchema = createListSchema(eventSchema).extend({
+  cursor: z.string().nullable().describe('Requests the next, earlier page; null on the last page'),
+});
+export type EventPage = z.infer<typeof eventPageSchema>;
+
+/** The linking path of the calendar. */
+export const CALENDAR_PATH = 'events';
+
+/** The linking path of an event. */
+export function getEventPath(eventId: string): string {
+  return `${CALENDAR_PATH}/${eventId}`;
+}
+
+/** Returns the fields of `current` whose values differ from those of `previous`. */
+export function getEventChanges(previous: EventFields, current: EventFields): EventChanges {
+  const fieldNames = eventFieldsSchema.keyof().options;
+  return Object.fromEntries(
+    fieldNames
+      .filter((name) => current[name] !== previous[name])
+      .map((name) => [name, current[name]]),
+  );
+}
