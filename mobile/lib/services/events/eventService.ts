@@ -34,7 +34,8 @@ export function createEventService(context: AccountContext): EventService {
   function saveEvent(event: TeamEvent, initialEvent: TeamEvent | null): Promise<void> {
     const unsentSave = saveQueue
       .listEntries()
-      .findLast(({ payload }) => payload.event.id === event.id)?.payload;
+      .filter(({ payload }) => payload.event.id === event.id)
+      .at(-1)?.payload;
     const changes = initialEvent ? getEventChanges(initialEvent, event) : {};
     return replaceEntries(event.id, saveQueue, {
       event,
