@@ -6,6 +6,7 @@ import { sqliteAdapter } from '@bunchline/mobile/lib/native/sqlite.ts';
 import type { HostAdapters } from '#dev/app/createDevRoot.tsx';
 
 import { browserAudio } from './audio.ts';
+import { browserDateTimePicker } from './dateTimePicker.tsx';
 import { browserDialogs } from './dialogs.tsx';
 import { browserFiles } from './files.ts';
 import { createBrowserNotifications } from './notifications.ts';
@@ -22,6 +23,7 @@ export function createBrowserAdapters(): HostAdapters {
     connectivity: createConnectivityAdapter(),
     crashReporter: { reportError: console.error },
     cues: cueAdapter,
+    dateTimePicker: browserDateTimePicker,
     dialogs: browserDialogs,
     files: browserFiles,
     map: plainMap,

@@ -6,6 +6,7 @@ import { bluetoothAdapter } from './bluetooth.ts';
 import { createConnectivityAdapter } from './connectivity.ts';
 import { startCrashReporter } from './crashReporter.ts';
 import { cueAdapter } from './cues.ts';
+import { dateTimePickerAdapter } from './dateTimePicker.tsx';
 import { dialogAdapter } from './dialogs.ts';
 import { fileAdapter } from './files.ts';
 import type { NativeAdapters } from './index.ts';
@@ -26,6 +27,7 @@ export function createDeviceAdapters(environment: Environment): NativeAdapters {
     connectivity: createConnectivityAdapter(),
     crashReporter: startCrashReporter(environment.bugsnag?.apiKey),
     cues: cueAdapter,
+    dateTimePicker: dateTimePickerAdapter,
     dialogs: dialogAdapter,
     files: fileAdapter,
     location: locationAdapter,

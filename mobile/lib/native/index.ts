@@ -4,6 +4,7 @@ import type { BluetoothAdapter } from './bluetooth.ts';
 import type { ConnectivityAdapter } from './connectivity.ts';
 import type { CrashReporter } from './crashReporter.ts';
 import type { CueAdapter } from './cues.ts';
+import type { DateTimePickerAdapter } from './dateTimePicker.tsx';
 import type { DialogAdapter } from './dialogs.ts';
 import type { FileAdapter } from './files.ts';
 import type { LocationAdapter } from './location.ts';
@@ -22,6 +23,7 @@ export interface NativeAdapters {
   connectivity: ConnectivityAdapter;
   crashReporter: CrashReporter;
   cues: CueAdapter;
+  dateTimePicker: DateTimePickerAdapter;
   dialogs: DialogAdapter;
   files: FileAdapter;
   location: LocationAdapter;

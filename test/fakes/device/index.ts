@@ -4,6 +4,7 @@ import { createFakeBluetooth } from './bluetooth.ts';
 import { createFakeConnectivity } from './connectivity.ts';
 import { createFakeCrashReporter } from './crashReporter.ts';
 import { FakeCues } from './cues.ts';
+import { fakeDateTimePicker } from './dateTimePicker.ts';
 import { createFakeDialogs } from './dialogs.ts';
 import { FakeFiles } from './files.ts';
 import { FakeLocation } from './location.ts';
@@ -24,6 +25,7 @@ export function createFakeAdapters() {
     connectivity: createFakeConnectivity(),
     crashReporter: createFakeCrashReporter(),
     cues: new FakeCues(),
+    dateTimePicker: fakeDateTimePicker,
     dialogs: createFakeDialogs(),
     files,
     location: new FakeLocation(),

@@ -2,6 +2,7 @@ import type { User } from '@bunchline/core/contract/users.ts';
 import type { Credentials } from '#mobile/lib/api/client.ts';
 import { loadChatService, type ChatService } from '#mobile/lib/services/chat/chatService.ts';
 import type { DeviceContext } from '#mobile/lib/services/deviceContext.ts';
+import { createEventService, type EventService } from '#mobile/lib/services/events/eventService.ts';
 import { createMediaService, type MediaService } from '#mobile/lib/services/media/mediaService.ts';
 import {
   loadNotificationService,
@@ -32,6 +33,7 @@ export interface Account extends AccountContext {
   media: MediaService;
   chat: ChatService;
   plans: PlanService;
+  events: EventService;
 }
 
 /** Makes no network request. `initialUser` is required the first time that a user signs in here. */
@@ -52,7 +54,19 @@ export async function openAccount(
   const media = createMediaService(context);
   const chat = await loadChatService(context, { notifications, media });
   const plans = createPlanService(context);
-  return { ...context, profile, notifications, sensors, rides, recording, media, chat, plans };
+  const events = createEventService(context);
+  return {
+    ...context,
+    profile,
+    notifications,
+    sensors,
+    rides,
+    recording,
+    media,
+    chat,
+    plans,
+    events,
+  };
 }
 
 export async function closeAccount({ lifecycle, queryClient, database }: Account): Promise<void> {
