@@ -41,6 +41,18 @@ function createResponseError({ status, data }: HttpResponse): AppError {
   return new AppError(code, `Status ${status} without an error body`, { status });
 }
 
+/** A body that does not match `schema`, such as a captive portal's page, is a transient error. */
+export function parseReply<Body>(path: string, schema: z.ZodType<Body>, body: unknown): Body {
+  const result = schema.safeParse(body);
+  if (!result.success) {
+    throw new AppError(
+      'unexpected_response',
+      `Invalid reply from ${path}: ${result.error.message}`,
+    );
+  }
+  return result.data;
+}
+
 export function createApiClient(apiUrl: string, credentials?: Credentials): ApiClient {
   async function sendWithTransport(path: string, transport: Transport): Promise<unknown> {
     const token = credentials?.getToken();
@@ -73,14 +85,7 @@ export function createApiClient(apiUrl: string, credentials?: Credentials): ApiC
       await sendWithAxios(path, config);
     },
     async requestJson(path, schema, config) {
-      const result = schema.safeParse(await sendWithAxios(path, config));
-      if (!result.success) {
-        throw new AppError(
-          'unexpected_response',
-          `Invalid reply from ${path}: ${result.error.message}`,
-        );
-      }
-      return result.data;
+      return parseReply(path, schema, await sendWithAxios(path, config));
     },
   };
 }
