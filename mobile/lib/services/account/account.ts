@@ -15,6 +15,7 @@ import {
   type RecordingService,
 } from '#mobile/lib/services/recording/recordingService.ts';
 import { loadRideService, type RideService } from '#mobile/lib/services/rides/rideService.ts';
+import { createRouteService, type RouteService } from '#mobile/lib/services/routes/routeService.ts';
 import {
   loadSensorService,
   type SensorService,
@@ -34,6 +35,7 @@ export interface Account extends AccountContext {
   chat: ChatService;
   plans: PlanService;
   events: EventService;
+  routes: RouteService;
 }
 
 /** Makes no network request. `initialUser` is required the first time that a user signs in here. */
@@ -50,6 +52,7 @@ export async function openAccount(
   const notifications = await loadNotificationService(context, { profile });
   const sensors = await loadSensorService(context);
   const rides = await loadRideService(context, { profile });
+  const routes = createRouteService(context);
   const recording = await loadRecordingService(context, { sensors, rides });
   const media = createMediaService(context);
   const chat = await loadChatService(context, { notifications, media });
@@ -66,6 +69,7 @@ export async function openAccount(
     chat,
     plans,
     events,
+    routes,
   };
 }
 
