@@ -1,8 +1,12 @@
 import { expect, test } from 'vitest';
 
+import { addDaysToDate } from '@bunchline/core/localDate.ts';
+import { REANALYSIS_BATCH_SIZE } from '@bunchline/server/features/rides/reanalysis.ts';
 import { saveRide } from '#test/builders/rides.ts';
 import { buildSamples } from '#test/builders/samples.ts';
 import { signInUser } from '#test/builders/users.ts';
+import { requireSuccess } from '#test/support/httpClient.ts';
+import { waitForJobs } from '#test/support/jobs.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
 const server = await startServerForFile();
@@ -10,6 +14,10 @@ const samples = buildSamples({ durationS: 3600, powerW: 250, hr: 150 });
 
 async function fetchRide(user, { id }) {
   return (await user.get(`/rides/${id}`)).body;
+}
+
+function recalculateDay(user, date) {
+  return requireSuccess(user.post('/rides/recalculations', { fromDate: date, toDate: date }));
 }
 
 test('a new FTP scores later rides and leaves earlier ones unchanged', async () => {
@@ -48,4 +56,59 @@ test('settings that arrive while a ride is being saved are filled in', async () 
     user.patch('/me', { restHr: 50, maxHr: 190 }),
   ]);
   expect(await fetchRide(user, ride)).toMatchObject({ ftpW: 250, restHr: 50, maxHr: 190 });
+});
+
+test('recalculation applies the current FTP to the dates of the range and no others', async () => {
+  const user = await signInUser(server, { ftpW: 250 });
+  for (const day of ['01', '02', '03', '04']) {
+    await saveRide(user, { startedAt: `2026-03-${day}T09:00:00Z`, samples });
+  }
+  await user.patch('/me', { ftpW: 500 });
+
+  const dateRange = { fromDate: '2026-03-02', toDate: '2026-03-03' };
+  const { body } = await user.post('/rides/recalculations', dateRange);
+  expect(body).toEqual({ rideCount: 2, isPending: false });
+  expect((await user.get('/rides')).body.items.map(({ tss }) => tss)).toEqual([100, 25, 25, 100]);
+});
+
+test('recalculation keeps a setting that the profile no longer has', async () => {
+  const user = await signInUser(server, { ftpW: 250 });
+  const ride = await saveRide(user, { samples });
+  await user.patch('/me', { ftpW: null });
+
+  await recalculateDay(user, ride.localDate);
+  expect(await fetchRide(user, ride)).toEqual(ride);
+});
+
+test('recalculation leaves the rides of other users unchanged', async () => {
+  const owner = await signInUser(server, { ftpW: 250 });
+  const ride = await saveRide(owner, { samples });
+  const user = await signInUser(server, { ftpW: 500 });
+
+  await recalculateDay(user, ride.localDate);
+  expect(await fetchRide(owner, ride)).toEqual(ride);
+});
+
+test.each([
+  ['2026-03-02', '2026-03-01'],
+  ['0000-01-01', '2026-03-01'],
+])('recalculation from %s to %s is an invalid request', async (fromDate, toDate) => {
+  const user = await signInUser(server);
+
+  expect((await user.post('/rides/recalculations', { fromDate, toDate })).status).toBe(400);
+});
+
+test('a job scores the rides that exceed one batch', async () => {
+  const user = await signInUser(server);
+  const shortSamples = buildSamples({ durationS: 36, powerW: 250 });
+  const rideCount = 2 * REANALYSIS_BATCH_SIZE + 1;
+  for (let index = 0; index < rideCount; index++) {
+    const startedAt = `${addDaysToDate('2026-01-01', index)}T09:00:00Z`;
+    await saveRide(user, { startedAt, samples: shortSamples });
+  }
+
+  await user.patch('/me', { ftpW: 250 });
+  await waitForJobs(server);
+  const { items } = (await user.get('/rides?limit=200')).body;
+  expect(items.map(({ tss }) => tss)).toEqual(Array(rideCount).fill(1));
 });

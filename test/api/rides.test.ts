@@ -22,7 +22,7 @@ test('the list has only the rides of the caller, newest first', async () => {
 
 test('paging returns each ride once, also when starts are equal', async () => {
   const user = await signInUser(server);
-  const rides = await Promise.all([saveRide(user), saveRide(user), saveRide(user)]);
+  const rides = await Promise.all([0, 1, 2].map((t) => saveRide(user, { samples: [{ t }] })));
 
   const firstPage = (await user.get('/rides?limit=2')).body;
   const lastPage = (await user.get(`/rides?limit=2&cursor=${firstPage.cursor}`)).body;

@@ -67,6 +67,18 @@ export type SaveRideRequest = z.infer<typeof saveRideRequestSchema>;
 
 export const rideUpdateSchema = z.object({ title: rideTitleSchema.nullable() });
 
+export const rideRecalculationRequestSchema = z
+  .object({ fromDate: z.iso.date(), toDate: z.iso.date().describe('Inclusive') })
+  .refine(({ fromDate }) => fromDate >= '1970', 'fromDate must not be before 1970')
+  .refine(({ fromDate, toDate }) => fromDate <= toDate, 'fromDate must not be after toDate');
+export type RideRecalculationRequest = z.infer<typeof rideRecalculationRequestSchema>;
+
+export const rideRecalculationSchema = z.object({
+  rideCount: z.int().describe('The rides whose settings differed from the profile'),
+  isPending: z.boolean().describe('A job is still recalculating the older ones'),
+});
+export type RideRecalculation = z.infer<typeof rideRecalculationSchema>;
+
 const trainingSettingsSchema = z.object({
   ftpW: z.int().nullable(),
   maxHr: z.int().nullable(),
@@ -78,7 +90,7 @@ const ridePowerBestSchema = z.object({ durationS: z.int(), watts: z.int() });
 export type RidePowerBest = z.infer<typeof ridePowerBestSchema>;
 
 /** What `analyzeRide` computes, with the settings that it used. Null means no data. */
-const rideAnalysisSchema = trainingSettingsSchema.extend({
+export const rideAnalysisSchema = trainingSettingsSchema.extend({
   durationS: z.int().describe('Timer time, without pauses'),
   movingS: z.int().describe('Seconds of movement or pedalling'),
   elapsedS: z.int().describe('Includes pauses'),

@@ -41,11 +41,13 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       power_zone_times_s integer[],
       hr_zone_times_s integer[],
       power_bests jsonb not null,
-      points integer not null
+      points integer not null,
+      is_analysis_outdated boolean not null default false
     );
     create index on rides (user_id, started_at, id);
     create index on rides (user_id, local_date) where duplicate_of_id is null;
     create index on rides (duplicate_of_id) where duplicate_of_id is not null;
+    create index on rides (user_id, started_at) where is_analysis_outdated;
 
     create view counted_rides as select * from rides where duplicate_of_id is null;
     create view scored_rides as select * from counted_rides where is_scored;
@@ -64,6 +66,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- Holds every position, which keeps the rows of rides small and safe to show to a coach.
     create table ride_streams (
       ride_id uuid primary key references rides on delete cascade,
+      arrival_number bigint generated always as identity,
+      timer_intervals jsonb not null,
+      power_duration_s integer not null,
       outline jsonb not null,
       stream bytea not null
     );

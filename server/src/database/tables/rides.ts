@@ -1,10 +1,13 @@
-import type { JSONColumnType } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 import type { Ride, RidePowerBest } from '@bunchline/core/contract/rides.ts';
+import type { TimerInterval } from '@bunchline/core/rides/samples.ts';
 
 type RideColumns = Omit<Ride, 'status' | 'startedAt' | 'powerBests' | 'outline'> & {
   startedAt: Date;
   powerBests: JSONColumnType<RidePowerBest[]>;
+  /** The settings have changed, and the figures that depend on them are not yet recomputed. */
+  isAnalysisOutdated: Generated<boolean>;
 };
 
 export interface RideTables {
@@ -27,6 +30,11 @@ export interface RideTables {
   };
   rideStreams: {
     rideId: string;
+    /** Of two equal rides, the first to arrive stays counted. */
+    arrivalNumber: GeneratedAlways<number>;
+    /** In Unix time. */
+    timerIntervals: JSONColumnType<TimerInterval[]>;
+    powerDurationS: number;
     outline: JSONColumnType<Ride['outline']>;
     /** The result of `encodeSampleStream`. */
     stream: Uint8Array;

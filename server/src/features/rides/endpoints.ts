@@ -7,6 +7,8 @@ import {
   MAX_RIDE_BODY_BYTES,
   rideListQuerySchema,
   ridePageSchema,
+  rideRecalculationRequestSchema,
+  rideRecalculationSchema,
   rideSchema,
   rideSeriesSchema,
   rideUpdateSchema,
@@ -17,7 +19,14 @@ import type { ServerContext } from '#server/context.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
 
 import { getRide, listRides, type RideKey } from './queries.ts';
-import { deleteRide, exportRideGpx, loadRideSeries, renameRide, saveRide } from './service.ts';
+import {
+  deleteRide,
+  exportRideGpx,
+  loadRideSeries,
+  recalculateRides,
+  renameRide,
+  saveRide,
+} from './service.ts';
 
 const params = z.object({ rideId: idSchema });
 type RideParams = z.infer<typeof params>;
@@ -68,6 +77,15 @@ export function registerRideEndpoints(server: HttpServer, context: ServerContext
       schema: { querystring: rideListQuerySchema, response: { 200: ridePageSchema } },
     },
     (request) => listRides(context.database, getCaller(request).userId, request.query),
+  );
+
+  server.post(
+    '/rides/recalculations',
+    {
+      config: { access: 'user' },
+      schema: { body: rideRecalculationRequestSchema, response: { 200: rideRecalculationSchema } },
+    },
+    (request) => recalculateRides(context, getCaller(request).userId, request.body),
   );
 
   server.get(

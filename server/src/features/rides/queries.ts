@@ -1,8 +1,7 @@
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 
 import type {
   Ride,
-  RideAnalysis,
   RideListQuery,
   RidePage,
   TrainingSettings,
@@ -11,12 +10,15 @@ import type { Database } from '#server/database/database.ts';
 import type { Tables } from '#server/database/tables/index.ts';
 import { NotFoundError } from '#server/errors.ts';
 
+import { resolveDuplicates } from './duplicates.ts';
+import type { PreparedRide } from './prepareRide.ts';
+
 /** Names a ride together with its owner, so that no query reaches another user's ride. */
 export type RideKey = Pick<Ride, 'id' | 'userId'>;
 
 type RideRow = Selectable<Tables['rides']> & Pick<Ride, 'outline'>;
 
-const SETTING_NAMES = ['ftpW', 'maxHr', 'restHr'] as const;
+export const SETTING_NAMES = ['ftpW', 'maxHr', 'restHr'] as const;
 
 function selectRides(
   database: Database,
@@ -31,7 +33,12 @@ function selectRides(
 }
 
 function convertRow(row: RideRow): Ride {
-  return { ...row, status: 'saved', startedAt: row.startedAt.toISOString() };
+  return {
+    ...row,
+    status: 'saved',
+    startedAt: row.startedAt.toISOString(),
+    points: row.isScored ? row.points : 0,
+  };
 }
 
 export function getTrainingSettings(database: Database, userId: string): Promise<TrainingSettings> {
@@ -42,11 +49,27 @@ export function getTrainingSettings(database: Database, userId: string): Promise
     .executeTakeFirstOrThrow();
 }
 
-/** Returns false, and stores nothing, if the id was ever saved before. */
+/** Runs a transaction that excludes every other change to the set of this user's rides. */
+export function runWithRideLock<Result>(
+  database: Database,
+  userId: string,
+  changeRides: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async (transaction) => {
+    await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .forNoKeyUpdate()
+      .execute();
+    return changeRides(transaction);
+  });
+}
+
+/** Returns false, and stores nothing, if the id was ever saved before. Requires `runWithRideLock`. */
 export async function insertRide(
   transaction: Database,
-  { status, outline, ...ride }: Ride,
-  stream: Uint8Array,
+  { ride, stream, timerIntervals, powerDurationS }: PreparedRide,
 ): Promise<boolean> {
   const newId = await transaction
     .insertInto('rideIds')
@@ -57,10 +80,11 @@ export async function insertRide(
   if (!newId) {
     return false;
   }
+  const { status, outline, ...columns } = ride;
   const startedAt = new Date(ride.startedAt);
   await transaction
     .insertInto('rides')
-    .values({ ...ride, startedAt, powerBests: JSON.stringify(ride.powerBests) })
+    .values({ ...columns, startedAt, powerBests: JSON.stringify(ride.powerBests) })
     .execute();
   if (ride.powerBests.length > 0) {
     const rideColumns = { rideId: ride.id, userId: ride.userId, startedAt };
@@ -71,8 +95,15 @@ export async function insertRide(
   }
   await transaction
     .insertInto('rideStreams')
-    .values({ rideId: ride.id, outline: JSON.stringify(outline), stream })
+    .values({
+      rideId: ride.id,
+      outline: JSON.stringify(outline),
+      timerIntervals: JSON.stringify(timerIntervals),
+      powerDurationS,
+      stream,
+    })
     .execute();
+  await resolveDuplicates(transaction, ride);
   return true;
 }
 
@@ -119,13 +150,16 @@ export async function getRideStream(database: Database, key: RideKey): Promise<U
   return stream;
 }
 
-/** Lists the user's rides, newest first. */
+/** Lists the user's counted rides, newest first. */
 export async function listRides(
   database: Database,
   userId: string,
   { cursor, limit }: RideListQuery,
 ): Promise<RidePage> {
-  let query = selectRides(database, userId).orderBy('startedAt', 'desc').orderBy('id', 'desc');
+  let query = selectRides(database, userId)
+    .where('duplicateOfId', 'is', null)
+    .orderBy('startedAt', 'desc')
+    .orderBy('id', 'desc');
   if (cursor) {
     const [startedAt, id] = cursor;
     query = query.where((builder) =>
@@ -139,49 +173,35 @@ export async function listRides(
   return { items, cursor: lastRide ? `${lastRide.startedAt}_${lastRide.id}` : null };
 }
 
-/** Lists the user's rides that were saved without a setting that `settings` has. */
-export async function listRidesMissingSettings(
-  database: Database,
-  userId: string,
-  settings: TrainingSettings,
-): Promise<Ride[]> {
-  const knownNames = SETTING_NAMES.filter((name) => settings[name] !== null);
-  const rows = await selectRides(database, userId)
-    .where((builder) => builder.or(knownNames.map((name) => builder(name, 'is', null))))
-    .execute();
-  return rows.map(convertRow);
-}
-
-/** Returns false, and changes nothing, if the settings have changed since `ride` was read. */
-export async function replaceRideAnalysis(
-  database: Database,
-  ride: Ride,
-  analysis: RideAnalysis,
-): Promise<boolean> {
-  const { numUpdatedRows } = await database
-    .updateTable('rides')
-    .set({ ...analysis, powerBests: JSON.stringify(analysis.powerBests) })
-    .where('id', '=', ride.id)
-    .where((builder) =>
-      builder.and(SETTING_NAMES.map((name) => builder(name, 'is not distinct from', ride[name]))),
-    )
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
-}
-
-export async function updateRideTitle(
+function selectCountedRideId(
   database: Database,
   { id, userId }: RideKey,
+): SelectQueryBuilder<Tables, 'rides', { id: string }> {
+  return database
+    .selectFrom('rides')
+    .select(sql<string>`coalesce(duplicate_of_id, id)`.as('id'))
+    .where('id', '=', id)
+    .where('userId', '=', userId);
+}
+
+/** Renames every recording of the ride. Requires `runWithRideLock`. */
+export async function updateRideTitle(
+  transaction: Database,
+  key: RideKey,
   title: string | null,
 ): Promise<void> {
-  await database
+  const countedRideId = selectCountedRideId(transaction, key);
+  await transaction
     .updateTable('rides')
     .set({ title })
-    .where('id', '=', id)
-    .where('userId', '=', userId)
+    .where((builder) => builder('id', '=', countedRideId).or('duplicateOfId', '=', countedRideId))
     .execute();
 }
 
-export async function deleteRideRow(database: Database, { id, userId }: RideKey): Promise<void> {
-  await database.deleteFrom('rides').where('id', '=', id).where('userId', '=', userId).execute();
+/** Deletes every recording of the ride, by cascade from the counted one. Requires `runWithRideLock`. */
+export async function deleteRideRows(transaction: Database, key: RideKey): Promise<void> {
+  await transaction
+    .deleteFrom('rides')
+    .where('id', '=', selectCountedRideId(transaction, key))
+    .execute();
 }

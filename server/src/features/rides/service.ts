@@ -1,22 +1,27 @@
-import type { Ride, RideSeries } from '@bunchline/core/contract/rides.ts';
+import type {
+  Ride,
+  RideRecalculation,
+  RideRecalculationRequest,
+  RideSeries,
+} from '@bunchline/core/contract/rides.ts';
 import type { ServerContext } from '#server/context.ts';
 import { RequestError } from '#server/errors.ts';
 
 import { emitRidesChanged } from './broadcast.ts';
 import {
-  deleteRideRow,
+  deleteRideRows,
   findRide,
-  findRideStream,
   getRide,
   getRideStream,
   getTrainingSettings,
   insertRide,
-  listRidesMissingSettings,
-  replaceRideAnalysis,
   requireRideId,
+  runWithRideLock,
   updateRideTitle,
   type RideKey,
 } from './queries.ts';
+import { changeRideSettings } from './reanalysis.ts';
+import { fillInSettings, replaceSettings } from './reanalysisQueries.ts';
 
 type Dependencies = Pick<ServerContext, 'database' | 'broadcaster' | 'workerPool'>;
 
@@ -25,31 +30,20 @@ export async function fillInRideSettings(
   dependencies: Dependencies,
   userId: string,
 ): Promise<void> {
-  const { database, workerPool } = dependencies;
-  const settings = await getTrainingSettings(database, userId);
-  const rides = await listRidesMissingSettings(database, userId, settings);
-  if (rides.length === 0) {
-    return;
-  }
+  await changeRideSettings(dependencies, userId, (transaction, settings) =>
+    fillInSettings(transaction, userId, settings),
+  );
+}
 
-  let hasConflict = false;
-  for (const ride of rides) {
-    const stream = await findRideStream(database, ride);
-    if (stream) {
-      const analysis = await workerPool.runTask('reanalyzeRide', stream, ride, {
-        ftpW: ride.ftpW ?? settings.ftpW,
-        maxHr: ride.maxHr ?? settings.maxHr,
-        restHr: ride.restHr ?? settings.restHr,
-      });
-      const isReplaced = await replaceRideAnalysis(database, ride, analysis);
-      hasConflict ||= !isReplaced;
-    }
-  }
-  await emitRidesChanged(dependencies, userId);
-  if (hasConflict) {
-    // The concurrent call that updated the ride first may have known fewer settings.
-    await fillInRideSettings(dependencies, userId);
-  }
+/** Scores the rides of a date range with the profile's current settings. */
+export function recalculateRides(
+  dependencies: Dependencies,
+  userId: string,
+  dateRange: RideRecalculationRequest,
+): Promise<RideRecalculation> {
+  return changeRideSettings(dependencies, userId, (transaction, settings) =>
+    replaceSettings(transaction, { ...dateRange, userId }, settings),
+  );
 }
 
 /** Returns the stored ride, which a repeated request leaves unchanged. */
@@ -59,16 +53,16 @@ export async function saveRide(
   body: Uint8Array,
 ): Promise<Ride> {
   const { database, workerPool, clock } = dependencies;
-  const { ride, stream } = await workerPool.runTask('processRideUpload', {
+  const preparedRide = await workerPool.runTask('processRideUpload', {
     ...key,
     body,
     settings: await getTrainingSettings(database, key.userId),
     nowMs: clock.getTimeMs(),
   });
 
-  const isNew = await database
-    .transaction()
-    .execute((transaction) => insertRide(transaction, ride, stream));
+  const isNew = await runWithRideLock(database, key.userId, (transaction) =>
+    insertRide(transaction, preparedRide),
+  );
   if (isNew) {
     // A phone that comes back online sends its profile update and its ride at the same time.
     await fillInRideSettings(dependencies, key.userId);
@@ -88,14 +82,18 @@ export async function renameRide(
   key: RideKey,
   title: string | null,
 ): Promise<Ride> {
-  await updateRideTitle(dependencies.database, key, title);
+  await runWithRideLock(dependencies.database, key.userId, (transaction) =>
+    updateRideTitle(transaction, key, title),
+  );
   await emitRidesChanged(dependencies, key.userId);
   return getRide(dependencies.database, key);
 }
 
 export async function deleteRide(dependencies: Dependencies, key: RideKey): Promise<void> {
   await requireRideId(dependencies.database, key);
-  await deleteRideRow(dependencies.database, key);
+  await runWithRideLock(dependencies.database, key.userId, (transaction) =>
+    deleteRideRows(transaction, key),
+  );
   await emitRidesChanged(dependencies, key.userId);
 }
 

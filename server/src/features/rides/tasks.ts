@@ -1,9 +1,4 @@
-import type {
-  Ride,
-  RideAnalysis,
-  RideSeries,
-  TrainingSettings,
-} from '@bunchline/core/contract/rides.ts';
+import type { RideAnalysis, RideSeries, TrainingSettings } from '@bunchline/core/contract/rides.ts';
 import { analyzeRide } from '@bunchline/core/rides/analyzeRide.ts';
 import { createRide } from '@bunchline/core/rides/createRide.ts';
 import { getRideSeries, getRideTrack } from '@bunchline/core/rides/rideSeries.ts';
@@ -12,7 +7,9 @@ import { RequestError } from '#server/errors.ts';
 import { writeRideGpx, type GpxMetadata } from '#server/formats/rideGpx.ts';
 
 import { parseRideUpload } from './parseRideUpload.ts';
-import { decodeSampleStream, encodeSampleStream } from './sampleStream.ts';
+import { prepareRide, type PreparedRide } from './prepareRide.ts';
+import type { OutdatedRide } from './reanalysisQueries.ts';
+import { decodeSampleStream } from './sampleStream.ts';
 
 interface RideUpload {
   id: string;
@@ -22,25 +19,20 @@ interface RideUpload {
   nowMs: number;
 }
 
-function processRideUpload({ id, userId, body, settings, nowMs }: RideUpload): {
-  ride: Ride;
-  stream: Uint8Array;
-} {
+function processRideUpload({ id, userId, body, settings, nowMs }: RideUpload): PreparedRide {
   const request = parseRideUpload(body, nowMs);
   const samples = request.samples.map(sanitizeSample);
-  return {
-    ride: createRide(
-      { ...request, id, userId },
-      analyzeRide(samples, settings),
-      getRideTrack(samples),
-    ),
-    stream: encodeSampleStream(samples),
-  };
+  const analysis = analyzeRide(samples, settings);
+  const ride = createRide({ ...request, id, userId }, analysis, getRideTrack(samples));
+  return prepareRide(ride, samples);
 }
 
-/** Keeps the ride's distance and ascent, which no setting affects. */
-function reanalyzeRide(stream: Uint8Array, ride: Ride, settings: TrainingSettings): RideAnalysis {
-  return analyzeRide(decodeSampleStream(stream), settings, ride);
+/** Keeps the ride's distance and ascent, which may be an imported file's own. */
+function reanalyzeRide(
+  stream: Uint8Array,
+  { distanceM, ascentM, ...settings }: OutdatedRide,
+): RideAnalysis {
+  return analyzeRide(decodeSampleStream(stream), settings, { distanceM, ascentM });
 }
 
 function createRideSeries(stream: Uint8Array): RideSeries {
