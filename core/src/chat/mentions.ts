@@ -24,12 +24,15 @@ function foldText(text: string): string {
 }
 
 /** Ignores case and accents. Names that start with `searchText` come first. */
-export function filterByName<User extends NamedUser>(users: User[], searchText: string): User[] {
+export function filterByName<Item extends { name: string }>(
+  items: Item[],
+  searchText: string,
+): Item[] {
   const foldedText = foldText(searchText);
-  const getMatchIndex = (user: User): number => foldText(user.name).indexOf(foldedText);
+  const getMatchIndex = (item: Item): number => foldText(item.name).indexOf(foldedText);
   return [
-    ...users.filter((user) => getMatchIndex(user) === 0),
-    ...users.filter((user) => getMatchIndex(user) > 0),
+    ...items.filter((item) => getMatchIndex(item) === 0),
+    ...items.filter((item) => getMatchIndex(item) > 0),
   ];
 }
 

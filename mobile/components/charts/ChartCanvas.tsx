@@ -34,6 +34,7 @@ interface ChartCanvasProps {
   series: readonly ChartSeries[];
   xTicks: number[] | undefined;
   minY: number | undefined;
+  maxY: number | undefined;
   formatXTick: (x: number) => string;
   formatYTick: (y: number) => string;
   onScalesChange: (scales: ChartScales) => void;
@@ -46,16 +47,20 @@ interface SeriesPathsProps {
 }
 
 function SeriesPaths({ series, points, bounds }: SeriesPathsProps): ReactNode {
-  const { color, variant, hasPoints } = series;
+  const { color, variant, fill, hasPoints } = series;
   return (
     <Group>
       {variant === 'area' && (
         <Area points={points} y0={bounds.bottom}>
-          <LinearGradient
-            start={vec(0, bounds.top)}
-            end={vec(0, bounds.bottom)}
-            colors={[applyOpacity(color, 0.3), applyOpacity(color, 0.03)]}
-          />
+          {fill ? (
+            <LinearGradient start={vec(points[0]?.x, 0)} end={vec(points.at(-1)?.x, 0)} {...fill} />
+          ) : (
+            <LinearGradient
+              start={vec(0, bounds.top)}
+              end={vec(0, bounds.bottom)}
+              colors={[applyOpacity(color, 0.3), applyOpacity(color, 0.03)]}
+            />
+          )}
         </Area>
       )}
       <Line points={points} color={color} strokeWidth={2} strokeCap="round" strokeJoin="round">
@@ -66,11 +71,19 @@ function SeriesPaths({ series, points, bounds }: SeriesPathsProps): ReactNode {
   );
 }
 
+function getDomain(minY?: number, maxY?: number): { y: [number] | [number, number] } | undefined {
+  if (minY === undefined) {
+    return undefined;
+  }
+  return { y: maxY === undefined ? [minY] : [minY, maxY] };
+}
+
 export function ChartCanvas({
   xValues,
   series,
   xTicks,
   minY,
+  maxY,
   formatXTick,
   formatYTick,
   onScalesChange,
@@ -90,7 +103,7 @@ export function ChartCanvas({
       data={rows}
       xKey="x"
       yKeys={series.map((_, seriesIndex) => `y${seriesIndex}` as const)}
-      domain={minY === undefined ? undefined : { y: [minY] }}
+      domain={getDomain(minY, maxY)}
       domainPadding={{ left: SPACING.xs, right: SPACING.xs, top: SPACING.md, bottom: SPACING.xs }}
       xAxis={{
         ...labelStyle,
@@ -107,7 +120,7 @@ export function ChartCanvas({
           formatYLabel: (y) => (y === null ? '' : formatYTick(y)),
         },
       ]}
-      onScaleChange={(x, y) => onScalesChange({ x, y })}
+      onScaleChange={(x: Scale, y: Scale) => onScalesChange({ x, y })}
     >
       {({ points, chartBounds }) =>
         series.map((item, seriesIndex) => (

@@ -29,7 +29,11 @@ interface LineChartProps {
   formatYTick?: (y: number) => string;
   /** The default is the lowest value. */
   minY?: number;
+  /** The default is the highest value. It requires `minY`. */
+  maxY?: number;
   height?: number;
+  /** Replaces the legend and the selected values. */
+  readout?: ReactNode;
   onSelect?: (index: number | null) => void;
 }
 
@@ -71,7 +75,9 @@ export function LineChart({
   formatXTick,
   formatYTick,
   minY,
+  maxY,
   height = 160,
+  readout,
   onSelect,
 }: LineChartProps): ReactNode {
   const styles = useStyles();
@@ -99,7 +105,7 @@ export function LineChart({
 
   return (
     <View style={styles.chart}>
-      <ChartReadout series={series} selection={selection} formatY={formatY} />
+      {readout ?? <ChartReadout series={series} selection={selection} formatY={formatY} />}
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={summary} style={{ height }}>
           <View style={styles.canvas}>
@@ -108,6 +114,7 @@ export function LineChart({
               series={series}
               xTicks={xTicks}
               minY={minY}
+              maxY={maxY}
               formatXTick={formatXTick ?? formatX}
               formatYTick={formatYTick ?? formatPlainTick}
               onScalesChange={setScales}

@@ -29,6 +29,8 @@ interface TrackMapProps {
   route?: Segments;
   /** The camera follows this position. Without it, the camera fits the lines and markers. */
   riderPosition?: Position | null;
+  /** Marks a point on a line, without moving the camera. */
+  cursorPosition?: Position | null;
   /** Drawn in addition to the start, the finish and the rider. */
   markers?: readonly MapMarker[];
   /** The edges that other views cover. */
@@ -55,6 +57,7 @@ export function TrackMap({
   track = EMPTY_LIST,
   route = EMPTY_LIST,
   riderPosition = null,
+  cursorPosition = null,
   markers = EMPTY_LIST,
   padding: partialPadding,
   isInteractive = false,
@@ -73,6 +76,9 @@ export function TrackMap({
   const camera = riderPosition
     ? { center: riderPosition, zoom: FOLLOW_ZOOM }
     : fitContent([...route, ...track, markers.map(({ position }) => position)].flat(), viewport);
+  const cursorMarkers: MapMarker[] = cursorPosition
+    ? [{ id: 'cursor', kind: 'cursor', position: cursorPosition }]
+    : [];
 
   return (
     <View
@@ -91,7 +97,10 @@ export function TrackMap({
             <MapSurface
               {...viewport}
               lines={createLineOverlays(route, track, colors)}
-              markers={createMarkerOverlays(route, track, riderPosition, markers)}
+              markers={createMarkerOverlays(route, track, riderPosition, [
+                ...markers,
+                ...cursorMarkers,
+              ])}
               origin={route[0]?.[0] ?? track[0]?.[0] ?? camera.center}
               automaticCamera={camera}
               isCameraManual={isCameraManual}

@@ -1,4 +1,10 @@
-import type { Insertable, SelectQueryBuilder } from 'kysely';
+import type {
+  Expression,
+  ExpressionBuilder,
+  Insertable,
+  SelectQueryBuilder,
+  SqlBool,
+} from 'kysely';
 
 import type { PageQuery } from '@bunchline/core/contract/common.ts';
 import type { Route, RoutePage } from '@bunchline/core/contract/routes.ts';
@@ -26,6 +32,12 @@ const SUMMARY_COLUMNS = [
   'outline',
 ] as const;
 
+/** A route is in use while it is in the library or is the course of an event. */
+function isInUse(builder: ExpressionBuilder<Tables, 'routes'>): Expression<SqlBool> {
+  const events = builder.selectFrom('events').select('id').whereRef('routeId', '=', 'routes.id');
+  return builder.or([builder('ownerId', 'is not', null), builder.exists(events)]);
+}
+
 function selectRoute(
   database: Database,
   { id, teamId }: RouteKey,
@@ -34,7 +46,7 @@ function selectRoute(
     .selectFrom('routes')
     .where('id', '=', id)
     .where('teamId', '=', teamId)
-    .where('ownerId', 'is not', null);
+    .where(isInUse);
 }
 
 /** Returns false, and stores nothing, if the id was ever imported before. */
@@ -132,5 +144,12 @@ export async function updateRoute(
     .set(update)
     .where('id', '=', id)
     .where('teamId', '=', teamId)
+    .execute();
+}
+
+export async function deleteUnusedRoutes(database: Database): Promise<void> {
+  await database
+    .deleteFrom('routes')
+    .where((builder) => builder.not(isInUse(builder)))
     .execute();
 }

@@ -4,7 +4,9 @@ import type { ServerContext } from '#server/context.ts';
 import type { Database } from '#server/database/database.ts';
 import { ForbiddenError, RequestError } from '#server/errors.ts';
 import { emitTeamDataChanged } from '#server/features/teams/broadcast.ts';
+import { enqueueJob } from '#server/jobs/job.ts';
 
+import { deleteUnusedRoutesJob } from './jobs.ts';
 import {
   findRoute,
   getRoute,
@@ -85,7 +87,10 @@ export async function deleteRoute(
   const { database } = dependencies;
   const { teamId } = caller;
   if (await authorizeChange(database, caller, id)) {
-    await updateRoute(database, { id, teamId }, { ownerId: null });
+    await database.transaction().execute(async (transaction) => {
+      await updateRoute(transaction, { id, teamId }, { ownerId: null });
+      await enqueueJob(transaction, deleteUnusedRoutesJob, {});
+    });
     await emitTeamDataChanged(dependencies, teamId, ['routes']);
   }
 }

@@ -1,0 +1,18 @@
+import type { RouteSummary } from '@bunchline/core/contract/routes.ts';
+import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
+
+import type { RouteChange } from './routeService.ts';
+
+/** The route as it will be once the pending changes are sent: a deleted route has no owner. */
+export function applyRouteChanges<Item extends RouteSummary>(
+  route: Item,
+  entries: OutboxEntry<RouteChange>[],
+): Item {
+  return entries
+    .filter(({ payload, errorCode }) => payload.routeId === route.id && errorCode === null)
+    .reduce(
+      (result, { payload: { type, name } }) =>
+        type === 'rename' ? { ...result, name } : { ...result, ownerId: null },
+      route,
+    );
+}
