@@ -4,6 +4,7 @@ import { ChatListScreen } from '#mobile/app/tabs/ChatListScreen.tsx';
 import { HomeScreen } from '#mobile/app/tabs/HomeScreen.tsx';
 import { ProfileScreen } from '#mobile/app/tabs/ProfileScreen.tsx';
 import { RideScreen } from '#mobile/app/tabs/RideScreen.tsx';
+import { RoutesScreen } from '#mobile/app/tabs/RoutesScreen.tsx';
 import { TabBar } from '#mobile/components/navigation/TabBar.tsx';
 import { createTabBarIcon } from '#mobile/components/navigation/TabBarItem.tsx';
 import { RideTabIcon } from '#mobile/components/recording/RideTabIcon.tsx';
@@ -32,6 +33,11 @@ export const tabs = createBottomTabNavigator({
       screen: RideScreen,
       linking: 'ride',
       options: { title: t('ride'), tabBarIcon: (props) => <RideTabIcon {...props} /> },
+    },
+    Routes: {
+      screen: RoutesScreen,
+      linking: 'routes',
+      options: { title: t('routes'), tabBarIcon: createTabBarIcon('map-outline', 'map') },
     },
     Profile: {
       screen: ProfileScreen,

@@ -16,6 +16,7 @@ import { registerRideImportEndpoints } from './rideImports/endpoints.ts';
 import { rideImportJobs } from './rideImports/jobs.ts';
 import { registerRideEndpoints } from './rides/endpoints.ts';
 import { registerRouteEndpoints } from './routes/endpoints.ts';
+import { deleteUnusedRoutesJob } from './routes/jobs.ts';
 import { registerScoringEndpoints } from './scoring/endpoints.ts';
 import { registerTeamEndpoints } from './teams/endpoints.ts';
 import { registerUserEndpoints } from './users/endpoints.ts';
@@ -36,4 +37,10 @@ export function registerEndpoints(server: HttpServer, context: ServerContext): v
   registerPlanEndpoints(server, context);
 }
 
-export const jobs: Job[] = [...authJobs, ...chatJobs, ...notificationJobs, ...rideImportJobs];
+export const jobs: Job[] = [
+  ...authJobs,
+  ...chatJobs,
+  ...notificationJobs,
+  ...rideImportJobs,
+  deleteUnusedRoutesJob,
+];
