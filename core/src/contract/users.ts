@@ -50,6 +50,8 @@ export const userSchema = profileSchema.extend({
   displayName: z.string().nullable().describe('Null until profile setup'),
   timeZone: z.string(),
   createdAt: instantSchema,
+  points: z.int(),
+  level: z.int(),
   membership: membershipSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;

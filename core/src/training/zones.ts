@@ -28,6 +28,26 @@ export function getHrZoneIndex(hr: number, lowerBounds: readonly number[]): numb
   return zoneIndex;
 }
 
+/** The whole readings that fall in a zone. The highest power zone has no `max`. */
+export interface ZoneRange {
+  min: number;
+  max: number | null;
+}
+
+export function getPowerZoneRanges(ftpW: number): ZoneRange[] {
+  const maximaW = POWER_ZONE_UPPER_BOUNDS_PCT.map((boundPct) =>
+    Math.floor((ftpW * boundPct) / 100),
+  );
+  const minimaW = [0, ...maximaW.map((maxW) => maxW + 1)];
+  return minimaW.map((min, zoneIndex) => ({ min, max: maximaW[zoneIndex] ?? null }));
+}
+
+export function getHrZoneRanges(restHr: number, maxHr: number): ZoneRange[] {
+  const minima = getHrZoneLowerBounds(restHr, maxHr).map(Math.ceil);
+  const maxima = minima.slice(1).map((min) => min - 1);
+  return minima.map((min, zoneIndex) => ({ min, max: maxima[zoneIndex] ?? maxHr }));
+}
+
 function countByZone(
   readings: readonly number[],
   zoneCount: number,

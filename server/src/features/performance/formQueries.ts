@@ -3,6 +3,7 @@ import { getLocalDate } from '@bunchline/core/localDate.ts';
 import { getCurrentForm, getFormHistory, getFormStartDate } from '@bunchline/core/training/form.ts';
 import type { ServerContext } from '#server/context.ts';
 import type { Database } from '#server/database/database.ts';
+import { NotFoundError } from '#server/errors.ts';
 
 /** UTC−12, where every date starts last. */
 const WESTERNMOST_TIME_ZONE = 'Etc/GMT+12';
@@ -16,7 +17,7 @@ async function listDailyTss(
   startDate: string,
 ): Promise<Map<string, Map<string, number>>> {
   const rows = await database
-    .selectFrom('rides')
+    .selectFrom('countedRides')
     .select(({ fn }) => ['userId', 'localDate', fn.sum<number | null>('tss').as('tss')])
     .where('userId', 'in', userIds)
     .where('localDate', '>=', startDate)
@@ -55,6 +56,17 @@ async function listFormHistories(
       tssByDate: dailyTss.get(id) ?? new Map(),
     }),
   }));
+}
+
+export async function loadFormHistory(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<FormHistory> {
+  const [history] = await listFormHistories(dependencies, [userId]);
+  if (!history) {
+    throw new NotFoundError('User');
+  }
+  return history;
 }
 
 /** Returns today's form by user id, in two queries. The caller checks access. */

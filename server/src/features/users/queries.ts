@@ -1,6 +1,7 @@
 import type { ProfileUpdate, User } from '@bunchline/core/contract/users.ts';
 import type { Database } from '#server/database/database.ts';
 import { NotFoundError } from '#server/errors.ts';
+import { getScore } from '#server/features/scoring/queries.ts';
 import { findMembership } from '#server/features/teams/queries.ts';
 
 /** Returns the id of the user with this address, creating the user if there is none. */
@@ -21,7 +22,13 @@ export async function getUser(database: Database, userId: string): Promise<User>
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(() => new NotFoundError('User'));
   const membership = await findMembership(database, userId);
-  return { ...user, createdAt: user.createdAt.toISOString(), membership: membership ?? null };
+  const score = await getScore(database, userId);
+  return {
+    ...user,
+    ...score,
+    createdAt: user.createdAt.toISOString(),
+    membership: membership ?? null,
+  };
 }
 
 export async function updateUser(

@@ -17,7 +17,8 @@ export async function updateProfile(
   await fillInRideSettings(dependencies, userId);
 
   const user = await getUser(database, userId);
-  broadcaster.emitDataChanged([userId], ['me']);
+  const affectsForm = 'weeklyHours' in update || 'timeZone' in update;
+  broadcaster.emitDataChanged([userId], affectsForm ? ['me', 'rides'] : ['me']);
   if (user.membership) {
     await emitTeamDataChanged(dependencies, user.membership.teamId, ['team']);
   }

@@ -1,0 +1,93 @@
+import type { Selectable } from 'kysely';
+
+import type { RideStatistics, WeekLoad } from '@bunchline/core/contract/performance.ts';
+import {
+  addDaysToDate,
+  DAYS_PER_WEEK,
+  getLocalDate,
+  getWeekStart,
+} from '@bunchline/core/localDate.ts';
+import { getSum } from '@bunchline/core/statistics.ts';
+import type { ServerContext } from '#server/context.ts';
+import type { Database } from '#server/database/database.ts';
+import type { Tables } from '#server/database/tables/index.ts';
+import { NotFoundError } from '#server/errors.ts';
+
+const WEEK_COUNT = 12;
+const RECENT_RIDE_COUNT = 10;
+
+/** Today's date in the user's time zone. */
+export async function getUserToday(
+  { database, clock }: Pick<ServerContext, 'database' | 'clock'>,
+  userId: string,
+): Promise<string> {
+  const { timeZone } = await database
+    .selectFrom('users')
+    .select('timeZone')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('User'));
+  return getLocalDate(clock.getTimeMs(), timeZone);
+}
+
+/** The totals of the 12 weeks that end with the current one. */
+export async function listWeekLoads(
+  database: Database,
+  userId: string,
+  today: string,
+): Promise<WeekLoad[]> {
+  const startDate = addDaysToDate(getWeekStart(today), (1 - WEEK_COUNT) * DAYS_PER_WEEK);
+  const rides = await database
+    .selectFrom('countedRides')
+    .select(['localDate', 'tss', 'durationS', 'distanceM'])
+    .where('userId', '=', userId)
+    .where('localDate', '>=', startDate)
+    .where('localDate', '<=', today)
+    .execute();
+
+  return Array.from({ length: WEEK_COUNT }, (_, weekIndex) => {
+    const weekStart = addDaysToDate(startDate, weekIndex * DAYS_PER_WEEK);
+    const nextWeekStart = addDaysToDate(weekStart, DAYS_PER_WEEK);
+    const weekRides = rides.filter(
+      ({ localDate }) => localDate >= weekStart && localDate < nextWeekStart,
+    );
+    return {
+      weekStart,
+      rideCount: weekRides.length,
+      tss: getSum(weekRides.map((ride) => ride.tss ?? 0)),
+      durationS: getSum(weekRides.map((ride) => ride.durationS)),
+      distanceM: getSum(weekRides.map((ride) => ride.distanceM)),
+    };
+  });
+}
+
+function convertRow(row: Selectable<Tables['countedRides']>): RideStatistics {
+  return { ...row, startedAt: row.startedAt.toISOString() };
+}
+
+export async function listRecentRideStatistics(
+  database: Database,
+  userId: string,
+): Promise<RideStatistics[]> {
+  const rows = await database
+    .selectFrom('countedRides')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('startedAt', 'desc')
+    .limit(RECENT_RIDE_COUNT)
+    .execute();
+  return rows.map(convertRow);
+}
+
+export async function getRideStatistics(
+  database: Database,
+  userId: string,
+  rideId: string,
+): Promise<RideStatistics> {
+  const row = await database
+    .selectFrom('countedRides')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('id', '=', rideId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('Ride'));
+  return convertRow(row);
+}

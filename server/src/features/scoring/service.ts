@@ -1,0 +1,108 @@
+import type { PowerCurve } from '@bunchline/core/contract/performance.ts';
+import type { Ride, RidePowerBest } from '@bunchline/core/contract/rides.ts';
+import type {
+  NewPowerBest,
+  PointsLeaderboard,
+  RideAchievements,
+  UserBadges,
+} from '@bunchline/core/contract/scoring.ts';
+import { getLocalDate, getMonth } from '@bunchline/core/localDate.ts';
+import { evaluateBadges } from '@bunchline/core/scoring/badges.ts';
+import { getLevel } from '@bunchline/core/scoring/levels.ts';
+import type { TeamCaller } from '#server/access/authorization.ts';
+import type { Caller } from '#server/access/sessions.ts';
+import type { ServerContext } from '#server/context.ts';
+import { loadPowerCurve } from '#server/features/performance/powerCurveQueries.ts';
+import { getUserToday } from '#server/features/performance/queries.ts';
+import { getRide, type RideKey } from '#server/features/rides/queries.ts';
+import { getTeam } from '#server/features/teams/queries.ts';
+import { hasUserAccess, requireUserAccess } from '#server/features/teams/userAccess.ts';
+
+import { getScore, listPointsEntries, listScoredRides } from './queries.ts';
+
+type Dependencies = Pick<ServerContext, 'database' | 'clock'>;
+
+export async function loadUserBadges(
+  dependencies: Dependencies,
+  caller: Caller,
+  userId: string,
+): Promise<UserBadges> {
+  const { database } = dependencies;
+  await requireUserAccess(database, caller, userId, 'rider');
+  // Progress discloses the statistics of single rides.
+  const isProgressVisible = await hasUserAccess(database, caller, userId, 'coach');
+
+  const rides = await listScoredRides(database, userId);
+  const badges = evaluateBadges(rides, await getUserToday(dependencies, userId));
+  return {
+    ...(await getScore(database, userId)),
+    items: badges.map(({ code, progress, earningRide }) => ({
+      code,
+      earnedAt: earningRide?.localDate ?? null,
+      progress: isProgressVisible ? progress : undefined,
+    })),
+  };
+}
+
+/** `rides` must be in chronological order. */
+function findLevelReached(
+  rides: readonly Pick<Ride, 'id' | 'points'>[],
+  rideId: string,
+): number | null {
+  let previousPoints = 0;
+  for (const { id, points } of rides) {
+    const level = getLevel(previousPoints + points);
+    if (id === rideId && level > getLevel(previousPoints)) {
+      return level;
+    }
+    previousPoints += points;
+  }
+  return null;
+}
+
+/** Names the longest period in which `best` exceeds the curve of all other rides. */
+function findNewPowerBest(
+  best: RidePowerBest,
+  otherRidesCurve: PowerCurve,
+): NewPowerBest | undefined {
+  return (['allTime', 'last90Days'] as const)
+    .map((period) => {
+      const previousBest = otherRidesCurve[period].find(
+        ({ durationS }) => durationS === best.durationS,
+      );
+      return { ...best, period, previousWatts: previousBest?.watts ?? null };
+    })
+    .find(({ watts, previousWatts }) => watts > (previousWatts ?? 0));
+}
+
+export async function loadRideAchievements(
+  dependencies: Dependencies,
+  key: RideKey,
+): Promise<RideAchievements> {
+  const { database } = dependencies;
+  const { id, userId, duplicateOfId, powerBests } = await getRide(database, key);
+  if (duplicateOfId) {
+    return loadRideAchievements(dependencies, { id: duplicateOfId, userId });
+  }
+
+  const today = await getUserToday(dependencies, userId);
+  const rides = await listScoredRides(database, userId);
+  const otherRidesCurve = await loadPowerCurve(database, { userId, today, excludedRideId: id });
+  return {
+    badgeCodes: evaluateBadges(rides, today)
+      .filter(({ earningRide }) => earningRide?.id === id)
+      .map(({ code }) => code),
+    level: findLevelReached(rides, id),
+    powerBests: powerBests.flatMap((best) => findNewPowerBest(best, otherRidesCurve) ?? []),
+  };
+}
+
+export async function loadPointsLeaderboard(
+  { database, clock }: Dependencies,
+  caller: TeamCaller,
+  requestedMonth: string | undefined,
+): Promise<PointsLeaderboard> {
+  const { timeZone } = await getTeam(database, caller);
+  const month = requestedMonth ?? getMonth(getLocalDate(clock.getTimeMs(), timeZone));
+  return { month, items: await listPointsEntries(database, caller.teamId, month) };
+}
