@@ -17,6 +17,20 @@ export const POWER_ZONE_COLORS = [grey, blue, green, yellow, orange, red, violet
 /** Z1 to Z5. */
 export const HEART_RATE_ZONE_COLORS = [grey, blue, green, orange, red] as const;
 
+/** The medal of each badge metric. */
+export const BADGE_COLORS = {
+  rideCount: violet,
+  weekStreak: orange,
+  maxDistanceM: blue,
+  maxAscentM: green,
+  maxTss: red,
+  totalDistanceM: yellow,
+  totalAscentM: green,
+};
+
+/** Gold, silver and bronze. They carry `onAccent` text. */
+export const PODIUM_COLORS = ['#FFD23F', '#CDD1D6', '#E5A56E'];
+
 /** Climb gradient bands in ascending order. Lower bounds are inclusive. They carry no text. */
 export const GRADIENT_BANDS = [
   { minGradePct: -Infinity, color: '#DCEEFF' },

@@ -42,3 +42,10 @@ export function getPowerBests(samples: readonly RideSample[]): RidePowerBest[] {
     watts: Math.round(findBestWorkJ(cumulativeWorkJ, durationS) / durationS),
   }));
 }
+
+export function findPowerBest<Best extends RidePowerBest>(
+  bests: readonly Best[],
+  durationS: number,
+): Best | undefined {
+  return bests.find((best) => best.durationS === durationS);
+}

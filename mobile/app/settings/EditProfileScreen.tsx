@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
-import { DisplayNameField, TrainingFields } from '#mobile/components/profile/ProfileFields.tsx';
+import {
+  DisplayNameField,
+  TrainingFields,
+  WeeklyHoursField,
+} from '#mobile/components/profile/ProfileFields.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
@@ -42,6 +46,7 @@ export function EditProfileScreen(): ReactNode {
       <Text variant="caption" color="onSurfaceTertiary">
         {t('fields.historyNote')}
       </Text>
+      <WeeklyHoursField control={control} />
     </Screen>
   );
 }

@@ -23,7 +23,11 @@ interface NumberFieldProps extends FieldProps {
   isDecimal?: boolean;
 }
 
-function NumberField({ name, isDecimal = false, ...fieldProps }: NumberFieldProps): ReactNode {
+export function NumberField({
+  name,
+  isDecimal = false,
+  ...fieldProps
+}: NumberFieldProps): ReactNode {
   const { t } = useTranslation('settings', { keyPrefix: 'fields' });
   const { min, max } = getDisplayRange(name, useCurrentUser().units);
   return (

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { getSum } from '@bunchline/core/statistics.ts';
 import { Divider } from '#mobile/components/ui/Divider.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
-import { HEART_RATE_ZONE_COLORS, POWER_ZONE_COLORS } from '#mobile/constants/dataColors.ts';
 import { RADII, SPACING } from '#mobile/constants/tokens.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 
-const ZONE_COLORS = { power: POWER_ZONE_COLORS, heartRate: HEART_RATE_ZONE_COLORS };
+import { ZONE_COLORS, ZoneNumber } from './ZoneNumber.tsx';
+
 const BAR_HEIGHT = 8;
 const SHARE_COLUMN_WIDTH = 36;
 
@@ -44,11 +44,7 @@ export function ZoneTimes({ kind, timesS }: ZoneTimesProps): ReactNode {
             aria-label={t('row', { number, name, duration: formatDuration(timeS), percent })}
             style={styles.row}
           >
-            <View style={[styles.number, { backgroundColor: fill }]}>
-              <Text variant="captionStrong" color="onAccent" isTabular>
-                {t('number', { number })}
-              </Text>
-            </View>
+            <ZoneNumber number={number} color={fill} />
             <View style={styles.details}>
               <View style={styles.labels}>
                 <Text variant="bodySmall" style={styles.name}>
@@ -80,7 +76,6 @@ export function ZoneTimes({ kind, timesS }: ZoneTimesProps): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  number: { padding: SPACING.sm, borderRadius: RADII.sm },
   details: { flex: 1, gap: SPACING.xs },
   labels: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   name: { flex: 1 },

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Control, useForm, useFormState } from 'react-hook-form';
+import { type Control, type Mode, useForm, useFormState } from 'react-hook-form';
 
 import {
   createProfileFormSchema,
@@ -22,11 +22,12 @@ interface ProfileForm {
   saveProfile: (onSaved?: () => void) => void;
 }
 
-export function useProfileForm(): ProfileForm {
+export function useProfileForm(validationMode: Mode = 'onSubmit'): ProfileForm {
   const user = useCurrentUser();
   const { profile } = useAccount();
   const showError = useErrorToast();
   const { control, handleSubmit } = useForm({
+    mode: validationMode,
     resolver: zodResolver(createProfileFormSchema(user.units)),
     defaultValues: createProfileFormValues(user),
   });

@@ -5,6 +5,7 @@ import { getErrorCode } from '#mobile/lib/errors.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import type { OperationQueue } from '#mobile/lib/services/outbox/outbox.ts';
 
+import type { Celebrations } from './celebrations.ts';
 import { cacheRide, evictRide, rideKeys } from './rideCache.ts';
 
 export interface RideQueues {
@@ -14,12 +15,10 @@ export interface RideQueues {
   deletionQueue: OperationQueue<Pick<Ride, 'id'>>;
 }
 
-export function registerRideQueues({
-  api,
-  database,
-  outbox,
-  queryClient,
-}: AccountContext): RideQueues {
+export function registerRideQueues(
+  { api, database, outbox, queryClient }: AccountContext,
+  celebrations: Celebrations,
+): RideQueues {
   const uploadQueue: RideQueues['uploadQueue'] = outbox.registerOperation({
     name: 'uploadRide',
     async send({ id }) {
@@ -32,6 +31,7 @@ export function registerRideQueues({
         const ride = await uploadRide(api, id, upload.body);
         queryClient.setQueryData(rideKeys.getSeries(id), upload.series);
         cacheRide(queryClient, ride);
+        celebrations.addRide(id);
       } catch (error) {
         // An earlier attempt arrived, and the rider has since deleted the ride on another phone.
         if (getErrorCode(error) !== 'ride_deleted') {

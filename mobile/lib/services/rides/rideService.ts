@@ -11,11 +11,13 @@ import type { AccountContext } from '#mobile/lib/services/account/accountContext
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
 import type { ProfileService } from '#mobile/lib/services/profile.ts';
 
+import { loadCelebrations, type Celebrations } from './celebrations.ts';
 import { prepareRideUpload, type FinishedRide } from './prepareRideUpload.ts';
 import { registerRideQueues, type RideQueues } from './rideQueues.ts';
 
 /** The rider's finished rides. Each write resolves once it is stored on the phone, also offline. */
 export interface RideService extends RideQueues {
+  celebrations: Celebrations;
   /** Saving an id again changes nothing. */
   saveRide: (ride: FinishedRide) => Promise<void>;
   renameRide: (rideId: string, title: string | null) => Promise<void>;
@@ -35,7 +37,8 @@ export async function loadRideService(
   { profile }: { profile: ProfileService },
 ): Promise<RideService> {
   const { api, database, outbox } = context;
-  const queues = registerRideQueues(context);
+  const celebrations = await loadCelebrations(context);
+  const queues = registerRideQueues(context, celebrations);
   await deleteOrphanedRideUploads(database);
 
   function listRideEntries(rideId: string): OutboxEntry[] {
@@ -86,5 +89,5 @@ export async function loadRideService(
     return upload?.series ?? fetchRideSeries(api, rideId);
   }
 
-  return { ...queues, saveRide, renameRide, deleteRide, retrySync, loadSeries };
+  return { ...queues, celebrations, saveRide, renameRide, deleteRide, retrySync, loadSeries };
 }

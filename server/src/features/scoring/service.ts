@@ -1,14 +1,15 @@
 import type { PowerCurve } from '@bunchline/core/contract/performance.ts';
-import type { Ride, RidePowerBest } from '@bunchline/core/contract/rides.ts';
+import type { Ride } from '@bunchline/core/contract/rides.ts';
 import type {
   NewPowerBest,
   PointsLeaderboard,
   RideAchievements,
   UserBadges,
 } from '@bunchline/core/contract/scoring.ts';
-import { getLocalDate, getMonth } from '@bunchline/core/localDate.ts';
 import { evaluateBadges } from '@bunchline/core/scoring/badges.ts';
+import { getTeamMonth } from '@bunchline/core/scoring/leaderboardMonths.ts';
 import { getLevel } from '@bunchline/core/scoring/levels.ts';
+import { findPowerBest } from '@bunchline/core/training/powerCurve.ts';
 import type { TeamCaller } from '#server/access/authorization.ts';
 import type { Caller } from '#server/access/sessions.ts';
 import type { ServerContext } from '#server/context.ts';
@@ -60,19 +61,20 @@ function findLevelReached(
   return null;
 }
 
-/** Names the longest period in which `best` exceeds the curve of all other rides. */
-function findNewPowerBest(
-  best: RidePowerBest,
+/** The bests that the ride holds, each with the longest period for which it does. */
+function listNewPowerBests(
+  rideId: string,
+  curve: PowerCurve,
   otherRidesCurve: PowerCurve,
-): NewPowerBest | undefined {
-  return (['allTime', 'last90Days'] as const)
-    .map((period) => {
-      const previousBest = otherRidesCurve[period].find(
-        ({ durationS }) => durationS === best.durationS,
-      );
-      return { ...best, period, previousWatts: previousBest?.watts ?? null };
-    })
-    .find(({ watts, previousWatts }) => watts > (previousWatts ?? 0));
+): NewPowerBest[] {
+  return curve.last90Days
+    .filter((best) => best.rideId === rideId)
+    .map(({ durationS, watts }) => {
+      const period =
+        findPowerBest(curve.allTime, durationS)?.rideId === rideId ? 'allTime' : 'last90Days';
+      const previousWatts = findPowerBest(otherRidesCurve[period], durationS)?.watts ?? null;
+      return { durationS, watts, period, previousWatts };
+    });
 }
 
 export async function loadRideAchievements(
@@ -80,20 +82,21 @@ export async function loadRideAchievements(
   key: RideKey,
 ): Promise<RideAchievements> {
   const { database } = dependencies;
-  const { id, userId, duplicateOfId, powerBests } = await getRide(database, key);
+  const { id, userId, duplicateOfId } = await getRide(database, key);
   if (duplicateOfId) {
     return loadRideAchievements(dependencies, { id: duplicateOfId, userId });
   }
 
   const today = await getUserToday(dependencies, userId);
   const rides = await listScoredRides(database, userId);
+  const curve = await loadPowerCurve(database, { userId, today });
   const otherRidesCurve = await loadPowerCurve(database, { userId, today, excludedRideId: id });
   return {
     badgeCodes: evaluateBadges(rides, today)
       .filter(({ earningRide }) => earningRide?.id === id)
       .map(({ code }) => code),
     level: findLevelReached(rides, id),
-    powerBests: powerBests.flatMap((best) => findNewPowerBest(best, otherRidesCurve) ?? []),
+    powerBests: listNewPowerBests(id, curve, otherRidesCurve),
   };
 }
 
@@ -102,7 +105,7 @@ export async function loadPointsLeaderboard(
   caller: TeamCaller,
   requestedMonth: string | undefined,
 ): Promise<PointsLeaderboard> {
-  const { timeZone } = await getTeam(database, caller);
-  const month = requestedMonth ?? getMonth(getLocalDate(clock.getTimeMs(), timeZone));
+  const team = await getTeam(database, caller);
+  const month = requestedMonth ?? getTeamMonth(team, clock.getTimeMs());
   return { month, items: await listPointsEntries(database, caller.teamId, month) };
 }

@@ -20,7 +20,7 @@ export async function updateProfile(
   const affectsForm = 'weeklyHours' in update || 'timeZone' in update;
   broadcaster.emitDataChanged([userId], affectsForm ? ['me', 'rides'] : ['me']);
   if (user.membership) {
-    await emitTeamDataChanged(dependencies, user.membership.teamId, ['team']);
+    await emitTeamDataChanged(dependencies, user.membership.teamId, ['team', 'leaderboards']);
   }
   return user;
 }

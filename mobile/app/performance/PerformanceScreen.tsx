@@ -1,0 +1,102 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '#mobile/components/layout/Header.tsx';
+import { Screen } from '#mobile/components/layout/Screen.tsx';
+import { FtpOffer } from '#mobile/components/performance/FtpOffer.tsx';
+import { PerformanceCharts } from '#mobile/components/performance/PerformanceCharts.tsx';
+import { RiderRides } from '#mobile/components/performance/RiderRides.tsx';
+import { SettingPrompt } from '#mobile/components/performance/SettingPrompt.tsx';
+import { getMemberName } from '#mobile/components/team/memberName.ts';
+import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
+import { ListRow } from '#mobile/components/ui/ListRow.tsx';
+import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
+import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
+import { hasRole } from '@bunchline/core/contract/teams.ts';
+import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
+import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
+import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
+import { usePowerCurve } from '#mobile/lib/hooks/usePerformance.ts';
+import { useRefreshRider } from '#mobile/lib/hooks/useRiderQuery.ts';
+import { useMembers } from '#mobile/lib/hooks/useTeam.ts';
+
+type PerformanceScreenProps = StaticScreenProps<{ userId: string } | undefined>;
+
+function OwnPerformance(): ReactNode {
+  const { t } = useTranslation('performance');
+  const navigation = useNavigation();
+  const { id, ftpW, maxHr, restHr, weightKg } = useCurrentUser();
+  const recentBests = usePowerCurve(id).data?.last90Days;
+  const refreshRider = useRefreshRider(id);
+
+  return (
+    <Screen header={<Header title={t('title')} />} onRefresh={refreshRider}>
+      {recentBests && <FtpOffer bests={recentBests} />}
+      {ftpW === null && <SettingPrompt setting="ftp" />}
+      {(maxHr === null || restHr === null) && <SettingPrompt setting="heartRates" />}
+      <PerformanceCharts
+        userId={id}
+        weightKg={weightKg}
+        onOpenBest={({ rideId }) => navigation.navigate('RideDetail', { rideId })}
+      />
+      <ListGroup>
+        <ListRow
+          icon="calculator-outline"
+          title={t('zones.title')}
+          subtitle={t('zones.description')}
+          onPress={() => navigation.navigate('ZoneCalculator')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}
+
+function RiderPerformance({ userId }: { userId: string }): ReactNode {
+  const { t } = useTranslation(['performance', 'team']);
+  const navigation = useNavigation();
+  const { formatPower } = useFormatters();
+  const isCoach = hasRole(useMembership().role, 'coach');
+  const membersQuery = useMembers();
+  const refreshRider = useRefreshRider(userId);
+  const rider = membersQuery.data?.find((member) => member.userId === userId);
+
+  if (!rider || !isCoach) {
+    return (
+      <Screen header={<Header title={t('title')} />}>
+        {membersQuery.data ? (
+          <EmptyState
+            icon="lock-closed-outline"
+            title={t('rider.unavailableTitle')}
+            message={t('rider.unavailableMessage')}
+          />
+        ) : (
+          <QueryFallback query={membersQuery} />
+        )}
+      </Screen>
+    );
+  }
+  const subtitle = rider.ftpW
+    ? t('team:ftp', { power: formatPower(rider.ftpW).text })
+    : t('rider.noFtp');
+  return (
+    <Screen
+      header={<Header title={getMemberName(rider)} subtitle={subtitle} />}
+      onRefresh={refreshRider}
+    >
+      <PerformanceCharts
+        userId={userId}
+        onOpenBest={({ rideId }) => navigation.navigate('RideStatistics', { userId, rideId })}
+      />
+      <RiderRides userId={userId} />
+    </Screen>
+  );
+}
+
+/** The user's own performance or, for a coach, that of the rider `userId`. */
+export function PerformanceScreen({ route }: PerformanceScreenProps): ReactNode {
+  const ownUserId = useAccount().userId;
+  const userId = route.params?.userId ?? ownUserId;
+  return userId === ownUserId ? <OwnPerformance /> : <RiderPerformance userId={userId} />;
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CurrentForm } from '@bunchline/core/contract/performance.ts';
+import { getLocalDate } from '@bunchline/core/localDate.ts';
+import { Stat, StatGrid } from '#mobile/components/ui/Stat.tsx';
+import { Text } from '#mobile/components/ui/Text.tsx';
+import { SPACING } from '#mobile/constants/tokens.ts';
+import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
+import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
+import { useNowMs } from '#mobile/lib/hooks/useNowMs.ts';
+
+import { FormPill, getFormStatus } from './FormPill.tsx';
+
+interface FormSummaryProps {
+  form: CurrentForm;
+  /** Shown at the end of the heading. */
+  accessory?: ReactNode;
+}
+
+/** The content of a card: today's fitness, fatigue and form, and what they mean. */
+export function FormSummary({ form, accessory }: FormSummaryProps): ReactNode {
+  const { t } = useTranslation('performance', { keyPrefix: 'form' });
+  const { formatDate, formatNumber } = useFormatters();
+  const today = getLocalDate(useNowMs(), useCurrentUser().timeZone);
+  const hasLoad = form.ctl > 0;
+  const tsbSign = Math.round(form.tsb) > 0 ? '+' : '';
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <Text role="heading" variant="headline" style={styles.title}>
+          {form.date < today
+            ? t('earlierTitle', { date: formatDate(form.date, 'dayMonth') })
+            : t('title')}
+        </Text>
+        {hasLoad && <FormPill form={form} />}
+        {accessory}
+      </View>
+      <StatGrid columnCount={3}>
+        <Stat label={t('fitness')} value={formatNumber(form.ctl)} unit={t('ctl')} color="primary" />
+        <Stat label={t('fatigue')} value={formatNumber(form.atl)} unit={t('atl')} color="info" />
+        <Stat label={t('form')} value={tsbSign + formatNumber(form.tsb)} unit={t('tsb')} />
+      </StatGrid>
+      <Text variant="bodySmall" color="onSurfaceVariant">
+        {hasLoad ? t(`meanings.${getFormStatus(form)}`) : t('noLoad')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+});
