@@ -3,7 +3,9 @@ import { expect, test } from 'vitest';
 import {
   getHrZoneLowerBounds,
   getHrZoneTimesS,
+  getHrZoneRanges,
   getPowerZoneIndex,
+  getPowerZoneRanges,
   getPowerZoneTimesS,
 } from './zones.ts';
 
@@ -33,4 +35,21 @@ test('a heart rate on a bound is in the higher zone', () => {
 
 test('heart rates outside the zones count as Z1 and Z5', () => {
   expect(getHrZoneTimesS([45, 200], 50, 190)).toEqual([1, 0, 0, 0, 1]);
+});
+
+test('both ends of each power range fall in its zone, for every FTP', () => {
+  for (let ftpW = 50; ftpW <= 600; ftpW += 1) {
+    const ends = getPowerZoneRanges(ftpW).flatMap(({ min, max }) => [min, max ?? 2500]);
+    expect(ends.map((powerW) => getPowerZoneIndex(powerW, ftpW)).join('')).toBe('00112233445566');
+  }
+});
+
+test('heart rate ranges are whole beats without gaps or overlaps', () => {
+  expect(getHrZoneRanges(52, 187)).toEqual([
+    { min: 120, max: 132 },
+    { min: 133, max: 146 },
+    { min: 147, max: 159 },
+    { min: 160, max: 173 },
+    { min: 174, max: 187 },
+  ]);
 });

@@ -20,7 +20,7 @@ export function OwnStanding({ entries }: { entries: PointsEntry[] }): ReactNode 
     if (rideCount === 0) {
       return t('noRides');
     }
-    const entryAhead = entries.findLast((other) => other.rank < rank);
+    const entryAhead = entries.filter((other) => other.rank < rank).at(-1);
     return entryAhead
       ? t('behind', { count: entryAhead.points - points, name: getMemberName(entryAhead) })
       : t('leading');
