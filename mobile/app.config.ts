@@ -44,6 +44,35 @@ const COLLECTED_DATA_TYPES = [
   'CrashData',
 ];
 
+/** The types that other apps can open with Bunchline. iOS itself declares only the archives. */
+const ACTIVITY_FILE_TYPES = [
+  {
+    extension: 'gpx',
+    mimeType: 'application/gpx+xml',
+    uti: 'com.topografix.gpx',
+    baseUti: 'public.xml',
+  },
+  {
+    extension: 'tcx',
+    mimeType: 'application/vnd.garmin.tcx+xml',
+    uti: 'com.garmin.tcx',
+    baseUti: 'public.xml',
+  },
+  {
+    extension: 'fit',
+    mimeType: 'application/vnd.ant.fit',
+    uti: 'com.garmin.fit',
+    baseUti: 'public.data',
+  },
+];
+const OPENED_FILE_TYPES = [
+  ...ACTIVITY_FILE_TYPES,
+  { mimeType: 'application/gzip', uti: 'org.gnu.gnu-zip-archive' },
+  { mimeType: 'application/zip', uti: 'public.zip-archive' },
+];
+/** Android apps that do not know a file's type send one of these. */
+const GENERIC_MIME_TYPES = ['application/octet-stream', 'application/xml', 'text/xml'];
+
 const config: ExpoConfig = {
   name: 'Bunchline',
   slug: 'bunchline',
@@ -58,6 +87,29 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Spoken cues need it while the screen is locked. The plugins add location and Bluetooth.
+      UIBackgroundModes: ['audio'],
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Routes and rides',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: OPENED_FILE_TYPES.map(({ uti }) => uti),
+        },
+      ],
+      UTImportedTypeDeclarations: ACTIVITY_FILE_TYPES.map(
+        ({ extension, mimeType, uti, baseUti }) => ({
+          UTTypeIdentifier: uti,
+          UTTypeConformsTo: [baseUti],
+          UTTypeTagSpecification: {
+            'public.filename-extension': [extension],
+            'public.mime-type': [mimeType],
+          },
+        }),
+      ),
+      // iOS then passes a copy, which can be read without a security scope.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reason]) => ({
@@ -80,6 +132,15 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-foreground.png',
       monochromeImage: './assets/images/adaptive-monochrome.png',
     },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: [...OPENED_FILE_TYPES.map(({ mimeType }) => mimeType), ...GENERIC_MIME_TYPES].map(
+          (mimeType) => ({ scheme: 'content', mimeType }),
+        ),
+      },
+    ],
     permissions: [
       'android.permission.FOREGROUND_SERVICE_CONNECTED_DEVICE',
       'android.permission.POST_NOTIFICATIONS',

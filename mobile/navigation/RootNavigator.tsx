@@ -26,7 +26,11 @@ function SignedInNavigator(): ReactNode {
   }
   return (
     <MembershipContext key={membership.teamId} value={membership}>
-      {displayName === null ? <ProfileSetupNavigation /> : <MainNavigation discardsUnknownLinks />}
+      {displayName === null ? (
+        <ProfileSetupNavigation />
+      ) : (
+        <MainNavigation discardsUnknownLinks opensFiles />
+      )}
     </MembershipContext>
   );
 }

@@ -14,9 +14,13 @@ import { createNavigationTheme } from '#mobile/components/navigation/navigationT
 import { useServices } from '#mobile/lib/hooks/useServices.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 
+import { IncomingFileOpener } from './IncomingFileOpener.tsx';
+
 interface NavigationProps {
   /** Otherwise a link that matches no screen waits for a later navigator. */
   discardsUnknownLinks?: boolean;
+  /** For the stack that has the import screens. */
+  opensFiles?: boolean;
 }
 
 /** Creates the themed container of a top-level stack, which opens the pending link once it can. */
@@ -26,7 +30,7 @@ export function createNavigation(
   const StaticNavigation = createStaticNavigation(stack);
   const linkingConfig = { screens: createPathConfigForStaticNavigation(stack) ?? {} };
 
-  return function Navigation({ discardsUnknownLinks }) {
+  return function Navigation({ discardsUnknownLinks, opensFiles }) {
     const theme = useTheme();
     const { links } = useServices();
     const { pendingPath } = useStore(links);
@@ -56,6 +60,9 @@ export function createNavigation(
           theme={createNavigationTheme(theme)}
           onReady={() => setIsReady(true)}
         />
+        {opensFiles && isReady && (
+          <IncomingFileOpener dispatchAction={(action) => containerRef.dispatch(action)} />
+        )}
       </>
     );
   };

@@ -11,10 +11,9 @@ import { getMaximum, getMean, getSum } from '#core/statistics.ts';
 import { findClimbs } from './climbs.ts';
 import { createElevationSeries, type ElevationSeries } from './elevationSeries.ts';
 import { getDistanceM, type Position } from './haversine.ts';
-import { simplifySegments } from './simplifyTrack.ts';
+import { simplifyCourse } from './simplifyCourse.ts';
 
 const MIN_SEGMENT_LENGTH_M = 1;
-const MAX_LINE_POINT_COUNT = 5000;
 const MAX_PROFILE_POINT_COUNT = 600;
 
 /** A point as a file states it. `ele` is NaN when it is missing. */
@@ -71,7 +70,7 @@ function measureSegments(rawSegments: readonly (readonly RawPoint[])[]): CourseP
 function createLine(
   fullSegments: CoursePoint[][],
 ): Pick<Course, 'points' | 'segmentStartIndexes' | 'toleranceM'> {
-  const { segments, maxErrorM } = simplifySegments(fullSegments, MAX_LINE_POINT_COUNT);
+  const { segments, toleranceM } = simplifyCourse(fullSegments);
   const points: CoursePoint[] = [];
   const segmentStartIndexes: number[] = [];
   for (const segment of segments) {
@@ -85,7 +84,7 @@ function createLine(
       });
     }
   }
-  return { points, segmentStartIndexes, toleranceM: maxErrorM };
+  return { points, segmentStartIndexes, toleranceM };
 }
 
 /** Selects evenly spaced samples. Each has the mean gradient of the samples that it stands for. */

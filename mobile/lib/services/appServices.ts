@@ -9,6 +9,9 @@ import { defineLocationTask } from './recording/locationTask.ts';
 import { createSessionService, type SessionService } from './session.ts';
 import { revokeQueuedToken } from './tokenRevocation.ts';
 
+/** Another app passes a file as a `file:` URL on iOS and as a `content:` URL on Android. */
+const FILE_URL_PATTERN = /^(file|content):/;
+
 export interface AppServices extends DeviceContext {
   /** A client without a session, for signing in. */
   publicApi: ApiClient;
@@ -44,6 +47,8 @@ export function startAppServices(services: AppServices): Unsubscribe {
   function handleUrl(url: string): void {
     if (url.startsWith(APP_URL_PREFIX)) {
       links.openPath(url.slice(APP_URL_PREFIX.length));
+    } else if (FILE_URL_PATTERN.test(url)) {
+      links.setState({ pendingFileUrl: url });
     }
   }
 

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand';
 interface LinkState {
   /** A screen's linking path. It waits here until the screen is reachable, as after sign-in. */
   pendingPath: string | null;
+  /** A file from another app. It waits here until the rider is signed in and has a team. */
+  pendingFileUrl: string | null;
 }
 
 export interface LinkStore extends StoreApi<LinkState> {
@@ -11,6 +13,6 @@ export interface LinkStore extends StoreApi<LinkState> {
 }
 
 export function createLinkStore(): LinkStore {
-  const store = createStore<LinkState>(() => ({ pendingPath: null }));
+  const store = createStore<LinkState>(() => ({ pendingPath: null, pendingFileUrl: null }));
   return { ...store, openPath: (pendingPath) => store.setState({ pendingPath }) };
 }

@@ -19,6 +19,9 @@ const MIME_TYPES = {
   zwo: 'application/octet-stream',
 };
 
+/** iOS copies a file from another app to this directory, and never deletes it. */
+const IOS_INBOX_PATH = '/Documents/Inbox/';
+
 interface SharedFileName {
   /** Any text. Characters that a file name cannot hold are removed. */
   title: string;
@@ -29,6 +32,8 @@ interface SharedFileName {
 export interface FileService {
   /** Resolves with null if the user cancels. */
   pickFile: () => Promise<LocalFile | null>;
+  /** `url` is what another app passed to this one. */
+  receiveFile: (url: string) => Promise<LocalFile>;
   /** Makes a copy that survives restarts and updates. Store the path in the outbox entry. */
   keepFile: (file: LocalFile) => Promise<StoragePath>;
   deleteFile: (path: StoragePath) => Promise<void>;
@@ -64,6 +69,20 @@ export function createFileService(
     return uri;
   }
 
+  async function receiveFile(url: string): Promise<LocalFile> {
+    try {
+      const file = await adapter.describeFile(url);
+      if (!url.startsWith('file:') || !url.includes(IOS_INBOX_PATH)) {
+        return file;
+      }
+      const path: StoragePath = `cache/${userId}/received/${randomUUID()}`;
+      await adapter.moveFile(file.uri, path);
+      return { ...file, uri: await getFileUri(path) };
+    } catch (error) {
+      throw new AppError('file_unreadable', `Cannot receive ${url}: ${String(error)}`);
+    }
+  }
+
   async function downloadFile(apiPath: string, path: StoragePath): Promise<string> {
     await api.sendWithTransport(apiPath, async (url, headers) => {
       const status = await adapter.downloadFile({ url, headers }, path);
@@ -93,6 +112,7 @@ export function createFileService(
       const [file] = await adapter.pickFiles({ allowsMultiple: false });
       return file ?? null;
     },
+    receiveFile,
     async keepFile({ uri }) {
       const path: StoragePath = `documents/${userId}/outbox/${randomUUID()}`;
       await adapter.copyFile(uri, path).catch((error: unknown) => {
