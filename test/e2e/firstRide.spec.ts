@@ -70,9 +70,10 @@ test('two riders form a team, record a ride and talk about it', async ({ page, b
     await page.getByLabel(/^Distance: [1-9]/).waitFor({ timeout: 120_000 });
     await setSimulationSpeed(page, 1);
     await holdStop(page);
-    await page.getByLabel('Title').fill('First ride');
+    await page.getByLabel('Ride name').fill('First ride');
     await getButton(page, 'Save ride').click();
-    await openTab(page, 'Home');
+    await page.getByRole('heading', { name: 'Chapeau!' }).waitFor();
+    await getButton(page, 'Done').click();
     await expect(getButton(page, /First ride/)).toContainText('TSS');
   });
 
@@ -81,7 +82,7 @@ test('two riders form a team, record a ride and talk about it', async ({ page, b
     await sendMessage(page, 'Back from the hills');
     await expect(getVisibleText(teammatePage, 'Back from the hills')).toBeVisible();
 
-    await sendMessage(teammatePage, 'Chapeau');
-    await expect(getVisibleText(page, 'Chapeau')).toBeVisible();
+    await sendMessage(teammatePage, 'Well ridden');
+    await expect(getVisibleText(page, 'Well ridden')).toBeVisible();
   });
 });

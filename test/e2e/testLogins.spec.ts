@@ -11,5 +11,7 @@ test('the development menu switches between test logins', async ({ page }) => {
   await page.getByText('Test logins').waitFor({ state: 'hidden' });
   await openTab(page, 'Profile');
 
-  await expect(page.getByText(TEST_LOGINS.coach.email)).toBeVisible();
+  await expect(
+    page.getByText(TEST_LOGINS.coach.displayName).filter({ visible: true }),
+  ).toBeVisible();
 });
