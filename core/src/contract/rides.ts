@@ -11,6 +11,7 @@ import {
 export const MAX_RIDE_SAMPLE_COUNT = 172_800;
 /** The sample at `t` covers the second from `t` to `t + 1`, so the largest `t` is one less. */
 export const MAX_RIDE_ELAPSED_S = 7 * 24 * 3600;
+export const MAX_RIDE_START_AHEAD_MS = 24 * 3600 * 1000;
 export const MAX_RIDE_BODY_BYTES = 32 * 1024 * 1024;
 export const MAX_RIDE_TITLE_LENGTH = 80;
 

@@ -11,7 +11,7 @@ import { addSampleToTotals, createRideTotals } from './rideTotals.ts';
 import { getReadings } from './samples.ts';
 
 /** Totals that replace the computed ones, such as those of an imported file. */
-type KnownTotals = Partial<Pick<RideAnalysis, 'distanceM' | 'ascentM'>>;
+export type KnownTotals = Partial<Pick<RideAnalysis, 'distanceM' | 'ascentM'>>;
 
 /** Computes every statistic of a ride from its sanitized samples. */
 export function analyzeRide(

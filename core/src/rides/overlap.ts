@@ -1,6 +1,6 @@
 import type { Ride } from '#core/contract/rides.ts';
 
-import type { TimerInterval } from './samples.ts';
+import { getTotalDurationS, intersectIntervals, type TimerInterval } from './timerIntervals.ts';
 
 const MIN_OVERLAP_PCT = 80;
 const MIN_SIMILAR_DURATION_PCT = 90;
@@ -16,19 +16,10 @@ export interface RideGroup<Member> {
   duplicates: Member[];
 }
 
-function getOverlapS(firstIntervals: TimerInterval[], secondIntervals: TimerInterval[]): number {
-  const intervals = [...firstIntervals, ...secondIntervals].sort((a, b) => a.startS - b.startS);
-  let overlapS = 0;
-  let latestEndS = -Infinity;
-  for (const { startS, endS } of intervals) {
-    overlapS += Math.max(0, Math.min(endS, latestEndS) - startS);
-    latestEndS = Math.max(latestEndS, endS);
-  }
-  return overlapS;
-}
-
 function isSameRide(first: RideCoverage, second: RideCoverage): boolean {
-  const overlapS = getOverlapS(first.timerIntervals, second.timerIntervals);
+  const overlapS = getTotalDurationS(
+    intersectIntervals(first.timerIntervals, second.timerIntervals),
+  );
   return overlapS * 100 >= Math.min(first.durationS, second.durationS) * MIN_OVERLAP_PCT;
 }
 

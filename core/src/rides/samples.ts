@@ -74,27 +74,6 @@ export function splitTimerIntervals(samples: readonly RideSample[]): RideSample[
   return intervals;
 }
 
-/** A period in which the timer ran. `endS` is exclusive. */
-export interface TimerInterval {
-  startS: number;
-  endS: number;
-}
-
-/** The periods in which ascending samples are at most `maxStepS` apart. */
-export function getTimerIntervals(samples: readonly RideSample[], maxStepS = 1): TimerInterval[] {
-  const intervals: TimerInterval[] = [];
-  let interval: TimerInterval | undefined;
-  for (const { t } of samples) {
-    if (interval && t < interval.endS + maxStepS) {
-      interval.endS = t + 1;
-    } else {
-      interval = { startS: t, endS: t + 1 };
-      intervals.push(interval);
-    }
-  }
-  return intervals;
-}
-
 /** The values of one reading, without the seconds in which it is missing. */
 export function getReadings(samples: readonly RideSample[], reading: Reading): number[] {
   const values: number[] = [];

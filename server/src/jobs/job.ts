@@ -8,12 +8,15 @@ export interface Job<Payload = unknown> {
   name: string;
   /** A cron pattern in UTC, for a periodic job. */
   schedule?: string;
-  run(context: ServerContext, payload: Payload): Promise<void>;
+  /** `signal` aborts when the server shuts down. A long job then throws, and runs again later. */
+  run(context: ServerContext, payload: Payload, signal: AbortSignal): Promise<void>;
 }
 
 interface EnqueueOptions {
   /** Replaces a waiting job that has the same key. */
   jobKey?: string;
+  /** The jobs of one queue run one at a time. */
+  queueName?: string;
   delayS?: number;
   maxAttempts?: number;
 }
@@ -23,13 +26,14 @@ export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
-  { jobKey, delayS = 0, maxAttempts }: EnqueueOptions = {},
+  { jobKey, queueName, delayS = 0, maxAttempts }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     select graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
       job_key => ${jobKey ?? null},
+      queue_name => ${queueName ?? null},
       run_at => now() + make_interval(secs => ${delayS}),
       max_attempts => ${maxAttempts ?? null}
     )

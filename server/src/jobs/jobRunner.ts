@@ -23,7 +23,9 @@ function createRunnerOptions(context: ServerContext, pool: pg.Pool, jobs: Job[])
   const taskList: TaskList = {};
   for (const job of jobs) {
     taskList[job.name] = (payload, helpers) =>
-      runWithHeartbeat(context, helpers.job.locked_by, () => job.run(context, payload));
+      runWithHeartbeat(context, helpers.job.locked_by, () =>
+        job.run(context, payload, helpers.abortSignal),
+      );
   }
   const cronItems = jobs.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],

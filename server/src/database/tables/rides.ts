@@ -1,7 +1,7 @@
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 import type { Ride, RidePowerBest } from '@bunchline/core/contract/rides.ts';
-import type { TimerInterval } from '@bunchline/core/rides/samples.ts';
+import type { TimerInterval } from '@bunchline/core/rides/timerIntervals.ts';
 
 type RideColumns = Omit<Ride, 'status' | 'startedAt' | 'powerBests' | 'outline'> & {
   startedAt: Date;

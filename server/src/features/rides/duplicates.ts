@@ -6,7 +6,7 @@ import {
   type RideCoverage,
   type RideGroup,
 } from '@bunchline/core/rides/overlap.ts';
-import type { TimerInterval } from '@bunchline/core/rides/samples.ts';
+import type { TimerInterval } from '@bunchline/core/rides/timerIntervals.ts';
 import type { Database } from '#server/database/database.ts';
 
 type Candidate = RideCoverage &

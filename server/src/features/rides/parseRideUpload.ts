@@ -5,12 +5,11 @@ import { z } from 'zod';
 import {
   MAX_RIDE_BODY_BYTES,
   MAX_RIDE_SAMPLE_COUNT,
+  MAX_RIDE_START_AHEAD_MS,
   saveRideRequestSchema,
   type SaveRideRequest,
 } from '@bunchline/core/contract/rides.ts';
 import { RequestError } from '#server/errors.ts';
-
-const MAX_START_AHEAD_MS = 24 * 3600 * 1000;
 
 /** Checked first, because Zod validates every element of an array before its length. */
 const oversizedRideSchema = z.object({
@@ -54,7 +53,7 @@ export function parseRideUpload(body: Uint8Array, nowMs: number): SaveRideReques
   }
 
   const startMs = Date.parse(request.startedAt);
-  if (startMs < 0 || startMs > nowMs + MAX_START_AHEAD_MS) {
+  if (startMs < 0 || startMs > nowMs + MAX_RIDE_START_AHEAD_MS) {
     const message = 'startedAt must be between 1970 and one day from now';
     throw new RequestError(400, 'invalid_start_time', message);
   }

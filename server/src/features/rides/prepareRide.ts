@@ -1,6 +1,7 @@
 import type { Ride, RideSample } from '@bunchline/core/contract/rides.ts';
 import type { RideCoverage } from '@bunchline/core/rides/overlap.ts';
-import { getReadings, getTimerIntervals } from '@bunchline/core/rides/samples.ts';
+import { getReadings } from '@bunchline/core/rides/samples.ts';
+import { getTimerIntervals } from '@bunchline/core/rides/timerIntervals.ts';
 
 import { encodeSampleStream } from './sampleStream.ts';
 

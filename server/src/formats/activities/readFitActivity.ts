@@ -1,0 +1,118 @@
+import FitParser, { type ParsedFit } from 'fit-file-parser';
+
+import type { RawSample, RideSample } from '@bunchline/core/contract/rides.ts';
+import { normalizeRecords } from '@bunchline/core/rides/resampleRecords.ts';
+import {
+  getTimerIntervals,
+  intersectIntervals,
+  type TimerInterval,
+} from '@bunchline/core/rides/timerIntervals.ts';
+
+import { ImportError, MAX_RECORD_COUNT, type Activity } from './activity.ts';
+import { exceedsFitMessageCount, getFitFileType, isFitTruncated } from './fitStructure.ts';
+import { selectCyclingParts } from './sport.ts';
+
+type Session = TimerInterval & Pick<Activity, 'distanceM' | 'ascentM'> & { sport: string };
+
+function getTimeS(time: Date | undefined): number {
+  // A field that a device declares with the wrong type is not decoded to a date.
+  return time instanceof Date ? time.getTime() / 1000 : NaN;
+}
+
+async function decodeFit(bytes: Buffer<ArrayBuffer>): Promise<ParsedFit> {
+  if (isFitTruncated(bytes)) {
+    throw new ImportError('file_truncated', 'The FIT file ends before its CRC');
+  }
+  if (exceedsFitMessageCount(bytes, MAX_RECORD_COUNT)) {
+    throw new ImportError('too_many_records', `The file exceeds ${MAX_RECORD_COUNT} messages`);
+  }
+  try {
+    // By default the parser skips the CRC check.
+    return await new FitParser({ force: false }).parseAsync(bytes);
+  } catch (error) {
+    throw new ImportError('file_corrupt', `Invalid FIT file: ${String(error)}`);
+  }
+}
+
+function readRecords({ records = [] }: ParsedFit): RideSample[] {
+  return normalizeRecords(
+    records.map((record): RawSample => ({
+      t: getTimeS(record.timestamp),
+      lat: record.position_lat,
+      lon: record.position_long,
+      altM: record.enhanced_altitude ?? record.altitude,
+      speedMs: record.enhanced_speed ?? record.speed,
+      powerW: record.power,
+      hr: record.heart_rate,
+      cad: record.cadence,
+    })),
+  );
+}
+
+/** A file without a session message is one session. */
+function readSessions({ sessions = [], sports = [], records = [] }: ParsedFit): Session[] {
+  if (sessions.length === 0) {
+    const distanceM = records.findLast(({ distance }) => distance !== undefined)?.distance;
+    return [{ sport: String(sports[0]?.sport ?? ''), startS: 0, endS: Infinity, distanceM }];
+  }
+  return sessions.map((session) => ({
+    sport: [session.sport, session.sub_sport].join(' ').trim(),
+    startS: getTimeS(session.start_time),
+    endS: getTimeS(session.start_time) + Math.round(session.total_elapsed_time ?? NaN),
+    distanceM: session.total_distance,
+    ascentM: session.total_ascent,
+  }));
+}
+
+/** The second of a stop event is timer time if it has a record. */
+function readTimerIntervals({ events = [] }: ParsedFit, records: RideSample[]): TimerInterval[] {
+  const timerEvents = events
+    .filter(
+      ({ event, event_type }) => event === 'timer' && /^(start|stop)/.test(String(event_type)),
+    )
+    .map((event) => ({ t: getTimeS(event.timestamp), isStart: event.event_type === 'start' }))
+    .filter(({ t }) => !Number.isNaN(t))
+    .sort((a, b) => a.t - b.t);
+  const recordTimes = new Set(records.map(({ t }) => t));
+
+  const intervals: TimerInterval[] = [];
+  let startS = timerEvents[0]?.isStart ? null : 0;
+  for (const { t, isStart } of timerEvents) {
+    if (isStart) {
+      startS ??= t;
+    } else if (startS !== null) {
+      intervals.push({ startS, endS: recordTimes.has(t) ? t + 1 : t });
+      startS = null;
+    }
+  }
+  return startS === null ? intervals : [...intervals, { startS, endS: Infinity }];
+}
+
+/** NaN unless every session has the total. */
+function sumTotals(sessions: Session[], name: 'distanceM' | 'ascentM'): number {
+  return sessions.reduce((sum, session) => sum + (session[name] ?? NaN), 0);
+}
+
+/** Of a multisport file, only the cycling sessions are timer time. */
+export async function readFitActivity(bytes: Buffer<ArrayBuffer>): Promise<Activity> {
+  const fit = await decodeFit(bytes);
+  if (getFitFileType(bytes) === 'course') {
+    throw new ImportError('planned_route', 'The FIT file is a course');
+  }
+
+  const records = readRecords(fit);
+  const sessions = readSessions(fit);
+  const cyclingSessions = selectCyclingParts(sessions, records);
+  const recordedPeriod = getTimerIntervals(records, Infinity);
+  let timerIntervals = intersectIntervals(readTimerIntervals(fit, records), recordedPeriod);
+  if (cyclingSessions.length < sessions.length) {
+    const timedSessions = cyclingSessions.filter(({ endS }) => !Number.isNaN(endS));
+    timerIntervals = intersectIntervals(timerIntervals, timedSessions);
+  }
+  return {
+    records,
+    timerIntervals,
+    distanceM: sumTotals(cyclingSessions, 'distanceM'),
+    ascentM: sumTotals(cyclingSessions, 'ascentM'),
+  };
+}
