@@ -1,4 +1,4 @@
-import { sql, type NotNull } from 'kysely';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 
 import {
   IMPORT_OUTCOMES,
@@ -8,6 +8,7 @@ import {
   type RideImport,
 } from '@bunchline/core/contract/rideImports.ts';
 import type { Database } from '#server/database/database.ts';
+import type { Tables } from '#server/database/tables/index.ts';
 import { NotFoundError } from '#server/errors.ts';
 
 const MAX_LISTED_IMPORT_COUNT = 50;
