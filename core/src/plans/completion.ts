@@ -3,6 +3,8 @@ import { addDaysToDate, DAYS_PER_WEEK } from '#core/localDate.ts';
 import { getSum } from '#core/statistics.ts';
 import { getPlannedTss, getWorkoutDurationS } from '#core/workouts/totals.ts';
 
+import { listAllRides } from './riderWeek.ts';
+
 /** A matched ride below this share of the planned duration completes its workout only in part. */
 const MIN_COMPLETED_PCT = 80;
 
@@ -44,7 +46,7 @@ export function listWeekDays({ weekStart, workouts, unmatchedRides }: RiderWeek)
 
 function summarizeDay({ date, workouts, unmatchedRides }: WeekDay, today: string): DaySummary {
   const statuses = workouts.map((workout) => getWorkoutStatus(workout, today));
-  const rides = [...workouts.flatMap(({ ride }) => ride ?? []), ...unmatchedRides];
+  const rides = listAllRides({ workouts, unmatchedRides });
   const statusWithoutWorkout = rides.length > 0 ? 'unplanned' : 'rest';
   return {
     date,
@@ -59,4 +61,13 @@ function summarizeDay({ date, workouts, unmatchedRides }: WeekDay, today: string
 /** A matched ride counts on its workout's day, also if it was ridden on another. */
 export function summarizeDays(week: RiderWeek, today: string): DaySummary[] {
   return listWeekDays(week).map((weekDay) => summarizeDay(weekDay, today));
+}
+
+export function getWeekTotals(days: DaySummary[]): Omit<DaySummary, 'date' | 'status'> {
+  return {
+    plannedDurationS: getSum(days.map((day) => day.plannedDurationS)),
+    plannedTss: getSum(days.map((day) => day.plannedTss)),
+    riddenDurationS: getSum(days.map((day) => day.riddenDurationS)),
+    riddenTss: getSum(days.map((day) => day.riddenTss)),
+  };
 }

@@ -17,6 +17,11 @@ export function getLatestWorkouts(plan: PlanVersions): PlannedWorkout[] {
   return plan.draftWorkouts ?? plan.publishedWorkouts ?? [];
 }
 
+/** The copies have new ids, so that no ride that followed an original matches them. */
+export function copyWorkouts(workouts: PlannedWorkout[], createId: () => string): PlannedWorkout[] {
+  return workouts.map((workout) => ({ ...workout, id: createId() }));
+}
+
 function replaceVersion(
   { publishedWorkouts }: PlanVersions,
   status: PlanStatus,
@@ -37,8 +42,7 @@ export function applyPlanAction(
     case 'set':
       return replaceVersion(plan, action.status, action.workouts);
     case 'copy_previous_week': {
-      // With the previous ids, last week's rides would match the copies.
-      const copies = plan.previousWorkouts?.map((workout) => ({ ...workout, id: createId() }));
+      const copies = plan.previousWorkouts && copyWorkouts(plan.previousWorkouts, createId);
       return copies ? replaceVersion(plan, action.status, copies) : plan;
     }
     case 'publish_draft':

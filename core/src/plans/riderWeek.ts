@@ -88,3 +88,15 @@ export function addRidesToWeek(
     unmatchedRides: [...week.unmatchedRides, ...unmatchedRides],
   };
 }
+
+export function listAllRides({
+  workouts,
+  unmatchedRides,
+}: Pick<RiderWeek, 'workouts' | 'unmatchedRides'>): WeekRide[] {
+  return [...workouts.flatMap(({ ride }) => ride ?? []), ...unmatchedRides];
+}
+
+/** The week as it would be with other workouts, such as those of a draft. */
+export function replaceWeekWorkouts(week: RiderWeek, workouts: PlannedWorkout[]): RiderWeek {
+  return addRidesToWeek(createRiderWeek(week.weekStart, workouts), listAllRides(week));
+}

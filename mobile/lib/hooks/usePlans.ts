@@ -1,27 +1,21 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { lightFormat } from 'date-fns/lightFormat';
 
 import type { RiderWeek, WeekRide } from '@bunchline/core/contract/plans.ts';
 import { addDaysToDate, DAYS_PER_WEEK, getWeekStart } from '@bunchline/core/localDate.ts';
-import { addRidesToWeek } from '@bunchline/core/plans/riderWeek.ts';
+import { addRidesToWeek, listAllRides } from '@bunchline/core/plans/riderWeek.ts';
 import { fetchRiderWeek } from '#mobile/lib/api/plans.ts';
 import { planKeys } from '#mobile/lib/services/plans/planService.ts';
 
 import { useAccount } from './useAccount.ts';
 import { useOutboxEntries } from './useOutboxEntries.ts';
-import { useTodayMs } from './useTodayMs.ts';
-
-/** Today on this phone, as YYYY-MM-DD. */
-export function useTodayDate(): string {
-  return lightFormat(useTodayMs(), 'yyyy-MM-dd');
-}
+import { useTodayDate } from './useTodayDate.ts';
 
 function addUnsentRides(week: RiderWeek, unsentRides: WeekRide[]): RiderWeek {
   // An upload stays in the outbox for a moment after the server has stored it.
-  const storedRides = [...week.workouts.map(({ ride }) => ride), ...week.unmatchedRides];
+  const storedRides = listAllRides(week);
   return addRidesToWeek(
     week,
-    unsentRides.filter(({ id }) => !storedRides.some((ride) => ride?.id === id)),
+    unsentRides.filter(({ id }) => !storedRides.some((ride) => ride.id === id)),
   );
 }
 

@@ -56,12 +56,14 @@ test('a grid row compares the planned days with the ridden ones', async () => {
 });
 
 test('the grid lists high fatigue first, then missed workouts, then names', async () => {
+  server.clock.setTimeMs(Date.parse(WEEK_START));
   const { team, coach, rider } = await createCoachedRider({ displayName: 'Yan' });
   await publishPlan(coach, [rider], WEEK_START);
   await team.addMember({ displayName: 'Émile' });
   await team.addMember({ displayName: 'Finn' });
   await saveExhaustingRide(await team.addMember({ displayName: 'Zoe', ftpW: 100, weeklyHours: 5 }));
 
+  server.clock.setTimeMs(Date.parse(THURSDAY_NOON));
   const names = (await fetchGrid(coach)).map(({ displayName }) => displayName);
   expect(names).toEqual(['Zoe', 'Yan', 'Ada Admin', 'Émile', 'Finn']);
 });

@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { EditablePlan, GridRow, PlanChange, Workout } from '@bunchline/core/contract/plans.ts';
+import type { EditablePlan, GridRow, Workout } from '@bunchline/core/contract/plans.ts';
 import {
   deleteLibraryWorkout,
   fetchWeekGrid,
   putLibraryWorkout,
   putPlanChange,
 } from '#mobile/lib/api/plans.ts';
+import { AppError } from '#mobile/lib/errors.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import type { OperationQueue } from '#mobile/lib/services/outbox/outbox.ts';
 
@@ -32,7 +33,9 @@ type Dependencies = Pick<AccountContext, 'api' | 'outbox' | 'queryClient'>;
 export interface PlanService {
   changeQueue: OperationQueue<QueuedPlanChange>;
   libraryQueue: OperationQueue<LibraryChange>;
-  changePlans: (change: PlanChange) => Promise<void>;
+  changePlans: (change: QueuedPlanChange) => Promise<void>;
+  /** Resolves once the change has left the outbox, and rejects if the server refuses it. */
+  waitUntilSent: (changeId: string) => Promise<void>;
   /** Sends the week's failed changes again, based on the server's current revisions. */
   resendFailedChanges: (weekStart: string) => Promise<void>;
   changeLibrary: (change: LibraryChange) => Promise<void>;
@@ -85,10 +88,27 @@ export function createPlanService(dependencies: Dependencies): PlanService {
     send: (change) => sendLibraryChange(dependencies, change),
   });
 
-  function enqueueChange({ id, weekStart, action, plans }: QueuedPlanChange): Promise<void> {
+  function changePlans({ id, weekStart, action, plans }: QueuedPlanChange): Promise<void> {
     const revisions = plans.map(({ riderId, revisionId }) => ({ riderId, revisionId }));
     const payload = { id, weekStart, action, plans: revisions };
     return changeQueue.enqueue({ id, queueKey: 'plans', payload });
+  }
+
+  function waitUntilSent(changeId: string): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const unsubscribe = outbox.store.subscribe(checkEntry);
+      function checkEntry(): void {
+        const entry = changeQueue.listEntries().find(({ id }) => id === changeId);
+        if (!entry) {
+          unsubscribe();
+          resolve();
+        } else if (entry.errorCode !== null) {
+          unsubscribe();
+          reject(new AppError(entry.errorCode, `Plan change ${changeId} was refused`));
+        }
+      }
+      checkEntry();
+    });
   }
 
   async function resendFailedChanges(weekStart: string): Promise<void> {
@@ -104,7 +124,7 @@ export function createPlanService(dependencies: Dependencies): PlanService {
       );
       if (plans.length > 0) {
         const change = { ...payload, id: randomUUID(), plans };
-        await enqueueChange(change);
+        await changePlans(change);
         rows = applyChangeToGrid(rows, change);
       }
       await outbox.discardEntry(id);
@@ -114,7 +134,8 @@ export function createPlanService(dependencies: Dependencies): PlanService {
   return {
     changeQueue,
     libraryQueue,
-    changePlans: (change) => enqueueChange({ ...change, id: randomUUID() }),
+    changePlans,
+    waitUntilSent,
     resendFailedChanges,
     changeLibrary: (payload) =>
       libraryQueue.enqueue({ id: randomUUID(), queueKey: 'workoutLibrary', payload }),

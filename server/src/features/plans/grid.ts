@@ -1,7 +1,7 @@
 import type { DaySummary, GridRow } from '@bunchline/core/contract/plans.ts';
 import { getWorkoutStatus, summarizeDays } from '@bunchline/core/plans/completion.ts';
 import { getPlanStatus } from '@bunchline/core/plans/planVersions.ts';
-import { addRidesToWeek, createRiderWeek } from '@bunchline/core/plans/riderWeek.ts';
+import { replaceWeekWorkouts } from '@bunchline/core/plans/riderWeek.ts';
 import { getFormBand } from '@bunchline/core/training/form.ts';
 import type { TeamCaller } from '#server/access/authorization.ts';
 import type { ServerContext } from '#server/context.ts';
@@ -15,9 +15,8 @@ function summarizeGridDays({ week, draftWorkouts, form }: CoachedWeek): DaySumma
   if (week.isPublished) {
     return summarizeDays(week, form.date);
   }
-  const draftWeek = createRiderWeek(week.weekStart, draftWorkouts);
   // The rider has not seen a draft, so it is summarized as of Monday, when nothing is missed.
-  return summarizeDays(addRidesToWeek(draftWeek, week.unmatchedRides), week.weekStart);
+  return summarizeDays(replaceWeekWorkouts(week, draftWorkouts ?? []), week.weekStart);
 }
 
 function createGridRow(plan: CoachedWeek): GridRow {

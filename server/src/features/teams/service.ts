@@ -1,3 +1,4 @@
+import type { Topic } from '@bunchline/core/contract/socket.ts';
 import {
   MAX_MEMBER_COUNT,
   type CreateTeamRequest,
@@ -34,6 +35,9 @@ import {
 } from './queries.ts';
 
 const JOIN_FAILURE_LIMIT: RateLimit = { name: 'failed invite codes', maxCount: 10, windowS: 3600 };
+
+/** The resources that change when a member joins or leaves. */
+const MEMBER_LIST_TOPICS: Topic[] = ['team', 'chats', 'leaderboards', 'plans'];
 
 type Dependencies = Pick<ServerContext, 'database' | 'clock' | 'broadcaster' | 'rateLimiter'>;
 
@@ -91,7 +95,7 @@ export async function joinTeam(
   });
 
   await rateLimiter.refundAttempt(JOIN_FAILURE_LIMIT, userId);
-  await emitTeamDataChanged(dependencies, membership.teamId, ['me', 'team', 'chats']);
+  await emitTeamDataChanged(dependencies, membership.teamId, ['me', ...MEMBER_LIST_TOPICS]);
   return membership;
 }
 
@@ -169,5 +173,5 @@ export async function removeMember(
   });
 
   dependencies.broadcaster.emitDataChanged([userId], ['me']);
-  await emitTeamDataChanged(dependencies, caller.teamId, ['team', 'chats']);
+  await emitTeamDataChanged(dependencies, caller.teamId, MEMBER_LIST_TOPICS);
 }
