@@ -50,12 +50,9 @@ export const eventPageSchema = createListSchema(eventSchema).extend({
 });
 export type EventPage = z.infer<typeof eventPageSchema>;
 
-/** The linking path of the calendar. */
-export const CALENDAR_PATH = 'events';
-
 /** The linking path of an event. */
 export function getEventPath(eventId: string): string {
-  return `${CALENDAR_PATH}/${eventId}`;
+  return `events/${eventId}`;
 }
 
 /** Returns the fields of `current` whose values differ from those of `previous`. */

@@ -2,7 +2,6 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import {
-  CALENDAR_PATH,
   getEventPath,
   type EventChanges,
   type EventFields,
@@ -60,6 +59,7 @@ export function describeDeletion(event: TeamEvent): EventNotification {
   return {
     title: `${KIND_LABELS[event.kind]} cancelled: ${event.name}`,
     body: describeStart(event),
-    path: CALENDAR_PATH,
+    // On the phone, a notification replaces the earlier ones with the same path.
+    path: getEventPath(event.id),
   };
 }

@@ -1,0 +1,35 @@
+import { getMonth } from '@bunchline/core/localDate.ts';
+import type { LocalEvent } from '#mobile/lib/services/events/localEvents.ts';
+
+export const PERIODS = ['upcoming', 'past'] as const;
+export type Period = (typeof PERIODS)[number];
+
+export type CalendarRow =
+  { type: 'month'; key: string; month: string } | { type: 'event'; key: string; event: LocalEvent };
+
+/**
+ * Groups the events of `period` by month, starting with the one nearest to `today`. Today's events
+ * are upcoming. `events` must be sorted earliest first.
+ */
+export function createCalendarRows(
+  events: LocalEvent[],
+  period: Period,
+  today: string,
+): CalendarRow[] {
+  const periodEvents =
+    period === 'upcoming'
+      ? events.filter(({ date }) => date >= today)
+      : events.filter(({ date }) => date < today).reverse();
+
+  const rows: CalendarRow[] = [];
+  let previousMonth: string | undefined;
+  for (const event of periodEvents) {
+    const month = getMonth(event.date);
+    if (month !== previousMonth) {
+      rows.push({ type: 'month', key: month, month });
+    }
+    rows.push({ type: 'event', key: event.id, event });
+    previousMonth = month;
+  }
+  return rows;
+}

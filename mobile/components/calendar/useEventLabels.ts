@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import type { TeamEvent } from '@bunchline/core/contract/events.ts';
+import { countDaysBetween } from '@bunchline/core/localDate.ts';
+import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
+import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
+import { parseTimeOfDay } from '#mobile/lib/i18n/timeOfDay.ts';
+
+/** A label is null when the event lacks what it describes. */
+interface EventLabels {
+  /** Days from today to the event; negative for a past event. */
+  dayCount: number;
+  countdownLabel: string | null;
+  startTimeLabel: string | null;
+  courseLabel: string | null;
+}
+
+/** Joins the labels that are present into one line. */
+export function joinLabels(...labels: (string | null)[]): string {
+  return labels.filter(Boolean).join(' · ');
+}
+
+export function useEventLabels({ date, startTime, route }: TeamEvent): EventLabels {
+  const { t } = useTranslation('calendar');
+  const { formatDistance, formatElevation, formatTime } = useFormatters();
+  const dayCount = countDaysBetween(useTodayDate(), date);
+
+  function getCountdownLabel(): string | null {
+    if (dayCount < 0) {
+      return null;
+    }
+    if (dayCount === 0) {
+      return t('countdown.today');
+    }
+    return dayCount === 1 ? t('countdown.tomorrow') : t('countdown.later', { dayCount });
+  }
+
+  function getCourseLabel(): string | null {
+    if (!route) {
+      return null;
+    }
+    const distance = formatDistance(route.distanceM).text;
+    return route.ascentM === null
+      ? distance
+      : t('courseSummary', { distance, ascent: formatElevation(route.ascentM).text });
+  }
+
+  return {
+    dayCount,
+    countdownLabel: getCountdownLabel(),
+    startTimeLabel: startTime && formatTime(parseTimeOfDay(startTime).getTime()),
+    courseLabel: getCourseLabel(),
+  };
+}
