@@ -14,6 +14,10 @@ import {
   loadRecordingService,
   type RecordingService,
 } from '#mobile/lib/services/recording/recordingService.ts';
+import {
+  loadRideImportService,
+  type RideImportService,
+} from '#mobile/lib/services/rides/rideImportService.ts';
 import { loadRideService, type RideService } from '#mobile/lib/services/rides/rideService.ts';
 import { createRouteService, type RouteService } from '#mobile/lib/services/routes/routeService.ts';
 import {
@@ -36,6 +40,7 @@ export interface Account extends AccountContext {
   plans: PlanService;
   events: EventService;
   routes: RouteService;
+  rideImports: RideImportService;
 }
 
 /** Makes no network request. `initialUser` is required the first time that a user signs in here. */
@@ -58,6 +63,7 @@ export async function openAccount(
   const chat = await loadChatService(context, { notifications, media });
   const plans = createPlanService(context);
   const events = createEventService(context);
+  const rideImports = await loadRideImportService(context);
   return {
     ...context,
     profile,
@@ -70,6 +76,7 @@ export async function openAccount(
     plans,
     events,
     routes,
+    rideImports,
   };
 }
 
