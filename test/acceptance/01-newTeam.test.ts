@@ -3,6 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { formatInviteCode } from '@bunchline/core/contract/invites.ts';
 import { signInUser } from '#test/builders/users.ts';
 import { fillField, pressButton } from '#test/support/app/actions.ts';
+import { openChat } from '#test/support/app/chat.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 
@@ -26,6 +27,13 @@ describe('a signed-in user without a team creates "Hill Club"', () => {
     const ownRow = await screen.findByRole('button', { name: /Ada Admin \(you\)/ });
 
     expect(within(ownRow).getByText('Admin')).toBeOnTheScreen();
+  });
+
+  test('and sees an empty team chat', async () => {
+    await pressButton('Back');
+    await openChat('Hill Club');
+
+    expect(await screen.findByRole('heading', { name: 'No messages yet' })).toBeOnTheScreen();
   });
 
   test('and sees its invite code', async () => {

@@ -43,10 +43,15 @@ async function recordTone(): Promise<AudioRecording> {
   };
 }
 
+/** Blocking the microphone in the browser's site settings gives the denied state. */
+async function isMicrophoneAllowed(): Promise<boolean> {
+  return (await navigator.permissions.query({ name: 'microphone' })).state !== 'denied';
+}
+
 /** Playback is real. Recording captures a tone, so that it needs no microphone. */
 export const browserAudio: AudioAdapter = {
   ...audioAdapter,
-  hasMicrophonePermission: () => Promise.resolve(true),
-  requestMicrophonePermission: () => Promise.resolve(true),
+  hasMicrophonePermission: isMicrophoneAllowed,
+  requestMicrophonePermission: isMicrophoneAllowed,
   startRecording: recordTone,
 };

@@ -12,6 +12,9 @@ import { VIEWS_QUERY_KEY } from '#mobile/lib/services/chat/views.ts';
 import { useAccount } from './useAccount.ts';
 import { useOutboxEntries } from './useOutboxEntries.ts';
 
+/** Only a message's sender gets an event for each new viewer. */
+const VIEWS_REFETCH_INTERVAL_MS = 5000;
+
 /** The queued and failed messages of all chats, oldest first. */
 export function useUnsentMessages(): ThreadMessage[] {
   const { chat, userId } = useAccount();
@@ -32,5 +35,6 @@ export function useMessageViews(messageId: string): UseQueryResult<MessageView[]
     queryKey: [...VIEWS_QUERY_KEY, messageId],
     queryFn: () => fetchViews(api, messageId),
     staleTime: 0,
+    refetchInterval: VIEWS_REFETCH_INTERVAL_MS,
   });
 }

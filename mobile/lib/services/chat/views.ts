@@ -24,7 +24,10 @@ export function createViewRecorder(
   const viewQueue = outbox.registerOperation<AddViewsRequest>({
     name: 'addViews',
     isTeamScoped: true,
-    send: (request) => emitViews(socket, request),
+    async send(request) {
+      await emitViews(socket, request);
+      void queryClient.invalidateQueries({ queryKey: VIEWS_QUERY_KEY });
+    },
   });
 
   async function queueBatch(chatId: string): Promise<void> {

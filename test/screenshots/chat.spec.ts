@@ -1,0 +1,160 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { drawPhoto } from '@bunchline/dev/server/seed/chatMedia.ts';
+import {
+  captureScreen,
+  getButton,
+  openPreviewAs,
+  openTab,
+  test,
+} from '#test/support/browser/fixtures.ts';
+
+const HOUR_MS = 3_600_000;
+
+const longPress = (locator: Locator) => locator.click({ delay: 800 });
+const getMessage = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
+const getComposer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+
+async function closeSheet(page: Page) {
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+// The server gets no views, so the seed has the same unread messages for every project.
+test.beforeEach(({ page }) =>
+  page.routeWebSocket(/socket\.io/, (client) => {
+    const server = client.connectToServer();
+    client.onMessage((frame) => frame.includes('"view:add"') || server.send(frame));
+  }),
+);
+
+test('Chat list and thread', async ({ page, context }) => {
+  await openPreviewAs(page, 'rider');
+  await openTab(page, 'Chat');
+  await getButton(page, /^Kit swap, /).waitFor();
+  await captureScreen(page, 'chat-list');
+
+  await longPress(getButton(page, /^Race squad, /));
+  await captureScreen(page, 'chat-list-actions');
+  await closeSheet(page);
+
+  await getButton(page, /^Ridgeway Wheelers, /).click();
+  await page.getByRole('heading', { name: /unread messages/ }).waitFor();
+  await captureScreen(page, 'chat-thread');
+
+  await longPress(getMessage(page, 'I’ll ride steady with you'));
+  await captureScreen(page, 'chat-message-actions');
+  await getButton(page, 'Seen by').click();
+  await page.getByRole('heading', { name: 'Seen by' }).waitFor();
+  await captureScreen(page, 'chat-viewers');
+  await closeSheet(page);
+
+  await getButton(page, 'Open photo').evaluate((element) =>
+    element.scrollIntoView({ block: 'center' }),
+  );
+  await getButton(page, 'Jump to latest').waitFor();
+  await captureScreen(page, 'chat-thread-photo');
+  await getButton(page, /^Reactions: ❤️ 🔥/).click();
+  await captureScreen(page, 'chat-reactions');
+  await closeSheet(page);
+  await getButton(page, 'Open photo').click();
+  await captureScreen(page, 'chat-photo-viewer');
+  await closeSheet(page);
+
+  await page.mouse.move(160, 250);
+  await page.mouse.wheel(0, -800);
+  await getButton(page, /^Play voice message/).evaluate((element) =>
+    element.scrollIntoView({ block: 'center' }),
+  );
+  await getButton(page, /^Play voice message/).click();
+  await page.getByText('0:03').waitFor();
+  await captureScreen(page, 'chat-thread-voice');
+  await page.mouse.wheel(0, -5000);
+  await page.getByText('This is the start of the chat').waitFor();
+  await captureScreen(page, 'chat-thread-start');
+
+  await getButton(page, 'Jump to latest').click();
+  await longPress(getMessage(page, 'Steady for me too'));
+  await getButton(page, 'Report').click();
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await captureScreen(page, 'chat-report');
+  await closeSheet(page);
+
+  await longPress(getMessage(page, 'Steady for me too'));
+  await getButton(page, 'Reply').click();
+  await getButton(page, 'Cancel reply').waitFor();
+  await getComposer(page).fill('Great, that makes three with @');
+  await captureScreen(page, 'chat-reply-and-mention');
+  await getButton(page, 'Cancel reply').click();
+  await getComposer(page).fill('');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Tomás Ferreira, /).click();
+  await getButton(page, 'Record a voice message').hover();
+  await page.mouse.down();
+  await page.getByRole('timer').getByText('0:02').waitFor();
+  await captureScreen(page, 'chat-recording');
+
+  // Offline, so that the seeded chat stays as it is.
+  await context.setOffline(true);
+  await page.getByText('Waiting for a connection').waitFor();
+  await page.mouse.up();
+  await page.getByLabel(/, Sending$/).waitFor();
+  await page.clock.setSystemTime(Date.now() + HOUR_MS);
+  await getButton(page, /Tap to retry/).waitFor();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Attach a photo').click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'ride.jpg', mimeType: 'image/jpeg', buffer: await drawPhoto() });
+  await page.waitForTimeout(1500);
+  await captureScreen(page, 'chat-unsent');
+
+  await context.grantPermissions([]);
+  await getButton(page, 'Record a voice message').click();
+  await page.getByText('Microphone access is off').waitFor();
+  await captureScreen(page, 'chat-microphone-denied');
+});
+
+test('Groups and moderation', async ({ page }) => {
+  await openPreviewAs(page, 'admin');
+  await openTab(page, 'Chat');
+  await getButton(page, 'Review').waitFor();
+  await captureScreen(page, 'chat-list-admin');
+  await getButton(page, 'Review').click();
+  await captureScreen(page, 'chat-reports');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'New group').click();
+  await captureScreen(page, 'chat-new-group-empty');
+  await page.getByRole('checkbox', { name: 'Chloé Martin' }).click();
+  await page.getByRole('checkbox', { name: 'Hana Sato' }).click();
+  await page.getByLabel('Group name').fill('Sunday climbers');
+  await captureScreen(page, 'chat-new-group');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Alps trip, /).click();
+  await getButton(page, 'Chat details').click();
+  await captureScreen(page, 'chat-details');
+  await getButton(page, 'Rename group').click();
+  await captureScreen(page, 'chat-rename');
+  await closeSheet(page);
+  await getButton(page, 'Add members').click();
+  await page.getByRole('checkbox', { name: 'Jonas Weber' }).click();
+  await captureScreen(page, 'chat-add-members');
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /Owen Gallagher/).click();
+  await captureScreen(page, 'chat-member-actions');
+  await getButton(page, 'Block Owen Gallagher').click();
+  await getButton(page, 'Block').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'More options').click();
+  await captureScreen(page, 'chat-list-menu');
+  await getButton(page, 'Blocked members').click();
+  await getButton(page, 'Unblock Owen Gallagher').waitFor();
+  await captureScreen(page, 'chat-blocked-members');
+  await getButton(page, 'Unblock Owen Gallagher').click();
+  await captureScreen(page, 'chat-blocked-members-empty');
+});
