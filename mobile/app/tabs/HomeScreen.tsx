@@ -2,10 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CelebrationSheet } from '#mobile/components/badges/CelebrationSheet.tsx';
+import { NextRaceCard } from '#mobile/components/calendar/NextRaceCard.tsx';
 import { Shortcuts } from '#mobile/components/home/Shortcuts.tsx';
 import { LargeHeader } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { FormCard } from '#mobile/components/performance/FormCard.tsx';
+import { TeamPlansLink } from '#mobile/components/plans/home/TeamPlansLink.tsx';
+import { TodayWorkoutCard } from '#mobile/components/plans/home/TodayWorkoutCard.tsx';
+import { WeekStrip } from '#mobile/components/plans/home/WeekStrip.tsx';
 import { RecentRides } from '#mobile/components/rides/RecentRides.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 
@@ -18,7 +22,11 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <Shortcuts />
+      <TodayWorkoutCard />
+      <WeekStrip />
+      <TeamPlansLink />
       <FormCard />
+      <NextRaceCard />
       <RecentRides />
       <CelebrationSheet />
     </Screen>

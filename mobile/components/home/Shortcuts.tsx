@@ -9,6 +9,8 @@ import { Touchable } from '#mobile/components/ui/Touchable.tsx';
 import { GUTTER, RADII, SIZES, SPACING } from '#mobile/constants/tokens.ts';
 
 const SHORTCUTS = [
+  { screenName: 'Plan', icon: 'clipboard-outline' },
+  { screenName: 'Calendar', icon: 'calendar-outline' },
   { screenName: 'Performance', icon: 'pulse-outline' },
   { screenName: 'Leaderboards', icon: 'podium-outline' },
   { screenName: 'Badges', icon: 'ribbon-outline' },
