@@ -13,8 +13,10 @@ import { useRide, useRideSeries } from '#mobile/lib/hooks/useRides.ts';
 
 export function RideDetailScreen({ route }: StaticScreenProps<{ rideId: string }>): ReactNode {
   const { t } = useTranslation('rides');
-  const { ride, query } = useRide(route.params.rideId);
-  const seriesQuery = useRideSeries(route.params.rideId);
+  // Of a ride that two devices recorded, the counted recording is shown.
+  const rideId = useRide(route.params.rideId).ride?.duplicateOfId ?? route.params.rideId;
+  const { ride, query } = useRide(rideId);
+  const seriesQuery = useRideSeries(rideId);
   const series = seriesQuery.data;
 
   return (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { createHistoryRows, type HistoryRow } from '#mobile/components/rides/his
 import { MonthHeading } from '#mobile/components/rides/MonthHeading.tsx';
 import { RideCard } from '#mobile/components/rides/RideCard.tsx';
 import { RideListStatus } from '#mobile/components/rides/RideListStatus.tsx';
+import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useRideList } from '#mobile/lib/hooks/useRides.ts';
@@ -19,6 +21,19 @@ function renderRow({ item }: { item: HistoryRow }): ReactElement {
     <View style={styles.row}>
       {item.type === 'month' ? <MonthHeading month={item} /> : <RideCard ride={item.ride} />}
     </View>
+  );
+}
+
+function ImportButton(): ReactNode {
+  const { t } = useTranslation('rideImport');
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="download-outline"
+      variant="neutral"
+      label={t('title')}
+      onPress={() => navigation.navigate('RideImport')}
+    />
   );
 }
 
@@ -35,7 +50,10 @@ export function RideHistoryScreen(): ReactNode {
   }
 
   return (
-    <Screen header={<Header title={t('history.title')} />} isScrollable={false}>
+    <Screen
+      header={<Header title={t('history.title')} actions={<ImportButton />} />}
+      isScrollable={false}
+    >
       <FlashList
         {...scrollProps}
         data={createHistoryRows(rides, hasUnloadedRides)}

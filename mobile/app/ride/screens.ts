@@ -1,5 +1,7 @@
 import { RideDetailScreen } from './RideDetailScreen.tsx';
 import { RideHistoryScreen } from './RideHistoryScreen.tsx';
+import { RideImportResultsScreen } from './RideImportResultsScreen.tsx';
+import { RideImportScreen } from './RideImportScreen.tsx';
 import { RideMapScreen } from './RideMapScreen.tsx';
 import { RideSummaryScreen } from './RideSummaryScreen.tsx';
 
@@ -8,4 +10,6 @@ export const rideScreens = {
   RideHistory: { screen: RideHistoryScreen, linking: 'rides' },
   RideDetail: { screen: RideDetailScreen, linking: 'rides/:rideId' },
   RideMap: RideMapScreen,
+  RideImport: RideImportScreen,
+  RideImportResults: RideImportResultsScreen,
 };

@@ -33,9 +33,11 @@ export function RideCard({ ride }: { ride: LocalRide }): ReactNode {
             {startLabel}
           </Text>
         </View>
-        <Text variant="label" color="primary">
-          {t('points.total', { count: ride.points })}
-        </Text>
+        {ride.isScored && (
+          <Text variant="label" color="primary">
+            {t('points.total', { count: ride.points })}
+          </Text>
+        )}
       </View>
       <View style={styles.stats}>
         <Stat

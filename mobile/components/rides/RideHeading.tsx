@@ -24,7 +24,9 @@ export function RideHeading({ ride }: { ride: LocalRide }): ReactNode {
             {ride.title ?? defaultTitle}
           </Text>
           <Text variant="bodySmall" color="onSurfaceTertiary">
-            {startLabel}
+            {ride.source === 'imported'
+              ? t('detail.importedStart', { start: startLabel })
+              : startLabel}
           </Text>
         </View>
         <IconButton

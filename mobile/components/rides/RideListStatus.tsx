@@ -22,6 +22,10 @@ export function RideListStatus({ query }: { query: UseInfiniteQueryResult }): Re
         label: t('history.record'),
         onPress: () => navigation.navigate('Tabs', { screen: 'Ride' }, { pop: true }),
       }}
+      secondaryAction={{
+        label: t('history.import'),
+        onPress: () => navigation.navigate('RideImport'),
+      }}
     />
   );
 }

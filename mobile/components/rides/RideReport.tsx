@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { RideAnalysis } from '@bunchline/core/contract/rides.ts';
+import type { Ride, RideAnalysis } from '@bunchline/core/contract/rides.ts';
 import type { Position } from '@bunchline/core/geo/haversine.ts';
+import { Notice } from '#mobile/components/ui/Notice.tsx';
 import { GUTTER, RADII, SPACING } from '#mobile/constants/tokens.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 
@@ -15,7 +17,7 @@ import { TrainingLoadCard } from './TrainingLoadCard.tsx';
 const MAP_OVERLAP = RADII.card;
 
 interface RideReportProps {
-  ride: RideAnalysis;
+  ride: RideAnalysis & Partial<Pick<Ride, 'isScored'>>;
   track: Position[][];
   /** Shown between the map and the figures. */
   heading: ReactNode;
@@ -25,6 +27,7 @@ interface RideReportProps {
 
 /** The layout of Ride Summary and of a saved ride. It reaches the edges of the screen. */
 export function RideReport({ ride, track, heading, children }: RideReportProps): ReactNode {
+  const { t } = useTranslation('rides');
   const styles = useStyles();
   const hasTrack = track.some((segment) => segment.length > 0);
   return (
@@ -35,7 +38,11 @@ export function RideReport({ ride, track, heading, children }: RideReportProps):
         <RideTotalsCard ride={ride} />
         <MissingSettingsNotice ride={ride} />
         <TrainingLoadCard ride={ride} />
-        <PointsCard ride={ride} />
+        {ride.isScored === false ? (
+          <Notice tone="neutral" message={t('points.unscored')} />
+        ) : (
+          <PointsCard ride={ride} />
+        )}
         {children}
       </View>
     </View>

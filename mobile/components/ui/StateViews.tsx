@@ -19,10 +19,18 @@ interface EmptyStateProps {
   /** Says what to do next. */
   message?: string;
   action?: ButtonAction;
+  secondaryAction?: ButtonAction;
   tone?: Tone;
 }
 
-export function EmptyState({ icon, title, message, action, tone }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  tone,
+}: EmptyStateProps): ReactNode {
   return (
     <View style={styles.state}>
       <IconAvatar icon={icon} tone={tone} size="lg" />
@@ -37,6 +45,7 @@ export function EmptyState({ icon, title, message, action, tone }: EmptyStatePro
         )}
       </View>
       {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && <Button {...secondaryAction} variant="text" />}
     </View>
   );
 }

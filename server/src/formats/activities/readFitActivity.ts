@@ -79,7 +79,7 @@ function readTimerIntervals({ events = [] }: ParsedFit, records: RideSample[]): 
   let startS = timerEvents[0]?.isStart ? null : 0;
   for (const { t, isStart } of timerEvents) {
     if (isStart) {
-      startS ??= t;
+      startS ??= Math.max(t, intervals.at(-1)?.endS ?? t);
     } else if (startS !== null) {
       intervals.push({ startS, endS: recordTimes.has(t) ? t + 1 : t });
       startS = null;
