@@ -45,7 +45,11 @@ export function simulatePositions(line: Position[], { speedMs = 10, noiseM = 0, 
   return Array.from({ length: Math.ceil(lengthM / speedMs) + 1 }, (_, second) => {
     const riddenM = Math.min(second * speedMs, lengthM);
     const noise: Vertex = [getEastNoiseM(), getNorthNoiseM()];
-    return { ...movePosition(getPositionAt(points, riddenM), noise), timeMs: second * 1000, riddenM };
+    return {
+      ...movePosition(getPositionAt(points, riddenM), noise),
+      timeMs: second * 1000,
+      riddenM,
+    };
   });
 }
 

@@ -8,6 +8,7 @@ import { AccountLifecycle } from '@bunchline/mobile/lib/services/account/lifecyc
 import { createActiveRide } from '@bunchline/mobile/lib/services/recording/activeRide.ts';
 import { createActiveRideStore } from '@bunchline/mobile/lib/services/recording/activeRideStore.ts';
 import { createLocationAccessStore } from '@bunchline/mobile/lib/services/recording/locationAccess.ts';
+import { EMPTY_SELECTION } from '@bunchline/mobile/lib/services/recording/rideGuide.ts';
 import { createRideInputs } from '@bunchline/mobile/lib/services/recording/rideInputs.ts';
 import { loadSensorService } from '@bunchline/mobile/lib/services/sensors/sensorService.ts';
 import { createFakeClock } from '#test/fakes/clock.ts';
@@ -23,7 +24,7 @@ import { pairTestSensors } from './sensors.ts';
  * Starts a ride on the app's recording code, from raw fixes and Bluetooth bytes to SQLite. It runs
  * in plain Node, where the rest of the app cannot be imported.
  */
-export async function startRecordingPipeline(startedAtMs: number) {
+export async function startRecordingPipeline(startedAtMs: number, selection = EMPTY_SELECTION) {
   const clock = createFakeClock();
   clock.setTimeMs(startedAtMs);
   const database = createLocalDatabase(createInMemorySqlite(), 'account.db', accountMigrations);
@@ -48,8 +49,8 @@ export async function startRecordingPipeline(startedAtMs: number) {
   const locationAccess = createLocationAccessStore(context.native.location);
   const inputs = createRideInputs(context, activeRide, sensors, locationAccess);
 
-  const details = { id: 'ride', timeZone: 'UTC', isIndoor: false, workoutId: null };
-  const ride = createActiveRide(details, startedAtMs);
+  const details = { id: 'ride', timeZone: 'UTC', isIndoor: false };
+  const ride = createActiveRide(details, selection, startedAtMs);
   activeRide.setRide(ride);
   await inputs.commitChange();
 

@@ -173,7 +173,10 @@ describe('bad and missing fixes', () => {
   });
 
   it('ignores a fix that arrives after a later one', () => {
-    const history = rideWithEdit(STRAIGHT, (positions) => [...positions.slice(0, 101), positions[50]]);
+    const history = rideWithEdit(STRAIGHT, (positions) => [
+      ...positions.slice(0, 101),
+      positions[50],
+    ]);
     expect(history.at(-1).lastPosition.timeMs).toBe(100_000);
   });
 });

@@ -12,6 +12,7 @@ import {
 import { addSampleToTotals, createRideTotals, type RideTotals } from '#core/rides/rideTotals.ts';
 import { hasPosition } from '#core/rides/samples.ts';
 import type { ReadingEvent } from '#core/sensors/readings.ts';
+import { getMean } from '#core/statistics.ts';
 
 import { countStandstillS, isAutoPaused } from './autoPause.ts';
 import { deriveSample } from './deriveSample.ts';
@@ -21,6 +22,7 @@ import { mergeFix, mergeReadings, type Observation } from './observation.ts';
 import { endPause, getSecond, isSecondPaused, startPause, type Timeline } from './timeline.ts';
 
 const CHECKPOINT_INTERVAL_S = 10;
+const RECENT_POWER_AGES_S = [0, 1, 2];
 
 /** The result of processing every second before `t`. */
 interface Progress {
@@ -130,6 +132,14 @@ export class Recorder {
   /** The readings of the second in progress, also during a pause. */
   getLiveSample(): RideSample {
     return deriveSample(this.observations, getSecond(this.timeline, this.timeline.timeMs));
+  }
+
+  /** The mean power of the second in progress and the two before it; null without a reading. */
+  getRecentPowerW(): number | null {
+    const t = getSecond(this.timeline, this.timeline.timeMs);
+    return getMean(
+      RECENT_POWER_AGES_S.flatMap((ageS) => this.observations.get(t - ageS)?.powerW ?? []),
+    );
   }
 
   getTrack(): Position[][] {

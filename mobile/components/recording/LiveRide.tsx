@@ -3,21 +3,21 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '#mobile/components/layout/Screen.tsx';
-import { Card } from '#mobile/components/ui/Card.tsx';
+import { useBottomInset } from '#mobile/components/layout/useBottomInset.ts';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
-import { GUTTER, SPACING } from '#mobile/constants/tokens.ts';
+import { GUTTER, SIZES, SPACING } from '#mobile/constants/tokens.ts';
 import { useRecording, useRecordingSettings } from '#mobile/lib/hooks/useRecording.ts';
 
+import { MapPage, TilesPage } from './LivePages.tsx';
 import { LiveRideHeader } from './LiveRideHeader.tsx';
-import { LiveRideMap } from './RideMaps.tsx';
 import { LiveRideWarning } from './LiveRideWarning.tsx';
 import { RideControls } from './RideControls.tsx';
-import { AllTiles, MapTiles } from './RideTiles.tsx';
 
-/** A shorter window has room for the map only when the rider enlarges it. */
-const MIN_HEIGHT_FOR_MAP = 700;
+const HEADER_HEIGHT = SPACING.xs + SIZES.touchTarget + SPACING.sm;
+const CONTROLS_HEIGHT = SIZES.rideControl + 2 * SPACING.md;
 /** A narrower window gives half of its gutters to the tiles. */
 const MIN_WIDTH_FOR_GUTTERS = 360;
 
@@ -31,11 +31,13 @@ function KeepAwake(): ReactNode {
 export function LiveRide(): ReactNode {
   const { t } = useTranslation('recording');
   const { width, height } = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const { keepsScreenAwake } = useRecordingSettings();
   const isIndoor = useRecording((state) => state.details?.isIndoor);
   const [isMapEnlarged, setIsMapEnlarged] = useState(false);
-  const isMapShown = !isIndoor && (isMapEnlarged || height >= MIN_HEIGHT_FOR_MAP);
+  const pageHeight = height - topInset - bottomInset - HEADER_HEIGHT - CONTROLS_HEIGHT;
 
   return (
     <Screen
@@ -54,12 +56,7 @@ export function LiveRide(): ReactNode {
         )}
       </LiveRideHeader>
       <LiveRideWarning />
-      {isMapEnlarged ? <MapTiles /> : <AllTiles />}
-      {isMapShown && (
-        <Card isPadded={false} style={styles.map}>
-          <LiveRideMap isInteractive={isMapEnlarged} />
-        </Card>
-      )}
+      {isMapEnlarged ? <MapPage height={pageHeight} /> : <TilesPage height={pageHeight} />}
     </Screen>
   );
 }
@@ -67,5 +64,4 @@ export function LiveRide(): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.xs, paddingBottom: 0 },
   narrowContent: { paddingHorizontal: SPACING.sm },
-  map: { flexGrow: 4, minHeight: 96 },
 });

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '#mobile/components/ui/Icon.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
-import { Sheet } from '#mobile/components/ui/Sheet.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from '#mobile/constants/tokens.ts';
 import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 
-import { DisplayOptions } from './DisplayOptions.tsx';
+import { RideOptionsButton } from './RideOptionsButton.tsx';
 
 /** Larger than `StatusPill`, because it is read from the saddle. */
 function RecordingStatus(): ReactNode {
@@ -38,7 +37,6 @@ function RecordingStatus(): ReactNode {
 export function LiveRideHeader({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('recording');
   const navigation = useNavigation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <View style={styles.header}>
       <RecordingStatus />
@@ -48,19 +46,7 @@ export function LiveRideHeader({ children }: { children: ReactNode }): ReactNode
         label={t('options.sensors')}
         onPress={() => navigation.navigate('SensorPairing')}
       />
-      <IconButton
-        icon="sunny-outline"
-        label={t('options.open')}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <Sheet
-        title={t('options.title')}
-        isVisible={isSheetVisible}
-        isPadded={false}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <DisplayOptions />
-      </Sheet>
+      <RideOptionsButton />
     </View>
   );
 }

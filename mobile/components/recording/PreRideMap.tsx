@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Route } from '@bunchline/core/contract/routes.ts';
+import { getCourseSegments } from '@bunchline/core/geo/course.ts';
 import { type Fix, isAccurateFix } from '@bunchline/core/recorder/fix.ts';
 import { TrackMap } from '#mobile/components/map/TrackMap.tsx';
 import { Icon } from '#mobile/components/ui/Icon.tsx';
@@ -31,8 +33,8 @@ function getGpsStatus(
   return access === null || canReceiveFixes(access) ? 'searching' : 'off';
 }
 
-/** The rider's position and the state of the GPS signal. */
-export function PreRideMap(): ReactNode {
+/** The rider's position, the whole of `route` and the state of the GPS signal. */
+export function PreRideMap({ route }: { route: Route | null }): ReactNode {
   const { t } = useTranslation('recording');
   const styles = useStyles();
   const padding = useMapPadding();
@@ -43,7 +45,9 @@ export function PreRideMap(): ReactNode {
     <>
       <TrackMap
         label={t('map.positionLabel')}
-        riderPosition={fix}
+        route={route ? getCourseSegments(route) : undefined}
+        riderPosition={route ? null : fix}
+        markers={route && fix ? [{ id: 'rider', kind: 'rider', position: fix }] : undefined}
         padding={padding}
         style={StyleSheet.absoluteFill}
       />

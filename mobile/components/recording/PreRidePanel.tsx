@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { SensorStatusCard } from '#mobile/components/sensors/SensorStatusCard.tsx';
 import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
@@ -7,10 +8,12 @@ import { SegmentedControl } from '#mobile/components/ui/SegmentedControl.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useRecordingSettings } from '#mobile/lib/hooks/useRecording.ts';
 
-import { DisplayOptions } from './DisplayOptions.tsx';
+import { SelectionPickers } from './guide/SelectionPickers.tsx';
+import { type SelectionKind, SelectionRows } from './guide/SelectionRows.tsx';
 import { IndoorBanner } from './IndoorBanner.tsx';
 import { PanelOverMap } from './PanelOverMap.tsx';
 import { PreRideMap } from './PreRideMap.tsx';
+import { RideOptions } from './RideOptions.tsx';
 import { BatteryRemedy, LocationRemedy } from './RideRemedies.tsx';
 import { StartButton } from './StartButton.tsx';
 
@@ -18,10 +21,15 @@ const MODES = ['outdoor', 'indoor'] as const;
 
 export function PreRidePanel(): ReactNode {
   const { t } = useTranslation('recording');
-  const { settings } = useAccount().recording;
+  const { settings, selection } = useAccount().recording;
   const { isIndoor } = useRecordingSettings();
+  const { route, workout } = useStore(selection);
+  const [pickerKind, setPickerKind] = useState<SelectionKind | null>(null);
   return (
-    <PanelOverMap map={isIndoor ? <IndoorBanner /> : <PreRideMap />} footer={<StartButton />}>
+    <PanelOverMap
+      map={isIndoor ? <IndoorBanner /> : <PreRideMap route={route} />}
+      footer={<StartButton />}
+    >
       <SegmentedControl
         label={t('mode.label')}
         options={MODES.map((mode) => ({ value: mode, label: t(`mode.${mode}`) }))}
@@ -30,10 +38,19 @@ export function PreRidePanel(): ReactNode {
       />
       {!isIndoor && <LocationRemedy />}
       <BatteryRemedy />
+      <ListGroup>
+        <SelectionRows
+          workout={workout}
+          route={route}
+          isIndoor={isIndoor}
+          onOpenPicker={setPickerKind}
+        />
+      </ListGroup>
       <SensorStatusCard />
       <ListGroup title={t('options.title')}>
-        <DisplayOptions />
+        <RideOptions />
       </ListGroup>
+      <SelectionPickers openKind={pickerKind} onClose={() => setPickerKind(null)} />
     </PanelOverMap>
   );
 }

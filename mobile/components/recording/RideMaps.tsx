@@ -2,10 +2,12 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getCourseSegments } from '@bunchline/core/geo/course.ts';
 import type { Position } from '@bunchline/core/geo/haversine.ts';
 import { TrackMap } from '#mobile/components/map/TrackMap.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useIsScreenVisible } from '#mobile/lib/hooks/useIsScreenVisible.ts';
+import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
 import type { RecordingService } from '#mobile/lib/services/recording/recordingService.ts';
 
 import { useMapPadding } from './PanelOverMap.tsx';
@@ -42,9 +44,11 @@ function useMapContent(): MapContent {
 export function LiveRideMap({ isInteractive }: { isInteractive: boolean }): ReactNode {
   const { t } = useTranslation('recording');
   const content = useMapContent();
+  const route = useRecording((state) => state.route);
   return (
     <TrackMap
       {...content}
+      route={route ? getCourseSegments(route) : undefined}
       label={t('map.rideLabel')}
       emptyMessage={t('map.noPosition')}
       isInteractive={isInteractive}

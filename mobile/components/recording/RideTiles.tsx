@@ -16,6 +16,7 @@ import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
 
+import { ComplianceIndicator } from './guide/ComplianceIndicator.tsx';
 import { Tile } from './Tile.tsx';
 import { ZoneScale } from './ZoneScale.tsx';
 
@@ -91,23 +92,29 @@ function TimeTile(): ReactNode {
   return <Tile label={t('tiles.time')} value={formatClock(durationS)} widthShare={1.35} />;
 }
 
-/** Three rows for a column layout, in which they grow. */
-export function AllTiles(): ReactNode {
+/** Two rows for a column layout, in which they grow. */
+export function ReadingTiles(): ReactNode {
   return (
     <>
       <View style={[styles.row, styles.growing]}>
         <PowerTile size="huge" />
+        <ComplianceIndicator />
       </View>
       <View style={[styles.row, styles.growing]}>
         <SpeedTile />
         <HeartRateTile />
         <CadenceTile />
       </View>
-      <View style={[styles.row, styles.growing]}>
-        <TimeTile />
-        <DistanceTile />
-      </View>
     </>
+  );
+}
+
+export function TotalTiles(): ReactNode {
+  return (
+    <View style={[styles.row, styles.growing]}>
+      <TimeTile />
+      <DistanceTile />
+    </View>
   );
 }
 

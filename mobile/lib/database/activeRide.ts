@@ -1,5 +1,6 @@
 import type { Workout } from '@bunchline/core/contract/plans.ts';
 import type { Route } from '@bunchline/core/contract/routes.ts';
+import type { RouteProgress } from '@bunchline/core/geo/routeProgress.ts';
 import type { Observation } from '@bunchline/core/recorder/observation.ts';
 import type { Timeline } from '@bunchline/core/recorder/timeline.ts';
 
@@ -10,13 +11,18 @@ export interface RideDetails {
   id: string;
   timeZone: string;
   isIndoor: boolean;
-  workoutId: string | null;
 }
 
 /** Complete copies, so that a ride depends neither on the network nor on later edits. */
 export interface RideSelection {
   route: Route | null;
   workout: Workout | null;
+}
+
+export interface GuideProgress {
+  route: RouteProgress;
+  /** The ride's unpaused time at which the workout time is 0. Skip and Back move it. */
+  workoutStartMs: number;
 }
 
 export interface StoredRide {
@@ -26,18 +32,31 @@ export interface StoredRide {
   isInterruptionNotified: boolean;
   timeline: Timeline;
   observations: Observation[];
+  selection: RideSelection;
+  guideProgress: GuideProgress;
+}
+
+interface RideUpdate extends Omit<StoredRide, 'selection'> {
+  /** Null keeps the stored one. A route is too large to write with every fix. */
+  selection: RideSelection | null;
 }
 
 export async function findActiveRide(database: LocalDatabase): Promise<StoredRide | null> {
-  const [row] = await database.selectRows<{ ride: string; observations: string | null }>(
-    `select ride, (select group_concat(observation) from active_ride_observations) as observations
-     from active_ride`,
+  const [row] = await database.selectRows<{
+    ride: string;
+    selection: string;
+    observations: string | null;
+  }>(
+    `select ride, selection,
+       (select group_concat(observation) from active_ride_observations) as observations
+     from active_ride, active_ride_selection`,
   );
   if (!row) {
     return null;
   }
   return {
-    ...(JSON.parse(row.ride) as Omit<StoredRide, 'observations'>),
+    ...(JSON.parse(row.ride) as Omit<StoredRide, 'observations' | 'selection'>),
+    selection: JSON.parse(row.selection) as RideSelection,
     observations: JSON.parse(`[${row.observations ?? ''}]`) as Observation[],
   };
 }
@@ -45,12 +64,18 @@ export async function findActiveRide(database: LocalDatabase): Promise<StoredRid
 /** Adds `observations` to the stored ones, replacing any with the same `t`. */
 export function upsertActiveRide(
   database: LocalDatabase,
-  { observations, ...ride }: StoredRide,
+  { observations, selection, ...ride }: RideUpdate,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await transaction.executeStatement('insert or replace into active_ride values (1, ?)', [
       JSON.stringify(ride),
     ]);
+    if (selection) {
+      await transaction.executeStatement(
+        'insert or replace into active_ride_selection values (1, ?)',
+        [JSON.stringify(selection)],
+      );
+    }
     await transaction.executeStatement(
       `insert or replace into active_ride_observations
        select value ->> 't', value from json_each(?)`,
@@ -62,6 +87,7 @@ export function upsertActiveRide(
 export function deleteActiveRide(database: LocalDatabase): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await transaction.executeStatement('delete from active_ride');
+    await transaction.executeStatement('delete from active_ride_selection');
     await transaction.executeStatement('delete from active_ride_observations');
   });
 }

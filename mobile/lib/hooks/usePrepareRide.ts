@@ -7,7 +7,7 @@ import { useAccount } from './useAccount.ts';
 export function usePrepareRide(): (selection: Partial<RideSelection>) => void {
   const { links, recording } = useAccount();
   return (selection) => {
-    recording.updateSelection(selection);
+    void recording.updateSelection(selection);
     links.openPath(RIDE_TAB_PATH);
   };
 }

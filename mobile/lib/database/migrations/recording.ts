@@ -3,6 +3,10 @@ export const recordingMigration = `
     singleton integer primary key check (singleton = 1),
     ride text not null
   );
+  create table active_ride_selection (
+    singleton integer primary key check (singleton = 1),
+    selection text not null
+  );
   create table active_ride_observations (
     t integer primary key,
     observation text not null

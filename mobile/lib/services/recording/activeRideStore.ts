@@ -42,9 +42,10 @@ export function createActiveRideStore(
     if (!ride) {
       return;
     }
-    const { recorder, details, phase, isInterruptionNotified } = ride;
+    const { recorder, guide, details, phase, isInterruptionNotified } = ride;
     const hadStorageError = store.getState().hasStorageError;
     const observations = recorder.getUnstoredObservations();
+    const selection = guide.getSelection();
     try {
       await upsertActiveRide(database, {
         details,
@@ -52,6 +53,8 @@ export function createActiveRideStore(
         isInterruptionNotified,
         timeline: recorder.getTimeline(),
         observations,
+        selection: selection === ride.storedSelection ? null : selection,
+        guideProgress: guide.getProgress(),
       });
     } catch (error) {
       if (!hadStorageError) {
@@ -62,6 +65,7 @@ export function createActiveRideStore(
       return;
     }
     recorder.markStored(observations);
+    ride.storedSelection = selection;
     if (hadStorageError) {
       store.setState({ hasStorageError: false });
       await cancelRideNotification(context);

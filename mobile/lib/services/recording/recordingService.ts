@@ -10,14 +10,25 @@ import {
   type StoredRide,
 } from '#mobile/lib/database/activeRide.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
+import type { ProfileService } from '#mobile/lib/services/profile.ts';
 import type { RideService } from '#mobile/lib/services/rides/rideService.ts';
 import type { SensorService } from '#mobile/lib/services/sensors/sensorService.ts';
 import { createPersistedStore, type PersistedStore } from '#mobile/lib/stores/persistedStore.ts';
 
-import { canResume, createActiveRide, restoreActiveRide } from './activeRide.ts';
+import {
+  type ActiveRide,
+  canResume,
+  changeSelection,
+  createActiveRide,
+  restoreActiveRide,
+  type SeekDirection,
+  seekWorkout,
+} from './activeRide.ts';
 import { createActiveRideStore } from './activeRideStore.ts';
 import { createLocationAccessStore, type LocationAccessStore } from './locationAccess.ts';
-import { getStoppedRide, type RecordingState } from './recordingState.ts';
+import { getStoppedRide, isRideInProgress, type RecordingState } from './recordingState.ts';
+import { subscribeToCues } from './rideCues.ts';
+import { EMPTY_SELECTION } from './rideGuide.ts';
 import { createRideInputs } from './rideInputs.ts';
 import { RIDE_TAB_PATH, showRideNotification } from './rideNotifications.ts';
 
@@ -25,6 +36,7 @@ export interface RecordingSettings {
   isIndoor: boolean;
   keepsScreenAwake: boolean;
   forcesLightTheme: boolean;
+  speaksCues: boolean;
   /** The rider's answer to the explanation that precedes the background location prompt. */
   backgroundDisclosure: 'accepted' | 'declined' | null;
 }
@@ -37,8 +49,10 @@ export interface RecordingService {
   /** The route and workout of the next ride. */
   selection: PersistedStore<RideSelection>;
   locationAccess: LocationAccessStore;
-  updateSelection: (change: Partial<RideSelection>) => void;
-  startRide: (options?: { workoutId?: string | null }) => Promise<void>;
+  /** Changes the ride in progress, or else `selection`. A route waits for an outdoor ride. */
+  updateSelection: (change: Partial<RideSelection>) => Promise<void>;
+  seekWorkout: (direction: SeekDirection) => Promise<void>;
+  startRide: () => Promise<void>;
   pauseRide: () => Promise<void>;
   /** Continues a paused, stopped or interrupted ride. */
   resumeRide: () => Promise<void>;
@@ -53,19 +67,25 @@ export interface RecordingService {
 
 export async function loadRecordingService(
   context: AccountContext,
-  { sensors, rides }: { sensors: SensorService; rides: RideService },
+  {
+    profile,
+    sensors,
+    rides,
+  }: { profile: ProfileService; sensors: SensorService; rides: RideService },
 ): Promise<RecordingService> {
   const { accountStorage, clock, database, lifecycle, links, native } = context;
   const settings = createPersistedStore<RecordingSettings>(accountStorage, 'recording', {
     isIndoor: false,
     keepsScreenAwake: false,
     forcesLightTheme: false,
+    speaksCues: false,
     backgroundDisclosure: null,
   });
-  const selection = createPersistedStore<RideSelection>(accountStorage, 'rideSelection', {
-    route: null,
-    workout: null,
-  });
+  const selection = createPersistedStore<RideSelection>(
+    accountStorage,
+    'rideSelection',
+    EMPTY_SELECTION,
+  );
   const locationAccess = createLocationAccessStore(native.location);
   const activeRide = createActiveRideStore(context);
   const { commitChange, handleFixes } = createRideInputs(
@@ -90,27 +110,36 @@ export async function loadRecordingService(
     }
   }
 
-  async function startRide({
-    workoutId = null,
-  }: { workoutId?: string | null } = {}): Promise<void> {
+  async function startRide(): Promise<void> {
     if (!activeRide.getRide()) {
       const { isIndoor } = settings.getState();
-      const details = {
-        id: randomUUID(),
-        timeZone: native.system.getTimeZone(),
-        isIndoor,
-        workoutId,
-      };
-      activeRide.setRide(createActiveRide(details, clock.getTimeMs()));
+      const { route, workout } = selection.getState();
+      const details = { id: randomUUID(), timeZone: native.system.getTimeZone(), isIndoor };
+      const rideSelection = { route: isIndoor ? null : route, workout };
+      activeRide.setRide(createActiveRide(details, rideSelection, clock.getTimeMs()));
+      selection.setState({ route: isIndoor ? route : null, workout: null });
       await commitChange();
     }
   }
 
-  async function pauseRide(): Promise<void> {
+  /** Applies `change` to the ride in progress, if there is one. */
+  async function changeRide(change: (ride: ActiveRide, timeMs: number) => void): Promise<void> {
     const ride = activeRide.getRide();
     if (ride?.phase === 'running') {
-      ride.recorder.pauseAt(clock.getTimeMs());
+      change(ride, clock.getTimeMs());
       await commitChange();
+    }
+  }
+
+  async function updateSelection(change: Partial<RideSelection>): Promise<void> {
+    const { status, details } = activeRide.store.getState();
+    if (isRideInProgress(status) && !(change.route && details?.isIndoor)) {
+      await changeRide((ride, timeMs) => changeSelection(ride, change, timeMs));
+      return;
+    }
+    selection.setState(change);
+    if (change.route) {
+      settings.setState({ isIndoor: false });
     }
   }
 
@@ -156,6 +185,11 @@ export async function loadRecordingService(
     await activeRide.deleteRide();
   }
 
+  subscribeToCues(context, activeRide.store, () => ({
+    speaksCues: settings.getState().speaksCues,
+    ftpW: profile.user.getState().ftpW,
+  }));
+  lifecycle.onTeamLeft(() => selection.setState(EMPTY_SELECTION));
   // The ride stays in this account's database, and is offered again at its next sign-in.
   lifecycle.onClose(stopRide);
   await Promise.all([settings.hydration, selection.hydration]);
@@ -169,9 +203,10 @@ export async function loadRecordingService(
     settings,
     selection,
     locationAccess,
-    updateSelection: selection.setState,
+    updateSelection,
+    seekWorkout: (direction) => changeRide((ride, timeMs) => seekWorkout(ride, direction, timeMs)),
     startRide,
-    pauseRide,
+    pauseRide: () => changeRide(({ recorder }, timeMs) => recorder.pauseAt(timeMs)),
     resumeRide,
     stopRide,
     saveRide: (title) => saveMutex.runExclusive(() => saveRide(title)),

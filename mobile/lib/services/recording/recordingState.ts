@@ -4,17 +4,19 @@ import { getUnpausedMs, isPaused } from '@bunchline/core/recorder/timeline.ts';
 import type { RideDetails } from '#mobile/lib/database/activeRide.ts';
 
 import { type ActiveRide, canResume } from './activeRide.ts';
+import { EMPTY_SELECTION, type GuideState } from './rideGuide.ts';
 
 /** An `interrupted` ride was recovered after its process ended, and awaits the rider's choice. */
 export type RecordingStatus =
   'idle' | 'recording' | 'autoPaused' | 'paused' | 'interrupted' | 'stopped';
 
 export interface StoppedRide extends RideDetails {
+  workoutId: string | null;
   startedAt: string;
   samples: RideSample[];
 }
 
-interface RideState {
+interface RideState extends GuideState {
   status: RecordingStatus;
   details: RideDetails | null;
   /** The time up to which the ride is recorded. */
@@ -25,6 +27,8 @@ interface RideState {
   distanceM: number;
   /** From the wheel sensor or GPS. The other live readings are in the sensor service. */
   speedMs: number | null;
+  /** The mean of the last 3 s, which is steady enough to compare with a target. */
+  recentPowerW: number | null;
   /** The most recent accurate fix, also during a pause. */
   latestFix: Fix | null;
   /** Set while `status` is `stopped`. */
@@ -40,6 +44,9 @@ export interface RecordingState extends RideState {
 }
 
 export const IDLE_STATE: RecordingState = {
+  ...EMPTY_SELECTION,
+  routeProgress: null,
+  workoutProgress: null,
   status: 'idle',
   details: null,
   timeMs: 0,
@@ -47,6 +54,7 @@ export const IDLE_STATE: RecordingState = {
   durationS: 0,
   distanceM: 0,
   speedMs: null,
+  recentPowerW: null,
   latestFix: null,
   stoppedRide: null,
   canResume: false,
@@ -69,24 +77,28 @@ function getStatus({ phase, recorder }: ActiveRide): RecordingStatus {
   return recorder.isAutoPaused() ? 'autoPaused' : 'recording';
 }
 
-export function getStoppedRide({ details, recorder }: ActiveRide): StoppedRide {
+export function getStoppedRide({ details, guide, recorder }: ActiveRide): StoppedRide {
   const startedAt = new Date(recorder.getTimeline().startedAtMs).toISOString();
-  return { ...details, startedAt, samples: recorder.getSamples() };
+  const workoutId = guide.getSelection().workout?.id ?? null;
+  return { ...details, workoutId, startedAt, samples: recorder.getSamples() };
 }
 
 export function getRideState(ride: ActiveRide): RideState {
-  const { recorder, details, latestFix } = ride;
+  const { recorder, guide, details, latestFix } = ride;
   const status = getStatus(ride);
   const timeline = recorder.getTimeline();
   const { durationS, distanceM } = recorder.getTotals();
+  const unpausedMs = getUnpausedMs(timeline);
   return {
+    ...guide.getState(unpausedMs),
     status,
     details,
     timeMs: timeline.timeMs,
-    unpausedMs: getUnpausedMs(timeline),
+    unpausedMs,
     durationS,
     distanceM,
     speedMs: recorder.getLiveSample().speedMs ?? null,
+    recentPowerW: recorder.getRecentPowerW(),
     latestFix,
     stoppedRide: status === 'stopped' ? getStoppedRide(ride) : null,
     canResume: canResume(ride),

@@ -5,12 +5,20 @@ import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useRecordingSettings } from '#mobile/lib/hooks/useRecording.ts';
 
-export function DisplayOptions(): ReactNode {
+export function RideOptions(): ReactNode {
   const { t } = useTranslation('recording');
   const { settings } = useAccount().recording;
-  const { keepsScreenAwake, forcesLightTheme } = useRecordingSettings();
+  const { speaksCues, keepsScreenAwake, forcesLightTheme } = useRecordingSettings();
   return (
     <>
+      <ListRow
+        title={t('options.speakCues')}
+        subtitle={t('options.speakCuesHint')}
+        icon="volume-high-outline"
+        accessory="switch"
+        isChecked={speaksCues}
+        onPress={() => settings.setState({ speaksCues: !speaksCues })}
+      />
       <ListRow
         title={t('options.keepAwake')}
         subtitle={t('options.keepAwakeHint')}

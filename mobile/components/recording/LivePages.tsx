@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '#mobile/components/ui/Card.tsx';
+import { SPACING } from '#mobile/constants/tokens.ts';
+import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
+
+import { RouteStrip } from './guide/RouteStrip.tsx';
+import { WorkoutStrip } from './guide/WorkoutStrip.tsx';
+import { getLiveLayout } from './liveLayout.ts';
+import { LiveRideMap } from './RideMaps.tsx';
+import { MapTiles, ReadingTiles, TotalTiles } from './RideTiles.tsx';
+
+/** On a shorter page, the workout strip would leave too little of the enlarged map. */
+const MIN_HEIGHT_FOR_WORKOUT_WITH_MAP = 420;
+
+interface PageProps {
+  /** Between the header and the ride controls. */
+  height: number;
+}
+
+export function TilesPage({ height }: PageProps): ReactNode {
+  const isIndoor = useRecording((state) => state.details?.isIndoor ?? false);
+  const workout = useRecording((state) => state.workout);
+  const route = useRecording((state) => state.route);
+  const layout = getLiveLayout(height, {
+    isIndoor,
+    hasWorkout: workout !== null,
+    hasRoute: route !== null,
+  });
+  return (
+    <>
+      <View style={[styles.column, !layout.fitsAllTiles && { minHeight: height }]}>
+        {workout && <WorkoutStrip workout={workout} showsProfile={layout.showsWorkoutProfile} />}
+        <ReadingTiles />
+        {layout.fitsAllTiles && <TotalTiles />}
+        {route && <RouteStrip route={route} isLarge={layout.hasLargeRouteStrip} />}
+        {layout.showsMap && (
+          <Card isPadded={false} style={styles.map}>
+            <LiveRideMap isInteractive={false} />
+          </Card>
+        )}
+      </View>
+      {!layout.fitsAllTiles && <TotalTiles />}
+    </>
+  );
+}
+
+export function MapPage({ height }: PageProps): ReactNode {
+  const workout = useRecording((state) => state.workout);
+  const route = useRecording((state) => state.route);
+  return (
+    <>
+      {workout && height >= MIN_HEIGHT_FOR_WORKOUT_WITH_MAP && (
+        <WorkoutStrip workout={workout} showsProfile={false} />
+      )}
+      <MapTiles />
+      {route && <RouteStrip route={route} isLarge={false} />}
+      <Card isPadded={false} style={styles.map}>
+        <LiveRideMap isInteractive />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, gap: SPACING.sm },
+  map: { flexGrow: 4, minHeight: 112 },
+});

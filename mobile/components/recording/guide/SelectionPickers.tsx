@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { RoutePickerSheet } from '#mobile/components/routes/RoutePickerSheet.tsx';
+import type { RideSelection } from '#mobile/lib/database/activeRide.ts';
+import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+
+import type { SelectionKind } from './SelectionRows.tsx';
+import { WorkoutPickerSheet } from './WorkoutPickerSheet.tsx';
+
+interface SelectionPickersProps {
+  openKind: SelectionKind | null;
+  onClose: () => void;
+}
+
+export function SelectionPickers({ openKind, onClose }: SelectionPickersProps): ReactNode {
+  const { recording } = useAccount();
+
+  function applySelection(change: Partial<RideSelection>): void {
+    onClose();
+    void recording.updateSelection(change);
+  }
+
+  return (
+    <>
+      <WorkoutPickerSheet
+        isVisible={openKind === 'workout'}
+        onClose={onClose}
+        onSelect={(workout) => applySelection({ workout })}
+      />
+      <RoutePickerSheet
+        isVisible={openKind === 'route'}
+        onClose={onClose}
+        onSelect={(route) => applySelection({ route })}
+      />
+    </>
+  );
+}

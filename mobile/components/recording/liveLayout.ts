@@ -1,0 +1,45 @@
+// Approximate heights, each with the gap that follows it. The screen scrolls if they fall short.
+const TILES_HEIGHT = 276;
+const WORKOUT_STRIP_HEIGHT = 104;
+const COMPACT_ROUTE_STRIP_HEIGHT = 52;
+const MAP_HEIGHT = 120;
+const LARGE_ROUTE_STRIP_EXTRA_HEIGHT = 88;
+const WORKOUT_PROFILE_HEIGHT = 40;
+
+interface LiveContent {
+  isIndoor: boolean;
+  hasWorkout: boolean;
+  hasRoute: boolean;
+}
+
+interface LiveLayout {
+  /** Otherwise time and distance are reached by scrolling. */
+  fitsAllTiles: boolean;
+  showsMap: boolean;
+  hasLargeRouteStrip: boolean;
+  showsWorkoutProfile: boolean;
+}
+
+/** Gives the height that the tiles and strips leave to the map, the route and the workout in turn. */
+export function getLiveLayout(
+  availableHeight: number,
+  { isIndoor, hasWorkout, hasRoute }: LiveContent,
+): LiveLayout {
+  let spareHeight =
+    availableHeight -
+    TILES_HEIGHT -
+    (hasWorkout ? WORKOUT_STRIP_HEIGHT : 0) -
+    (hasRoute ? COMPACT_ROUTE_STRIP_HEIGHT : 0);
+
+  function reserveHeight(height: number): boolean {
+    const fits = spareHeight >= height;
+    spareHeight -= fits ? height : 0;
+    return fits;
+  }
+
+  const fitsAllTiles = spareHeight >= 0;
+  const showsMap = !isIndoor && reserveHeight(MAP_HEIGHT);
+  const hasLargeRouteStrip = hasRoute && reserveHeight(LARGE_ROUTE_STRIP_EXTRA_HEIGHT);
+  const showsWorkoutProfile = hasWorkout && reserveHeight(WORKOUT_PROFILE_HEIGHT);
+  return { fitsAllTiles, showsMap, hasLargeRouteStrip, showsWorkoutProfile };
+}

@@ -1,0 +1,83 @@
+import type { Workout } from '@bunchline/core/contract/plans.ts';
+import type { Route } from '@bunchline/core/contract/routes.ts';
+import { RouteIndex } from '@bunchline/core/geo/routeIndex.ts';
+import {
+  advanceRouteProgress,
+  INITIAL_ROUTE_PROGRESS,
+  type RouteProgress,
+} from '@bunchline/core/geo/routeProgress.ts';
+import type { Fix } from '@bunchline/core/recorder/fix.ts';
+import { getWorkoutPosition, type WorkoutPosition } from '@bunchline/core/workouts/workoutClock.ts';
+import type { GuideProgress, RideSelection } from '#mobile/lib/database/activeRide.ts';
+
+export const EMPTY_SELECTION: RideSelection = { route: null, workout: null };
+
+const INITIAL_PROGRESS: GuideProgress = { route: INITIAL_ROUTE_PROGRESS, workoutStartMs: 0 };
+
+export interface WorkoutProgress extends WorkoutPosition {
+  elapsedMs: number;
+}
+
+export interface GuideState extends RideSelection {
+  routeProgress: RouteProgress | null;
+  workoutProgress: WorkoutProgress | null;
+}
+
+/** The route and workout of a ride, and how far the rider is through each. */
+export class RideGuide {
+  private selection: RideSelection;
+  private progress: GuideProgress;
+  private routeIndex: RouteIndex | null;
+
+  constructor(selection: RideSelection, progress = INITIAL_PROGRESS) {
+    this.selection = selection;
+    this.progress = progress;
+    this.routeIndex = selection.route && new RouteIndex(selection.route);
+  }
+
+  /** Starts `route` from its beginning, even if it is the current one. */
+  setRoute(route: Route | null): void {
+    this.selection = { ...this.selection, route };
+    this.progress = { ...this.progress, route: INITIAL_ROUTE_PROGRESS };
+    this.routeIndex = route && new RouteIndex(route);
+  }
+
+  /** Starts `workout` at `unpausedMs`, unless it is already running. */
+  setWorkout(workout: Workout | null, unpausedMs: number): void {
+    if (workout?.id !== this.selection.workout?.id) {
+      this.selection = { ...this.selection, workout };
+      this.setWorkoutTime(0, unpausedMs);
+    }
+  }
+
+  setWorkoutTime(elapsedMs: number, unpausedMs: number): void {
+    this.progress = { ...this.progress, workoutStartMs: unpausedMs - elapsedMs };
+  }
+
+  addFix(fix: Fix): void {
+    if (this.routeIndex) {
+      const route = advanceRouteProgress(this.routeIndex, this.progress.route, fix);
+      this.progress = { ...this.progress, route };
+    }
+  }
+
+  /** Returns the same object until the route or workout changes. */
+  getSelection(): RideSelection {
+    return this.selection;
+  }
+
+  getProgress(): GuideProgress {
+    return this.progress;
+  }
+
+  getState(unpausedMs: number): GuideState {
+    const { route, workout } = this.selection;
+    const elapsedMs = unpausedMs - this.progress.workoutStartMs;
+    return {
+      route,
+      workout,
+      routeProgress: route && this.progress.route,
+      workoutProgress: workout && { ...getWorkoutPosition(workout.segments, elapsedMs), elapsedMs },
+    };
+  }
+}
