@@ -1,3 +1,5 @@
+import type { Route } from '@bunchline/core/contract/routes.ts';
+import { getPositionAt, getProfilePointAt } from '@bunchline/core/geo/course.ts';
 import type { Unsubscribe } from '@bunchline/mobile/lib/native/subscription.ts';
 import type { AppServices } from '@bunchline/mobile/lib/services/appServices.ts';
 import type { RecordingState } from '@bunchline/mobile/lib/services/recording/recordingState.ts';
@@ -5,6 +7,7 @@ import {
   createPersistedStore,
   type PersistedStore,
 } from '@bunchline/mobile/lib/stores/persistedStore.ts';
+import { COURSE_STEP_M } from '#dev/simulation/generateCourse.ts';
 import { generateRide } from '#dev/simulation/generateRide.ts';
 import { createRidePlayer, type RidePlayer } from '#dev/simulation/ridePlayer.ts';
 
@@ -26,7 +29,18 @@ export function createDefaultPlayer(): RidePlayer {
   return createRidePlayer(generateRide({ seed: 1, distanceM: 60_000, gpsNoiseM: 1, stops }));
 }
 
-/** Makes the simulated rider set off at Start, and wait while the ride is paused or unsaved. */
+function playRoute(player: RidePlayer, { distanceM, points, profile }: Route): void {
+  const course = Array.from({ length: Math.ceil(distanceM / COURSE_STEP_M) + 1 }, (_, index) => ({
+    ...getPositionAt(points, index * COURSE_STEP_M),
+    ele: profile ? getProfilePointAt(profile, index * COURSE_STEP_M).elevationM : 0,
+  }));
+  player.setSamples(generateRide({ seed: 1, course, distanceM, gpsNoiseM: 1 }));
+}
+
+/**
+ * Makes the simulated rider take the selected route, set off at Start, and wait while the ride is
+ * paused or unsaved.
+ */
 export function followRecording(
   player: RidePlayer,
   { deviceStorage, session }: AppServices,
@@ -36,11 +50,20 @@ export function followRecording(
     lastRideEndMs: 0,
   });
   let rideId: string | undefined;
-  let unsubscribeRecording: Unsubscribe | undefined;
+  let routeId: string | undefined;
+  let subscriptions: Unsubscribe[] = [];
 
-  function handleRecording({ status, details, timeMs, unpausedMs }: RecordingState): void {
+  function handleRoute(route: Route | null): void {
+    if (route && route.id !== routeId) {
+      routeId = route.id;
+      playRoute(player, route);
+    }
+  }
+
+  function handleRecording({ status, details, route, timeMs, unpausedMs }: RecordingState): void {
     if (details?.id !== rideId) {
       rideId = details?.id;
+      handleRoute(route);
       player.advanceClockTo(timeMs);
       player.seekTo(Math.round(unpausedMs / 1000));
     }
@@ -60,9 +83,13 @@ export function followRecording(
   });
   session.store.subscribe((state) => {
     if (state.status === 'signedIn') {
-      const { store } = state.account.recording;
-      unsubscribeRecording?.();
-      unsubscribeRecording = store.subscribe(handleRecording);
+      const { selection, store } = state.account.recording;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      subscriptions = [
+        selection.subscribe(({ route }) => handleRoute(route)),
+        store.subscribe(handleRecording),
+      ];
+      handleRoute(selection.getState().route);
       handleRecording(store.getState());
     }
   });

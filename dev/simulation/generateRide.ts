@@ -28,6 +28,8 @@ interface Stop {
 }
 
 export interface RideOptions extends Omit<CourseOptions, 'distanceM'> {
+  /** Replaces the generated loop. It has a point every `COURSE_STEP_M`. */
+  course?: CoursePoint[];
   /** The length of the loop. The default suits `durationS`, or is 40 km. */
   distanceM?: number;
   /** Elapsed seconds, with as many laps as that takes. The default is one lap. */
@@ -77,7 +79,7 @@ export function generateRide(options: RideOptions): Required<RideSample>[] {
   const { seed, durationS, stops = [], gpsNoiseM = 0 } = options;
   const { ftpW = 250, intensity = 0.7, weightKg = 72, restHr = 52, maxHr = 186 } = options;
   const distanceM = options.distanceM ?? (durationS ? durationS * TYPICAL_SPEED_MS : 40_000);
-  const course = generateCourse({ ...options, distanceM });
+  const course = options.course ?? generateCourse({ ...options, distanceM });
   const random = createRandom(seed);
   const getEffortNoise = createDriftingNoise(random, 0.13, 70);
   const getNorthNoiseM = createDriftingNoise(random, gpsNoiseM, 40);

@@ -3,6 +3,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { Text } from '@bunchline/mobile/components/ui/Text.tsx';
 import { THEMES } from '@bunchline/mobile/constants/theme.ts';
+import { buildWorkout } from '#test/builders/plans.ts';
+import { buildFlatCourse, buildLine, buildRoute } from '#test/builders/routeRides.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import {
   openTab,
@@ -59,7 +61,10 @@ test('the six tiles show the live figures and zones', async () => {
   }
 });
 
-test('a new reading renders only its tile', async () => {
+test('a new reading renders only its tile, also with a route and a workout', async () => {
+  const { recording } = await phone.getAccount();
+  const route = buildRoute(buildFlatCourse(buildLine('0,0 0,5000')));
+  await act(() => recording.updateSelection({ route, workout: buildWorkout() }));
   const sendReadings = await pairSensors();
   const readings = { powerW: 210, hr: 165, cad: 88, speedMs: 10 };
   await sendReadings(readings);
@@ -106,7 +111,7 @@ test('a failed write is shown', async () => {
 test('the screen stays awake only once the rider asks for it', async () => {
   expect(useKeepAwake).not.toHaveBeenCalled();
 
-  await pressButton('Display options');
+  await pressButton('Ride options');
   await pressControl('switch', /Keep the screen on/);
 
   expect(useKeepAwake).toHaveBeenCalled();
@@ -115,7 +120,7 @@ test('the screen stays awake only once the rider asks for it', async () => {
 test('the tiles can be light in a dark app', async () => {
   await act(async () => phone.getServices().preferences.setState({ theme: 'dark' }));
 
-  await pressButton('Display options');
+  await pressButton('Ride options');
   await pressControl('switch', /Use the light theme/);
 
   expect(screen.getByText('2:01', { hidden: true })).toHaveStyle({

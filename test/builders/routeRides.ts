@@ -1,4 +1,6 @@
-import type { Course } from '@bunchline/core/contract/routes.ts';
+import { randomUUID } from 'node:crypto';
+
+import type { Course, Route } from '@bunchline/core/contract/routes.ts';
 import { analyzeCourse } from '@bunchline/core/geo/analyzeCourse.ts';
 import { getPositionAt } from '@bunchline/core/geo/course.ts';
 import {
@@ -30,6 +32,12 @@ export function buildLine(path: string): Position[] {
 
 export function buildFlatCourse(...lines: Position[][]): Course {
   return analyzeCourse(lines.map((line) => line.map(({ lat, lon }) => ({ lat, lon, ele: 400 }))));
+}
+
+/** A route that no server knows. */
+export function buildRoute(course: Course): Route {
+  const ids = { id: randomUUID(), teamId: randomUUID(), ownerId: null };
+  return { ...course, ...ids, name: 'Circuit', createdAt: '2027-03-10T10:00:00Z', outline: [] };
 }
 
 /** One position a second along `line`, each with the true distance ridden. */

@@ -50,7 +50,11 @@ export function PreRidePanel(): ReactNode {
       <ListGroup title={t('options.title')}>
         <RideOptions />
       </ListGroup>
-      <SelectionPickers openKind={pickerKind} onClose={() => setPickerKind(null)} />
+      <SelectionPickers
+        openKind={pickerKind}
+        selectedRouteId={route?.id}
+        onClose={() => setPickerKind(null)}
+      />
     </PanelOverMap>
   );
 }

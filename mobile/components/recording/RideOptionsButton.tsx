@@ -47,6 +47,7 @@ export function RideOptionsButton(): ReactNode {
       </Sheet>
       <SelectionPickers
         openKind={sheetState === 'closed' ? pickerKind : null}
+        selectedRouteId={route?.id}
         onClose={() => setPickerKind(null)}
       />
     </>

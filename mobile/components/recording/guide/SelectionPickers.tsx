@@ -9,10 +9,15 @@ import { WorkoutPickerSheet } from './WorkoutPickerSheet.tsx';
 
 interface SelectionPickersProps {
   openKind: SelectionKind | null;
+  selectedRouteId: string | undefined;
   onClose: () => void;
 }
 
-export function SelectionPickers({ openKind, onClose }: SelectionPickersProps): ReactNode {
+export function SelectionPickers({
+  openKind,
+  selectedRouteId,
+  onClose,
+}: SelectionPickersProps): ReactNode {
   const { recording } = useAccount();
 
   function applySelection(change: Partial<RideSelection>): void {
@@ -29,6 +34,7 @@ export function SelectionPickers({ openKind, onClose }: SelectionPickersProps): 
       />
       <RoutePickerSheet
         isVisible={openKind === 'route'}
+        selectedRouteId={selectedRouteId}
         onClose={onClose}
         onSelect={(route) => applySelection({ route })}
       />

@@ -66,14 +66,14 @@ export function SelectionRows({
   isIndoor,
   onOpenPicker,
 }: SelectionRowsProps): ReactNode {
-  const { t } = useTranslation('guide');
+  const { t } = useTranslation('routes');
   const { formatDistance, formatDuration, formatElevation } = useFormatters();
 
   function summarizeRoute({ distanceM, ascentM }: Route): string {
     const distance = formatDistance(distanceM).text;
     return ascentM === null
       ? distance
-      : t('selection.routeSummary', { distance, ascent: formatElevation(ascentM).text });
+      : t('stats.summary', { distance, ascent: formatElevation(ascentM).text });
   }
 
   return (

@@ -2,15 +2,45 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Workout } from '@bunchline/core/contract/plans.ts';
-import { WorkoutRow } from '#mobile/components/plans/WorkoutRow.tsx';
+import type { ScheduledWorkout, Workout } from '@bunchline/core/contract/plans.ts';
+import { getWorkoutDurationS } from '@bunchline/core/workouts/totals.ts';
+import { WorkoutProfile } from '#mobile/components/plans/WorkoutProfile.tsx';
+import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { Sheet, type SheetProps } from '#mobile/components/ui/Sheet.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
+import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useCurrentWeek, useTodayDate } from '#mobile/lib/hooks/usePlans.ts';
+import { useTodayMs } from '#mobile/lib/hooks/useTodayMs.ts';
 import { useWorkoutLibrary } from '#mobile/lib/hooks/useWorkoutLibrary.ts';
+
+interface WorkoutOptionProps {
+  /** A library workout has neither a date nor a ride. */
+  workout: Workout & Partial<ScheduledWorkout>;
+  onPress: () => void;
+}
+
+function WorkoutOption({ workout, onPress }: WorkoutOptionProps): ReactNode {
+  const { t } = useTranslation('guide');
+  const { formatDuration, formatRelativeDay } = useFormatters();
+  const todayMs = useTodayMs();
+  const details = [
+    workout.date && formatRelativeDay(workout.date, todayMs),
+    formatDuration(getWorkoutDurationS(workout.segments)),
+    workout.ride && t('picker.ridden'),
+  ];
+  return (
+    <ListRow
+      title={workout.title}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={<WorkoutProfile segments={workout.segments} style={styles.profile} />}
+      accessory="none"
+      onPress={onPress}
+    />
+  );
+}
 
 interface WorkoutSectionProps {
   title: string;
@@ -26,7 +56,7 @@ function WorkoutSection({ title, workouts, onSelect }: WorkoutSectionProps): Rea
           {title}
         </Text>
         {workouts.map((workout) => (
-          <WorkoutRow key={workout.id} workout={workout} onPress={() => onSelect(workout)} />
+          <WorkoutOption key={workout.id} workout={workout} onPress={() => onSelect(workout)} />
         ))}
       </>
     )
@@ -73,5 +103,6 @@ export function WorkoutPickerSheet({
 }
 
 const styles = StyleSheet.create({
+  profile: { width: 64, height: 32 },
   title: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
 });

@@ -71,7 +71,7 @@ export async function loadRecordingService(
     profile,
     sensors,
     rides,
-  }: { profile: ProfileService; sensors: SensorService; rides: RideService },
+  }: { profile?: ProfileService; sensors: SensorService; rides: RideService },
 ): Promise<RecordingService> {
   const { accountStorage, clock, database, lifecycle, links, native } = context;
   const settings = createPersistedStore<RecordingSettings>(accountStorage, 'recording', {
@@ -187,7 +187,7 @@ export async function loadRecordingService(
 
   subscribeToCues(context, activeRide.store, () => ({
     speaksCues: settings.getState().speaksCues,
-    ftpW: profile.user.getState().ftpW,
+    ftpW: profile?.user.getState().ftpW ?? null,
   }));
   lifecycle.onTeamLeft(() => selection.setState(EMPTY_SELECTION));
   // The ride stays in this account's database, and is offered again at its next sign-in.
