@@ -24,7 +24,9 @@ async function openRideTab(routeOptions?) {
 async function chooseRoute() {
   await pressButton('Route: None');
   await pressControl('radio', /^Hill loop/);
-  await waitFor(() => expect(screen.queryByRole('radio', { name: /^Hill loop/ })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('radio', { name: /^Hill loop/ })).not.toBeOnTheScreen(),
+  );
 }
 
 async function startRide() {

@@ -1,4 +1,5 @@
 import type { RideSample } from '@bunchline/core/contract/rides.ts';
+import { EMPTY_SELECTION } from '@bunchline/core/recorder/rideGuide.ts';
 import { hasPosition } from '@bunchline/core/rides/samples.ts';
 import { createFix } from '@bunchline/dev/simulation/createFix.ts';
 import { createKeyValueStore } from '@bunchline/mobile/lib/database/keyValueStore.ts';
@@ -8,7 +9,6 @@ import { AccountLifecycle } from '@bunchline/mobile/lib/services/account/lifecyc
 import { createActiveRide } from '@bunchline/mobile/lib/services/recording/activeRide.ts';
 import { createActiveRideStore } from '@bunchline/mobile/lib/services/recording/activeRideStore.ts';
 import { createLocationAccessStore } from '@bunchline/mobile/lib/services/recording/locationAccess.ts';
-import { EMPTY_SELECTION } from '@bunchline/mobile/lib/services/recording/rideGuide.ts';
 import { createRideInputs } from '@bunchline/mobile/lib/services/recording/rideInputs.ts';
 import { loadSensorService } from '@bunchline/mobile/lib/services/sensors/sensorService.ts';
 import { createFakeClock } from '#test/fakes/clock.ts';

@@ -23,7 +23,7 @@ const MAX_CANDIDATE_STEP_M = 150;
 const STEP_ERROR_WEIGHT = 0.5;
 
 /** A rider is `approaching` until they first join the route. */
-export type RouteStatus = 'approaching' | 'onRoute' | 'offRoute' | 'wrongWay' | 'finished';
+type RouteStatus = 'approaching' | 'onRoute' | 'offRoute' | 'wrongWay' | 'finished';
 
 interface TimedPosition extends Position {
   timeMs: number;

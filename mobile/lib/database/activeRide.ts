@@ -1,7 +1,5 @@
-import type { Workout } from '@bunchline/core/contract/plans.ts';
-import type { Route } from '@bunchline/core/contract/routes.ts';
-import type { RouteProgress } from '@bunchline/core/geo/routeProgress.ts';
 import type { Observation } from '@bunchline/core/recorder/observation.ts';
+import type { GuideProgress, RideSelection } from '@bunchline/core/recorder/rideGuide.ts';
 import type { Timeline } from '@bunchline/core/recorder/timeline.ts';
 
 import type { LocalDatabase } from './localDatabase.ts';
@@ -11,18 +9,6 @@ export interface RideDetails {
   id: string;
   timeZone: string;
   isIndoor: boolean;
-}
-
-/** Complete copies, so that a ride depends neither on the network nor on later edits. */
-export interface RideSelection {
-  route: Route | null;
-  workout: Workout | null;
-}
-
-export interface GuideProgress {
-  route: RouteProgress;
-  /** The ride's unpaused time at which the workout time is 0. Skip and Back move it. */
-  workoutStartMs: number;
 }
 
 export interface StoredRide {

@@ -1,4 +1,4 @@
-import type { RideSelection } from '#mobile/lib/database/activeRide.ts';
+import type { RideSelection } from '@bunchline/core/recorder/rideGuide.ts';
 import { RIDE_TAB_PATH } from '#mobile/lib/services/recording/rideNotifications.ts';
 
 import { useAccount } from './useAccount.ts';

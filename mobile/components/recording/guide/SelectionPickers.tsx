@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import type { RideSelection } from '@bunchline/core/recorder/rideGuide.ts';
 import { RoutePickerSheet } from '#mobile/components/routes/RoutePickerSheet.tsx';
-import type { RideSelection } from '#mobile/lib/database/activeRide.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 
 import type { SelectionKind } from './SelectionRows.tsx';

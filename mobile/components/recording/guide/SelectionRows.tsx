@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Route } from '@bunchline/core/contract/routes.ts';
+import type { RideSelection } from '@bunchline/core/recorder/rideGuide.ts';
 import { getWorkoutDurationS } from '@bunchline/core/workouts/totals.ts';
 import type { IconName } from '#mobile/components/ui/Icon.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { SIZES, SPACING } from '#mobile/constants/tokens.ts';
-import type { RideSelection } from '#mobile/lib/database/activeRide.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 

@@ -12,7 +12,8 @@ import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
-import { useCurrentWeek, useTodayDate } from '#mobile/lib/hooks/usePlans.ts';
+import { useCurrentWeek } from '#mobile/lib/hooks/usePlans.ts';
+import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 import { useTodayMs } from '#mobile/lib/hooks/useTodayMs.ts';
 import { useWorkoutLibrary } from '#mobile/lib/hooks/useWorkoutLibrary.ts';
 

@@ -1,10 +1,9 @@
 import { type Fix, isAccurateFix } from '@bunchline/core/recorder/fix.ts';
 import { Recorder } from '@bunchline/core/recorder/recorder.ts';
+import { RideGuide, type RideSelection } from '@bunchline/core/recorder/rideGuide.ts';
 import { createTimeline, getUnpausedMs, isPaused } from '@bunchline/core/recorder/timeline.ts';
 import { getBackTimeMs, getSkipTimeMs } from '@bunchline/core/workouts/workoutClock.ts';
-import type { RideDetails, RideSelection, StoredRide } from '#mobile/lib/database/activeRide.ts';
-
-import { RideGuide } from './rideGuide.ts';
+import type { RideDetails, StoredRide } from '#mobile/lib/database/activeRide.ts';
 
 /** After a longer interruption the rider may be at home, and decides for themselves. */
 const MAX_AUTOMATIC_RESUME_DELAY_MS = 5 * 60_000;

@@ -4,11 +4,8 @@ import type { StoreApi } from 'zustand';
 
 import type { Position } from '@bunchline/core/geo/haversine.ts';
 import type { Fix } from '@bunchline/core/recorder/fix.ts';
-import {
-  findActiveRide,
-  type RideSelection,
-  type StoredRide,
-} from '#mobile/lib/database/activeRide.ts';
+import { EMPTY_SELECTION, type RideSelection } from '@bunchline/core/recorder/rideGuide.ts';
+import { findActiveRide, type StoredRide } from '#mobile/lib/database/activeRide.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import type { ProfileService } from '#mobile/lib/services/profile.ts';
 import type { RideService } from '#mobile/lib/services/rides/rideService.ts';
@@ -28,7 +25,6 @@ import { createActiveRideStore } from './activeRideStore.ts';
 import { createLocationAccessStore, type LocationAccessStore } from './locationAccess.ts';
 import { getStoppedRide, isRideInProgress, type RecordingState } from './recordingState.ts';
 import { subscribeToCues } from './rideCues.ts';
-import { EMPTY_SELECTION } from './rideGuide.ts';
 import { createRideInputs } from './rideInputs.ts';
 import { RIDE_TAB_PATH, showRideNotification } from './rideNotifications.ts';
 

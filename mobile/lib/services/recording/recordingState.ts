@@ -1,10 +1,10 @@
 import type { RideSample } from '@bunchline/core/contract/rides.ts';
 import type { Fix } from '@bunchline/core/recorder/fix.ts';
+import { EMPTY_SELECTION, type GuideState } from '@bunchline/core/recorder/rideGuide.ts';
 import { getUnpausedMs, isPaused } from '@bunchline/core/recorder/timeline.ts';
 import type { RideDetails } from '#mobile/lib/database/activeRide.ts';
 
 import { type ActiveRide, canResume } from './activeRide.ts';
-import { EMPTY_SELECTION, type GuideState } from './rideGuide.ts';
 
 /** An `interrupted` ride was recovered after its process ended, and awaits the rider's choice. */
 export type RecordingStatus =

@@ -1,20 +1,32 @@
-import type { Workout } from '@bunchline/core/contract/plans.ts';
-import type { Route } from '@bunchline/core/contract/routes.ts';
-import { RouteIndex } from '@bunchline/core/geo/routeIndex.ts';
+import type { Workout } from '#core/contract/plans.ts';
+import type { Route } from '#core/contract/routes.ts';
+import { RouteIndex } from '#core/geo/routeIndex.ts';
 import {
   advanceRouteProgress,
   INITIAL_ROUTE_PROGRESS,
   type RouteProgress,
-} from '@bunchline/core/geo/routeProgress.ts';
-import type { Fix } from '@bunchline/core/recorder/fix.ts';
-import { getWorkoutPosition, type WorkoutPosition } from '@bunchline/core/workouts/workoutClock.ts';
-import type { GuideProgress, RideSelection } from '#mobile/lib/database/activeRide.ts';
+} from '#core/geo/routeProgress.ts';
+import { getWorkoutPosition, type WorkoutPosition } from '#core/workouts/workoutClock.ts';
+
+import type { Fix } from './fix.ts';
+
+/** Complete copies, so that a ride depends neither on the network nor on later edits. */
+export interface RideSelection {
+  route: Route | null;
+  workout: Workout | null;
+}
+
+export interface GuideProgress {
+  route: RouteProgress;
+  /** The ride's unpaused time at which the workout time is 0. Skip and Back move it. */
+  workoutStartMs: number;
+}
 
 export const EMPTY_SELECTION: RideSelection = { route: null, workout: null };
 
 const INITIAL_PROGRESS: GuideProgress = { route: INITIAL_ROUTE_PROGRESS, workoutStartMs: 0 };
 
-export interface WorkoutProgress extends WorkoutPosition {
+interface WorkoutProgress extends WorkoutPosition {
   elapsedMs: number;
 }
 
