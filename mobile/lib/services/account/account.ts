@@ -58,7 +58,7 @@ export async function openAccount(
   const sensors = await loadSensorService(context);
   const rides = await loadRideService(context, { profile });
   const routes = createRouteService(context);
-  const recording = await loadRecordingService(context, { sensors, rides });
+  const recording = await loadRecordingService(context, { profile, sensors, rides });
   const media = createMediaService(context);
   const chat = await loadChatService(context, { notifications, media });
   const plans = createPlanService(context);
