@@ -61,9 +61,10 @@ test('the grid lists high fatigue first, then missed workouts, then names', asyn
   await publishPlan(coach, [rider], WEEK_START);
   await team.addMember({ displayName: 'Émile' });
   await team.addMember({ displayName: 'Finn' });
-  await saveExhaustingRide(await team.addMember({ displayName: 'Zoe', ftpW: 100, weeklyHours: 5 }));
-
+  const tiredRider = await team.addMember({ displayName: 'Zoe', ftpW: 100, weeklyHours: 5 });
   server.clock.setTimeMs(Date.parse(THURSDAY_NOON));
+  await saveExhaustingRide(tiredRider);
+
   const names = (await fetchGrid(coach)).map(({ displayName }) => displayName);
   expect(names).toEqual(['Zoe', 'Yan', 'Ada Admin', 'Émile', 'Finn']);
 });
