@@ -14,6 +14,13 @@ test("A rider's plan", async ({ page }) => {
   await getButton(page, /^This week/).click();
   await captureScreen(page, 'plans-week');
 
+  await getButton(page, 'Export week').click();
+  await captureScreen(page, 'plans-export-week');
+  await closeSheet(page);
+  await getButton(page, 'Next week').click();
+  await captureScreen(page, 'plans-week-empty');
+  await getButton(page, 'Previous week').click();
+
   await getButton(page, TODAY_WORKOUT).click();
   await captureScreen(page, 'plans-workout');
   await page.getByRole('heading', { name: 'Segments' }).evaluate((node) => node.scrollIntoView());
@@ -29,6 +36,9 @@ test("A coach's grid, library and editor", async ({ page }) => {
   await captureScreen(page, 'plans-coach-home');
   await getButton(page, /^Team plans/).click();
   await captureScreen(page, 'plans-grid');
+  await getButton(page, /^Plan of Jonas/).hover();
+  await page.mouse.wheel(0, 500);
+  await captureScreen(page, 'plans-grid-scrolled');
 
   await getButton(page, 'Workout library').click();
   await captureScreen(page, 'plans-library');

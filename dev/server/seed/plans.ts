@@ -79,7 +79,7 @@ async function seedTrainingCamp({ user, client }: SeedMember, today: string): Pr
       title: `Training camp, day ${dayNumber}`,
       startedAt: parseISO(`${date}T13:00`).toISOString(),
       timeZone: user.timeZone,
-      samples: generateRide({ seed: dayNumber, durationS: 11_000, intensity: 0.8, ftpW }),
+      samples: generateRide({ seed: dayNumber, durationS: 9000, intensity: 0.68, ftpW }),
     };
     await requireSuccess(client.put(`/rides/${randomUUID()}`, ride));
   }

@@ -11,6 +11,8 @@ import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 const VIEW_BOX_SIZE = 1000;
 /** The lowest top of the scale, so that an easy workout looks lower than a hard one. */
 const MIN_SCALE_PCT_FTP = 125;
+/** Keeps a sprint visible in a thumbnail. Its bar then overlaps that of a lower zone. */
+const MIN_BAR_WIDTH = 12;
 const ELAPSED_OVERLAY_OPACITY = 0.65;
 
 interface WorkoutProfileProps {
@@ -30,10 +32,10 @@ function createZonePaths(segments: readonly Segment[], unitsPerSecond: number): 
   const paths = POWER_ZONE_COLORS.map(() => '');
   let left = 0;
   for (const { durationS, targetPctFtp } of segments) {
-    const width = durationS * unitsPerSecond;
+    const width = Math.max(durationS * unitsPerSecond, MIN_BAR_WIDTH);
     const top = VIEW_BOX_SIZE * (1 - targetPctFtp / scalePctFtp);
     paths[getTargetZoneIndex(targetPctFtp)] += `M${left} ${top}h${width}V${VIEW_BOX_SIZE}H${left}Z`;
-    left += width;
+    left += durationS * unitsPerSecond;
   }
   return paths;
 }

@@ -92,20 +92,20 @@ export function WorkoutActionSheet({
         {t('editor.moveTitle')}
       </Text>
       <View style={styles.days}>
-        {listWeekDates(weekStart).map((date, day) => (
-          <Chip
-            key={date}
-            label={formatDate(date, 'weekdayShort')}
-            accessibilityLabel={t('editor.moveTo', { day: formatDate(date, 'weekday') })}
-            isSelected={day === workout.day}
-            onPress={() => {
-              onClose();
-              if (day !== workout.day) {
-                replaceWorkout([{ ...workout, day }]);
-              }
-            }}
-          />
-        ))}
+        {listWeekDates(weekStart).map(
+          (date, day) =>
+            day !== workout.day && (
+              <Chip
+                key={date}
+                label={formatDate(date, 'weekdayShort')}
+                accessibilityLabel={t('editor.moveTo', { day: formatDate(date, 'weekday') })}
+                onPress={() => {
+                  onClose();
+                  replaceWorkout([{ ...workout, day }]);
+                }}
+              />
+            ),
+        )}
       </View>
     </ActionSheet>
   );

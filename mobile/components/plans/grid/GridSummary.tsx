@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { GridRow } from '@bunchline/core/contract/plans.ts';
 import { getSum } from '@bunchline/core/statistics.ts';
-import { Card } from '#mobile/components/ui/Card.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';
-import { Stat, StatGrid } from '#mobile/components/ui/Stat.tsx';
+import { StatusPill } from '#mobile/components/ui/StatusPill.tsx';
 import { GUTTER, SPACING } from '#mobile/constants/tokens.ts';
 import { useChangePlans } from '#mobile/lib/hooks/useCoaching.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
-import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 
 import { formatRiderNames } from './formatRiderNames.ts';
 import { UnsentChangeNotices } from '../UnsentChangeNotices.tsx';
@@ -55,29 +53,28 @@ function DraftsNotice({ weekStart, rows }: GridSummaryProps): ReactNode {
 /** The team's totals for the week, and whatever has not reached the riders yet. */
 export function GridSummary({ weekStart, rows }: GridSummaryProps): ReactNode {
   const { t } = useTranslation('plans', { keyPrefix: 'grid' });
-  const { formatNumber } = useFormatters();
   const publishedCount = rows.filter(({ isPublished }) => isPublished).length;
   const missedCount = getSum(rows.map((row) => row.missedCount));
   const fatiguedCount = rows.filter(({ hasHighFatigue }) => hasHighFatigue).length;
   return (
     <View style={styles.summary}>
+      <View style={styles.totals}>
+        <StatusPill
+          tone={publishedCount === rows.length ? 'success' : 'neutral'}
+          label={t('publishedCount', { publishedCount, total: rows.length })}
+        />
+        {missedCount > 0 && <StatusPill tone="error" label={t('missedCount', { missedCount })} />}
+        {fatiguedCount > 0 && (
+          <StatusPill tone="error" label={t('fatiguedCount', { fatiguedCount })} />
+        )}
+      </View>
       <UnsentChangeNotices />
-      <Card>
-        <StatGrid columnCount={3}>
-          <Stat
-            size="small"
-            label={t('published')}
-            value={t('fraction', { part: publishedCount, total: rows.length })}
-          />
-          <Stat size="small" label={t('missed')} value={formatNumber(missedCount)} />
-          <Stat size="small" label={t('tired')} value={formatNumber(fatiguedCount)} />
-        </StatGrid>
-      </Card>
       <DraftsNotice weekStart={weekStart} rows={rows} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+  summary: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.xs },
 });

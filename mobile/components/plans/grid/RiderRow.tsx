@@ -63,7 +63,7 @@ export function RiderRow({ row, weekStart }: { row: GridRow; weekStart: string }
   const times = { ridden: formatHours(riddenDurationS), planned: formatHours(plannedDurationS) };
   const needsAttention = row.hasHighFatigue || missedCount > 0;
   const summary = [
-    row.hasHighFatigue && t('grid.tired'),
+    row.hasHighFatigue && t('grid.highFatigue'),
     missedCount > 0 && t('grid.missedCount', { missedCount }),
     status === 'published' ? t('grid.progress', times) : t(`planStatuses.${status ?? 'none'}`),
   ]

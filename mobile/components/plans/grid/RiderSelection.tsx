@@ -76,6 +76,13 @@ export function RiderSelection({
     return status !== null && riderId !== sourceRiderId;
   }
 
+  function getWarning(row: GridRow): string | undefined {
+    if (isReplaced(row)) {
+      return t(row.isPublished ? 'selection.hasPlan' : 'selection.hasDraft');
+    }
+    return row.hasHighFatigue ? t('grid.highFatigue') : undefined;
+  }
+
   function selectRows(rows: GridRow[]): void {
     setChosenIds(rows.map(({ riderId }) => riderId));
   }
@@ -145,11 +152,7 @@ export function RiderSelection({
         renderItem={({ item: row }) => (
           <ListRow
             title={getMemberName(row)}
-            subtitle={
-              isReplaced(row)
-                ? t(row.isPublished ? 'selection.hasPlan' : 'selection.hasDraft')
-                : undefined
-            }
+            subtitle={getWarning(row)}
             leading={<Avatar name={getMemberName(row)} size="sm" />}
             accessory="checkbox"
             isChecked={selectedRows.includes(row)}
