@@ -47,9 +47,9 @@ function findPermissions(name) {
 }
 
 describe('Info.plist', () => {
-  it('allows location and Bluetooth in the background', () => {
+  it('allows location, Bluetooth and audio in the background', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(
-      expect.arrayContaining(['location', 'bluetooth-central']),
+      expect.arrayContaining(['location', 'bluetooth-central', 'audio']),
     );
   });
 
@@ -67,6 +67,16 @@ describe('Info.plist', () => {
     expect(JSON.stringify(infoPlist)).not.toContain('Allow $(PRODUCT_NAME)');
   });
 
+  it.each(['gpx', 'tcx', 'fit'])('lets other apps open a .%s file with this one', (extension) => {
+    const declaration = infoPlist.UTImportedTypeDeclarations.find(({ UTTypeTagSpecification }) =>
+      UTTypeTagSpecification['public.filename-extension'].includes(extension),
+    );
+
+    expect(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toContain(
+      declaration.UTTypeIdentifier,
+    );
+  });
+
   it('registers the URL scheme', () => {
     expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('bunchline');
   });
@@ -77,6 +87,17 @@ describe('Info.plist', () => {
 });
 
 describe('Android manifest', () => {
+  it.each(['application/gpx+xml', 'application/octet-stream', 'application/zip'])(
+    'lets other apps open %s content with this one',
+    (mimeType) => {
+      const filters = manifest.application[0].activity[0]['intent-filter'];
+
+      expect(filters.flatMap(({ data = [] }) => data)).toContainEqual({
+        $: { 'android:scheme': 'content', 'android:mimeType': mimeType },
+      });
+    },
+  );
+
   it.each([
     'ACCESS_FINE_LOCATION',
     'ACCESS_BACKGROUND_LOCATION',

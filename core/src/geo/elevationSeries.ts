@@ -49,12 +49,13 @@ function resampleElevations(
 
 /** A centred mean. Narrowing it symmetrically at the ends leaves a constant slope unchanged. */
 function smoothElevations(elevationsM: readonly number[]): number[] {
+  const prefixSumsM = new Float64Array(elevationsM.length + 1);
+  elevationsM.forEach((elevationM, index) => {
+    prefixSumsM[index + 1] = (prefixSumsM[index] ?? 0) + elevationM;
+  });
   return elevationsM.map((_, index) => {
     const radius = Math.min(WINDOW_STEP_COUNT / 2, index, elevationsM.length - 1 - index);
-    let sumM = 0;
-    for (let offset = -radius; offset <= radius; offset += 1) {
-      sumM += elevationsM[index + offset] ?? 0;
-    }
+    const sumM = (prefixSumsM[index + radius + 1] ?? 0) - (prefixSumsM[index - radius] ?? 0);
     return sumM / (2 * radius + 1);
   });
 }
