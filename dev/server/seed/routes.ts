@@ -53,7 +53,7 @@ function generateRoutes(): SeedRoute[] {
       name: 'Three cols and a café',
       owner: 'rider',
       ageDays: 6,
-      points: addPasses(generateCourse({ seed: 7, distanceM: 104_000, hilliness: 0.9 }), [
+      points: addPasses(generateCourse({ seed: 9, distanceM: 104_000, hilliness: 0.9 }), [
         { summitM: 19_000, lengthM: 9000, grade: 0.058 },
         { summitM: 54_000, lengthM: 14_000, grade: 0.074 },
         { summitM: 87_000, lengthM: 6500, grade: 0.094 },
@@ -70,7 +70,7 @@ function generateRoutes(): SeedRoute[] {
       owner: 'admin',
       ageDays: 24,
       points: addPasses(generateRoad(5, 5200, 0.8), [
-        { summitM: 5200, lengthM: 4900, grade: 0.085 },
+        { summitM: 5200, lengthM: 4900, grade: 0.072 },
       ]),
     },
     {

@@ -27,9 +27,9 @@ export function ElevationProfile({
   selectedPoint,
   onSelect,
 }: ElevationProfileProps): ReactNode {
-  const { t } = useTranslation(['routes', 'format']);
+  const { t } = useTranslation('routes');
   const { colors } = useTheme();
-  const { formatElevation, formatNumber } = useFormatters();
+  const { formatDistance, formatElevation, formatNumber } = useFormatters();
   const units = DISPLAY_UNITS[useCurrentUser().units];
   const { lowestM, highestM, topM } = getElevationRange(profile);
   const series: ChartSeries = {
@@ -40,11 +40,11 @@ export function ElevationProfile({
     values: profile.map(({ elevationM }) => convertToDisplayUnit(elevationM, units.elevation)),
   };
 
+  /** Only the first tick has the unit, so that the labels fit on a small phone. */
   function formatDistanceTick(distance: number): string {
-    return t('format:measurement', {
-      value: formatNumber(distance, Number.isInteger(distance) ? 0 : 1),
-      unit: t(`format:units.${units.distance}`),
-    });
+    return distance === 0
+      ? formatDistance(0, 0).text
+      : formatNumber(distance, Number.isInteger(distance) ? 0 : 1);
   }
 
   return (

@@ -4,7 +4,7 @@ import type { ColorStops } from '#mobile/components/charts/series.ts';
 import { GRADIENT_BANDS } from '#mobile/constants/dataColors.ts';
 
 /** Narrower sections blur into each other on a phone. */
-const MAX_SECTION_COUNT = 100;
+const MAX_SECTION_COUNT = 150;
 /** Keeps a flat route from looking mountainous. */
 const MIN_ELEVATION_SPAN_M = 100;
 

@@ -23,6 +23,9 @@ function normalizeName(name: string): string {
 
 /** Uses the track points if there are any, otherwise the route points. */
 export function readRouteGpx(bytes: Uint8Array, fileName = ''): RouteFile {
+  if (bytes.length === 0) {
+    throw new RequestError(422, 'empty_file', 'The file has 0 bytes');
+  }
   const gpx = readGpx(bytes, { maxPointCount: MAX_ROUTE_POINT_COUNT });
   const segments = [gpx.tracks, gpx.routes]
     .map((paths) => paths.flatMap((path) => path.segments))

@@ -105,7 +105,7 @@ test.each(
 });
 
 test.each([
-  ['an empty file', 'not_xml', ''],
+  ['an empty file', 'empty_file', ''],
   ['JSON', 'not_xml', '{"type": "LineString"}'],
   ['an HTML page', 'not_gpx', '<!DOCTYPE html><html><body>Log in</body></html>'],
   ['half of a file', 'xml_truncated', cleanGpx.slice(0, cleanGpx.length / 2)],

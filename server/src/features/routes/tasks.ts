@@ -1,12 +1,9 @@
-import { getCourseSegments } from '@bunchline/core/geo/course.ts';
-import { simplifyTrack } from '@bunchline/core/geo/simplifyTrack.ts';
+import { createCourseOutline } from '@bunchline/core/geo/courseOutline.ts';
 import { writeRouteGpx } from '#server/formats/routeGpx.ts';
 
 import { parseRoute } from './parseRoute.ts';
 import { decodePointStream, encodePointStream } from './pointStream.ts';
 import type { RouteContent } from './queries.ts';
-
-const MAX_OUTLINE_POINT_COUNT = 100;
 
 function processRouteUpload(bytes: Uint8Array, fileName?: string): RouteContent {
   const { name, segments, course } = parseRoute(bytes, fileName);
@@ -17,7 +14,7 @@ function processRouteUpload(bytes: Uint8Array, fileName?: string): RouteContent 
     distanceM,
     ascentM,
     maxGradePct,
-    outline: JSON.stringify(simplifyTrack(getCourseSegments(course), MAX_OUTLINE_POINT_COUNT)),
+    outline: JSON.stringify(createCourseOutline(course)),
     geometry: JSON.stringify(geometry),
     stream: encodePointStream(segments),
   };
