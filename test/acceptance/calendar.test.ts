@@ -78,6 +78,15 @@ describe('a rider', () => {
     expect(screen.getByLabelText(/^Elevation profile/)).toBeOnTheScreen();
   });
 
+  test('loads the course into the Ride tab', async () => {
+    await openServerRace({ routeId: (await importRoute(team.admin, { name: 'Hill loop' })).id });
+
+    await pressButton('Ride the course');
+
+    expect(await screen.findByRole('tab', { name: /^Ride/, selected: true })).toBeOnTheScreen();
+    expect(await screen.findByText('Hill loop')).toBeOnTheScreen();
+  });
+
   test('is offered no way to add or edit an event', async () => {
     await openServerRace();
     expect(screen.queryByRole('button', { name: /More options|Add a course/ })).toBeNull();

@@ -12,7 +12,6 @@ import { requireSuccess } from '@bunchline/test/support/httpClient.ts';
 
 import type { SeedContext, SeedTeam } from './context.ts';
 
-const WEDNESDAY = 2;
 const SATURDAY = 5;
 const SUNDAY = 6;
 
@@ -41,8 +40,8 @@ function listSeedEvents(today: string): SeedEvent[] {
     },
     {
       name: 'Club ten-mile time trial',
-      date: getDate(-2, WEDNESDAY),
-      startTime: '18:45',
+      date: getDate(-2, SATURDAY),
+      startTime: '14:00',
       location: 'Lay-by on the old Bath road',
       routeName: 'Ten-mile time trial',
     },
