@@ -24,7 +24,11 @@ test('recording a ride', async ({ page }) => {
 
   await setSimulationSpeed(page, 60);
   await getButton(page, 'Start').click();
-  await page.getByLabel(/^Distance: ([4-9]|\d\d)\./).waitFor({ timeout: 120_000 });
+  // The ride cards on Home have the same label.
+  await page
+    .getByLabel(/^Distance: ([4-9]|\d\d)\./)
+    .filter({ hasText: 'Distance km' })
+    .waitFor({ timeout: 120_000 });
   await setSimulationSpeed(page, 1);
   await captureScreen(page, 'recording-tiles');
 

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { GuideState } from '@bunchline/core/recorder/rideGuide.ts';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
 
 import { RouteStrip } from './guide/RouteStrip.tsx';
 import { WorkoutStrip } from './guide/WorkoutStrip.tsx';
-import { getLiveLayout } from './liveLayout.ts';
+import { getLiveLayout, type WorkoutStatus } from './liveLayout.ts';
 import { LiveRideMap } from './RideMaps.tsx';
 import { MapTiles, ReadingTiles, TotalTiles } from './RideTiles.tsx';
 
@@ -19,15 +20,19 @@ interface PageProps {
   height: number;
 }
 
+function getWorkoutStatus({ workout, workoutProgress }: GuideState): WorkoutStatus {
+  if (!workout || !workoutProgress) {
+    return 'none';
+  }
+  return workoutProgress.segmentIndex < workout.segments.length ? 'active' : 'complete';
+}
+
 export function TilesPage({ height }: PageProps): ReactNode {
   const isIndoor = useRecording((state) => state.details?.isIndoor ?? false);
   const workout = useRecording((state) => state.workout);
   const route = useRecording((state) => state.route);
-  const layout = getLiveLayout(height, {
-    isIndoor,
-    hasWorkout: workout !== null,
-    hasRoute: route !== null,
-  });
+  const workoutStatus = useRecording(getWorkoutStatus);
+  const layout = getLiveLayout(height, { isIndoor, workoutStatus, hasRoute: route !== null });
   return (
     <>
       <View style={[styles.column, !layout.fitsAllTiles && { minHeight: height }]}>

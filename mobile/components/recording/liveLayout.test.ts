@@ -1,6 +1,6 @@
 import { getLiveLayout } from './liveLayout.ts';
 
-const GUIDED_RIDE = { isIndoor: false, hasWorkout: true, hasRoute: true };
+const GUIDED_RIDE = { isIndoor: false, workoutStatus: 'active', hasRoute: true };
 
 function listEnabledParts(height, content) {
   const layout = getLiveLayout(height, content);
@@ -17,6 +17,6 @@ it.each([
 });
 
 it("gives the map's height to the workout indoors", () => {
-  const content = { isIndoor: true, hasWorkout: true, hasRoute: false };
+  const content = { isIndoor: true, workoutStatus: 'active', hasRoute: false };
   expect(listEnabledParts(510, content)).toEqual(['fitsAllTiles', 'showsWorkoutProfile']);
 });

@@ -1,14 +1,16 @@
 // Approximate heights, each with the gap that follows it. The screen scrolls if they fall short.
 const TILES_HEIGHT = 276;
-const WORKOUT_STRIP_HEIGHT = 104;
+const WORKOUT_STRIP_HEIGHTS = { none: 0, active: 104, complete: 54 };
 const COMPACT_ROUTE_STRIP_HEIGHT = 52;
 const MAP_HEIGHT = 120;
 const LARGE_ROUTE_STRIP_EXTRA_HEIGHT = 88;
-const WORKOUT_PROFILE_HEIGHT = 40;
+const WORKOUT_PROFILE_HEIGHT = 56;
+
+export type WorkoutStatus = keyof typeof WORKOUT_STRIP_HEIGHTS;
 
 interface LiveContent {
   isIndoor: boolean;
-  hasWorkout: boolean;
+  workoutStatus: WorkoutStatus;
   hasRoute: boolean;
 }
 
@@ -23,12 +25,12 @@ interface LiveLayout {
 /** Gives the height that the tiles and strips leave to the map, the route and the workout in turn. */
 export function getLiveLayout(
   availableHeight: number,
-  { isIndoor, hasWorkout, hasRoute }: LiveContent,
+  { isIndoor, workoutStatus, hasRoute }: LiveContent,
 ): LiveLayout {
   let spareHeight =
     availableHeight -
     TILES_HEIGHT -
-    (hasWorkout ? WORKOUT_STRIP_HEIGHT : 0) -
+    WORKOUT_STRIP_HEIGHTS[workoutStatus] -
     (hasRoute ? COMPACT_ROUTE_STRIP_HEIGHT : 0);
 
   function reserveHeight(height: number): boolean {
@@ -40,6 +42,6 @@ export function getLiveLayout(
   const fitsAllTiles = spareHeight >= 0;
   const showsMap = !isIndoor && reserveHeight(MAP_HEIGHT);
   const hasLargeRouteStrip = hasRoute && reserveHeight(LARGE_ROUTE_STRIP_EXTRA_HEIGHT);
-  const showsWorkoutProfile = hasWorkout && reserveHeight(WORKOUT_PROFILE_HEIGHT);
+  const showsWorkoutProfile = workoutStatus === 'active' && reserveHeight(WORKOUT_PROFILE_HEIGHT);
   return { fitsAllTiles, showsMap, hasLargeRouteStrip, showsWorkoutProfile };
 }

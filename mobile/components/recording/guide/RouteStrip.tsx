@@ -104,7 +104,7 @@ export function RouteStrip({ route, isLarge }: RouteStripProps): ReactNode {
         label={t(`route.${status}`)}
         icon={STATUS_ICONS[status]}
         isWarning={status !== 'finished'}
-        style={{ height }}
+        style={[styles.growing, { height }]}
       />
     );
   const figures = (
@@ -116,7 +116,7 @@ export function RouteStrip({ route, isLarge }: RouteStripProps): ReactNode {
   );
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.card}>
       {isLarge && figures}
       {statusBand ?? (isLarge ? profile : figures)}
     </Card>
@@ -124,7 +124,10 @@ export function RouteStrip({ route, isLarge }: RouteStripProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 0.5 },
+  growing: { flexGrow: 1 },
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-around',

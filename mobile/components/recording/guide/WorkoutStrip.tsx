@@ -25,7 +25,7 @@ const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE.co
 const MAX_LARGE_COUNTDOWN_S = 3599;
 /** Holds "400 W" and "59:59". On a narrow window the buttons shrink instead. */
 const MIN_FIGURES_WIDTH = 210;
-const PROFILE_HEIGHT = 40;
+const PROFILE_HEIGHT = 56;
 
 interface SegmentHeadingProps {
   segment: Segment;
@@ -148,9 +148,9 @@ export function WorkoutStrip({
     );
   }
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.growing}>
       <SegmentHeading segment={segment} number={segmentIndex + 1} total={segments.length} />
-      <View style={styles.row}>
+      <View style={[styles.row, styles.growing]}>
         <SeekButton direction="back" />
         <View style={styles.body}>
           <View style={styles.figures}>
@@ -174,8 +174,15 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xxs,
   },
   fill: { flex: 1 },
+  growing: { flexGrow: 1 },
   row: { flexDirection: 'row' },
-  body: { flexGrow: 1, flexShrink: 0, width: MIN_FIGURES_WIDTH, paddingBottom: SPACING.xs },
+  body: {
+    flexGrow: 1,
+    flexShrink: 0,
+    justifyContent: 'center',
+    width: MIN_FIGURES_WIDTH,
+    paddingBottom: SPACING.xs,
+  },
   figures: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-around' },
   countdown: { flexShrink: 1 },
   seekButton: {

@@ -67,7 +67,7 @@ export async function loadRecordingService(
     profile,
     sensors,
     rides,
-  }: { profile?: ProfileService; sensors: SensorService; rides: RideService },
+  }: { profile: ProfileService; sensors: SensorService; rides: RideService },
 ): Promise<RecordingService> {
   const { accountStorage, clock, database, lifecycle, links, native } = context;
   const settings = createPersistedStore<RecordingSettings>(accountStorage, 'recording', {
@@ -183,7 +183,7 @@ export async function loadRecordingService(
 
   subscribeToCues(context, activeRide.store, () => ({
     speaksCues: settings.getState().speaksCues,
-    ftpW: profile?.user.getState().ftpW ?? null,
+    ftpW: profile.user.getState().ftpW,
   }));
   lifecycle.onTeamLeft(() => selection.setState(EMPTY_SELECTION));
   // The ride stays in this account's database, and is offered again at its next sign-in.
