@@ -91,9 +91,9 @@ test("the same power is above one segment's target and below the next", async ()
     sendReadings({ timeMs: phone.clock.getTimeMs(), powerW: 180, hr: 140, cad: 90, speedMs: 10 }),
   );
 
-  expect(screen.getByText('Above target')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Above target')).toBeOnTheScreen();
   await pressButton('Skip segment');
-  expect(await screen.findByText('Below target')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Below target')).toBeOnTheScreen();
 });
 
 test('a workout is chosen and started after a restart without a connection', async () => {

@@ -61,7 +61,21 @@ test('the six tiles show the live figures and zones', async () => {
   }
 });
 
-test('a new reading renders only its tile, also with a route and a workout', async () => {
+test('a new reading renders only its tile', async () => {
+  const sendReadings = await pairSensors();
+  const readings = { powerW: 210, hr: 165, cad: 88, speedMs: 10 };
+  await sendReadings(readings);
+  Text.mockClear();
+
+  await sendReadings({ ...readings, powerW: 320 });
+
+  expect(Text.mock.calls.map(([props]) => props.children)).toEqual([
+    expect.stringMatching(/^Power/),
+    '320',
+  ]);
+});
+
+test('with a route and a workout, a new reading renders only the mean power', async () => {
   const { recording } = await phone.getAccount();
   const route = buildRoute(buildFlatCourse(buildLine('0,0 0,5000')));
   await act(() => recording.updateSelection({ route, workout: buildWorkout() }));
@@ -73,8 +87,8 @@ test('a new reading renders only its tile, also with a route and a workout', asy
   await sendReadings({ ...readings, powerW: 320 });
 
   expect(Text.mock.calls.map(([props]) => props.children)).toEqual([
-    expect.stringMatching(/^Power/),
-    '320',
+    expect.stringMatching(/^3 s power/),
+    '265',
   ]);
 });
 

@@ -1,4 +1,4 @@
-import type { Workout } from '#core/contract/plans.ts';
+import type { Segment, Workout } from '#core/contract/plans.ts';
 import type { Route } from '#core/contract/routes.ts';
 import { RouteIndex } from '#core/geo/routeIndex.ts';
 import {
@@ -33,6 +33,11 @@ interface WorkoutProgress extends WorkoutPosition {
 export interface GuideState extends RideSelection {
   routeProgress: RouteProgress | null;
   workoutProgress: WorkoutProgress | null;
+}
+
+/** Null without a workout, and after its last segment. */
+export function getActiveSegment({ workout, workoutProgress }: GuideState): Segment | null {
+  return workoutProgress && (workout?.segments[workoutProgress.segmentIndex] ?? null);
 }
 
 /** The route and workout of a ride, and how far the rider is through each. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { GuideState } from '@bunchline/core/recorder/rideGuide.ts';
+import { getActiveSegment, type GuideState } from '@bunchline/core/recorder/rideGuide.ts';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
@@ -20,11 +20,11 @@ interface PageProps {
   height: number;
 }
 
-function getWorkoutStatus({ workout, workoutProgress }: GuideState): WorkoutStatus {
-  if (!workout || !workoutProgress) {
+function getWorkoutStatus(state: GuideState): WorkoutStatus {
+  if (!state.workout) {
     return 'none';
   }
-  return workoutProgress.segmentIndex < workout.segments.length ? 'active' : 'complete';
+  return getActiveSegment(state) ? 'active' : 'complete';
 }
 
 export function TilesPage({ height }: PageProps): ReactNode {
@@ -56,11 +56,13 @@ export function MapPage({ height }: PageProps): ReactNode {
   const route = useRecording((state) => state.route);
   return (
     <>
-      {workout && height >= MIN_HEIGHT_FOR_WORKOUT_WITH_MAP && (
-        <WorkoutStrip workout={workout} showsProfile={false} />
-      )}
-      <MapTiles />
-      {route && <RouteStrip route={route} isLarge={false} />}
+      <View style={styles.fixedColumn}>
+        {workout && height >= MIN_HEIGHT_FOR_WORKOUT_WITH_MAP && (
+          <WorkoutStrip workout={workout} showsProfile={false} />
+        )}
+        <MapTiles />
+        {route && <RouteStrip route={route} isLarge={false} />}
+      </View>
       <Card isPadded={false} style={styles.map}>
         <LiveRideMap isInteractive />
       </Card>
@@ -70,5 +72,6 @@ export function MapPage({ height }: PageProps): ReactNode {
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: SPACING.sm },
+  fixedColumn: { gap: SPACING.sm },
   map: { flexGrow: 4, minHeight: 112 },
 });

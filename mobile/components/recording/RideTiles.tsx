@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { getActiveSegment } from '@bunchline/core/recorder/rideGuide.ts';
 import type { ReadingName } from '@bunchline/core/sensors/readings.ts';
 import {
   getHrZoneIndex,
@@ -30,13 +31,25 @@ function PowerTile({ size }: { size: 'large' | 'huge' }): ReactNode {
   const { t } = useTranslation('recording');
   const { formatPower } = useFormatters();
   const { ftpW } = useCurrentUser();
-  const powerW = useSensorReading('powerW');
+  const readingW = useSensorReading('powerW');
+  // Beside the compliance indicator, the figure is the one that the indicator judges.
+  const meanPowerW = useRecording((state) =>
+    size === 'huge' && getActiveSegment(state) ? state.recentPowerW : null,
+  );
+  const showsMean = readingW !== undefined && meanPowerW !== null;
+  const powerW = showsMean ? meanPowerW : readingW;
   const zone =
     powerW === undefined || ftpW === null
       ? null
       : { index: getPowerZoneIndex(powerW, ftpW), colors: POWER_ZONE_COLORS };
   return (
-    <Tile label={t('tiles.power')} {...formatPower(powerW)} zone={zone} size={size}>
+    <Tile
+      label={t('tiles.power')}
+      shortLabel={showsMean ? t('tiles.meanPower') : undefined}
+      {...formatPower(powerW)}
+      zone={zone}
+      size={size}
+    >
       {zone && size === 'huge' && <ZoneScale zone={zone} />}
     </Tile>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getActiveSegment } from '@bunchline/core/recorder/rideGuide.ts';
 import { type Compliance, getCompliance } from '@bunchline/core/workouts/compliance.ts';
 import { getTargetPowerW } from '@bunchline/core/workouts/targets.ts';
 import { Icon } from '#mobile/components/ui/Icon.tsx';
@@ -18,15 +19,15 @@ const ICONS = {
 } as const;
 
 /** Stays clear of a four-digit power on the narrowest window. */
-const WIDTH = 56;
+const WIDTH = 68;
 
 function selectCompliance(state: RecordingState, ftpW: number | null): Compliance | null {
-  const { status, workout, workoutProgress, recentPowerW } = state;
-  const segment = workoutProgress && workout?.segments[workoutProgress.segmentIndex];
+  const { status, recentPowerW } = state;
+  const segment = getActiveSegment(state);
   if (!segment || ftpW === null || recentPowerW === null || status === 'paused') {
     return null;
   }
-  return getCompliance(recentPowerW, getTargetPowerW(segment.targetPctFtp, ftpW));
+  return getCompliance(Math.round(recentPowerW), getTargetPowerW(segment.targetPctFtp, ftpW));
 }
 
 /** Compares the rider's power with the workout's target, at the right edge of the power tile. */
@@ -36,7 +37,7 @@ export function ComplianceIndicator(): ReactNode {
   const compliance = useRecording((state) => selectCompliance(state, ftpW));
   return (
     compliance && (
-      <View accessible style={styles.indicator}>
+      <View accessible aria-label={t(`spokenCompliance.${compliance}`)} style={styles.indicator}>
         <Icon {...ICONS[compliance]} size="xl" />
         <Text
           variant="label"
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
   indicator: {
     position: 'absolute',
     top: SPACING.xl,
-    right: SPACING.sm,
+    right: SPACING.xs,
     bottom: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
