@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { listCurrentForms } from '@bunchline/server/features/performance/formQueries.ts';
 import { saveRide } from '#test/builders/rides.ts';
@@ -139,6 +139,17 @@ test('a second recording of the same ride adds no load, best or points', async (
   await saveEffort('2027-03-20', { durationS: 1800, powerW: 300 });
 
   expect(await fetchAll()).toEqual(expected);
+});
+
+test('form, power curve and leaderboard requests succeed without the table of sample streams', async () => {
+  await saveEffort('2027-03-20');
+  const renameTable = (from, to) => server.database.schema.alterTable(from).renameTo(to).execute();
+  await renameTable('rideStreams', 'unavailableStreams');
+  onTestFinished(() => renameTable('unavailableStreams', 'rideStreams'));
+
+  expect((await fetchToday()).tss).toBe(100);
+  expect((await fetchResource('power-curve')).allTime).toHaveLength(8);
+  expect((await rider.get(`/teams/${team.id}/leaderboards/points`)).body.items[0].points).toBe(10);
 });
 
 test.each(['form', 'power-curve', 'weekly-load', 'ride-statistics', 'ride-statistics/:rideId'])(

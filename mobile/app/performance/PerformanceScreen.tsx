@@ -48,6 +48,12 @@ function OwnPerformance(): ReactNode {
           subtitle={t('zones.description')}
           onPress={() => navigation.navigate('ZoneCalculator')}
         />
+        <ListRow
+          icon="refresh-outline"
+          title={t('recalculation.title')}
+          subtitle={t('recalculation.description')}
+          onPress={() => navigation.navigate('Recalculation')}
+        />
       </ListGroup>
     </Screen>
   );

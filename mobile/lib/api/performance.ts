@@ -9,6 +9,11 @@ import {
   type RideStatistics,
   type WeekLoad,
 } from '@bunchline/core/contract/performance.ts';
+import {
+  rideRecalculationSchema,
+  type RideRecalculation,
+  type RideRecalculationRequest,
+} from '@bunchline/core/contract/rides.ts';
 
 import type { ApiClient } from './client.ts';
 
@@ -41,4 +46,14 @@ export function fetchRideStatistics(
   rideId: string,
 ): Promise<RideStatistics> {
   return api.requestJson(`/users/${userId}/ride-statistics/${rideId}`, rideStatisticsSchema);
+}
+
+export function recalculateRides(
+  api: ApiClient,
+  data: RideRecalculationRequest,
+): Promise<RideRecalculation> {
+  return api.requestJson('/rides/recalculations', rideRecalculationSchema, {
+    method: 'POST',
+    data,
+  });
 }

@@ -41,22 +41,26 @@ function listAllTimeBests(
     .execute();
 }
 
-function listRecentBests(
+/** Reads the rides' own bests, because PostgreSQL may plan a join as a scan of all `powerBests`. */
+async function listRecentBests(
   database: Database,
   { userId, today, excludedRideId }: PowerCurveQuery,
 ): Promise<PowerBest[]> {
-  return database
-    .selectFrom('countedRides as rides')
-    .innerJoin('powerBests as bests', 'bests.rideId', 'rides.id')
-    .distinctOn('bests.durationS')
-    .select(['rides.userId', 'bests.durationS', 'watts', 'rideId', 'localDate as date'])
-    .where('rides.userId', '=', userId)
+  const rides = await database
+    .selectFrom('countedRides')
+    .select(['userId', 'id as rideId', 'localDate as date', 'powerBests'])
+    .where('userId', '=', userId)
     .where('localDate', '>', addDaysToDate(today, -RECENT_DAY_COUNT))
-    .where('rideId', 'is distinct from', excludedRideId ?? null)
-    .orderBy('bests.durationS')
-    .orderBy('watts', 'desc')
-    .orderBy('bests.startedAt')
+    .where('id', 'is distinct from', excludedRideId ?? null)
+    .orderBy('localDate')
+    .orderBy('startedAt')
     .execute();
+  const descendingBests = rides
+    .flatMap(({ powerBests, ...ride }) => powerBests.map((best) => ({ ...ride, ...best })))
+    .sort((first, second) => second.watts - first.watts);
+  return POWER_CURVE_DURATIONS_S.flatMap(
+    (durationS) => findPowerBest(descendingBests, durationS) ?? [],
+  );
 }
 
 export async function loadPowerCurve(

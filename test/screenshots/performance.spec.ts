@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+
+import {
+  captureScreen,
+  getButton,
+  openPreviewAs,
+  openTab,
+  test,
+} from '#test/support/browser/fixtures.ts';
+
+function scrollToHeading(page: Page, name: string) {
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+test('Performance', async ({ page }) => {
+  await openPreviewAs(page, 'rider');
+  await getButton(page, /Form today/).click();
+  await captureScreen(page, 'performance');
+  await page.getByRole('img', { name: /^Fitness, fatigue/ }).click();
+  await captureScreen(page, 'performance-readout');
+  await scrollToHeading(page, 'Weekly load');
+  await page.getByRole('slider', { name: 'Weekly load' }).click();
+  await captureScreen(page, 'performance-weeks');
+  await page.getByRole('radio', { name: 'W/kg' }).click();
+  await scrollToHeading(page, 'Power curve');
+  await captureScreen(page, 'performance-power-curve');
+
+  await getButton(page, /^Recalculate rides/).click();
+  await captureScreen(page, 'performance-recalculation');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'performance-tools');
+  await getButton(page, /^Zone calculator/).click();
+  await captureScreen(page, 'performance-zones');
+  await page.getByLabel('Max heart rate').fill('195');
+  await scrollToHeading(page, 'Heart rate zones');
+  await captureScreen(page, 'performance-zones-heart-rate');
+});
+
+test('Badges', async ({ page }) => {
+  await openPreviewAs(page, 'rider');
+  await openTab(page, 'Profile');
+  await captureScreen(page, 'badges-profile');
+  await getButton(page, /^Level/).click();
+  await captureScreen(page, 'badges');
+  await getButton(page, /not earned/)
+    .first()
+    .click();
+  await captureScreen(page, 'badges-locked');
+});
+
+test("Leaderboards and a coach's view of a rider", async ({ page }) => {
+  await openPreviewAs(page, 'coach');
+  await getButton(page, /Leaderboards/).click();
+  await captureScreen(page, 'leaderboard');
+  await getButton(page, /^\w+ \d{4}$/).click();
+  await captureScreen(page, 'leaderboard-months');
+  await page.getByRole('radio').nth(1).click();
+  await page.getByRole('heading', { name: 'Month' }).waitFor({ state: 'detached' });
+  await captureScreen(page, 'leaderboard-past');
+
+  await getButton(page, /Maya Lindqvist/).click();
+  await captureScreen(page, 'leaderboard-rider');
+  await getButton(page, /^Performance/).click();
+  await captureScreen(page, 'coach-performance');
+  await scrollToHeading(page, 'Recent rides');
+  await captureScreen(page, 'coach-rides');
+  await getButton(page, /TSS$/).first().click();
+  await captureScreen(page, 'coach-ride-statistics');
+});
