@@ -78,10 +78,19 @@ describe('an admin on the team screen', () => {
 describe('a rider on the team screen', () => {
   beforeEach(() => openFromProfile(rider, /Hill Club/));
 
-  test('has no admin controls', async () => {
-    await screen.findByText('Ada Admin');
+  test('has no admin or coach controls', async () => {
+    await pressButton(/Ada Admin/);
+    await screen.findByText('Level and badges');
 
-    expect(screen.queryByRole('button', { name: /Ada Admin|Share invite/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Share invite|Remove|Performance/ })).toBeNull();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  test("opens a teammate's level and badges", async () => {
+    await pressButton(/Ada Admin/);
+    await pressButton('Level and badges');
+
+    expect(await screen.findByLabelText('First ride, not earned: Locked')).toBeOnTheScreen();
   });
 
   test('leaves and can choose another team', async () => {

@@ -1,12 +1,20 @@
 import type { Page } from '@playwright/test';
 
+import { createTeam } from '#test/builders/teams.ts';
 import {
   captureScreen,
   getButton,
+  openPreview,
   openPreviewAs,
   openTab,
+  previewServer,
   test,
 } from '#test/support/browser/fixtures.ts';
+import {
+  holdStop,
+  pairSimulatedSensors,
+  setSimulationSpeed,
+} from '#test/support/browser/riding.ts';
 
 function scrollToHeading(page: Page, name: string) {
   return page
@@ -68,4 +76,30 @@ test("Leaderboards and a coach's view of a rider", async ({ page }) => {
   await captureScreen(page, 'coach-rides');
   await getButton(page, /TSS$/).first().click();
   await captureScreen(page, 'coach-ride-statistics');
+});
+
+test("a new rider's empty screens and first celebration", async ({ page }) => {
+  const { email } = (await createTeam(previewServer)).admin;
+  await openPreview(page);
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await getButton(page, 'Email me a code').click();
+  await page.getByLabel('Sign-in code').waitFor();
+  await page.getByLabel('Sign-in code').fill(await previewServer.getSignInCode(email));
+
+  for (const name of ['Performance', 'Leaderboards']) {
+    await getButton(page, name).click();
+    await captureScreen(page, `${name.toLowerCase()}-empty`);
+    await getButton(page, 'Back').click();
+  }
+
+  await openTab(page, 'Ride');
+  await pairSimulatedSensors(page);
+  await setSimulationSpeed(page, 60);
+  await getButton(page, 'Start').click();
+  await page.getByLabel(/^Distance: ([4-9]|\d\d)\./).waitFor({ timeout: 120_000 });
+  await setSimulationSpeed(page, 1);
+  await holdStop(page);
+  await getButton(page, 'Save ride').click();
+  await page.getByRole('heading', { name: 'Chapeau!' }).waitFor();
+  await captureScreen(page, 'badges-celebration');
 });

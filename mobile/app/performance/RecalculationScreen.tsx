@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { rideRecalculationRequestSchema } from '@bunchline/core/contract/rides.ts';
-import { addDaysToDate, getLocalDate } from '@bunchline/core/localDate.ts';
+import { addDaysToDate } from '@bunchline/core/localDate.ts';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
@@ -19,7 +19,7 @@ import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
 import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
-import { useNowMs } from '#mobile/lib/hooks/useNowMs.ts';
+import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
 const DEFAULT_RANGE_DAYS = 28;
 
@@ -27,11 +27,11 @@ export function RecalculationScreen(): ReactNode {
   const { t } = useTranslation('performance', { keyPrefix: 'recalculation' });
   const navigation = useNavigation();
   const { api } = useAccount();
-  const { ftpW, maxHr, restHr, timeZone } = useCurrentUser();
+  const { ftpW, maxHr, restHr } = useCurrentUser();
   const { formatDate, formatHeartRate, formatPower } = useFormatters();
   const { showToast } = useToast();
   const requestConfirmation = useConfirmation();
-  const today = getLocalDate(useNowMs(), timeZone);
+  const today = useTodayDate();
   const [fromDate, setFromDate] = useState(addDaysToDate(today, -DEFAULT_RANGE_DAYS));
   const [toDate, setToDate] = useState(today);
   const isValid = rideRecalculationRequestSchema.safeParse({ fromDate, toDate }).success;

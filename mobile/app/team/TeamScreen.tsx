@@ -18,7 +18,6 @@ import { OfflineNotice } from '#mobile/components/ui/OfflineNotice.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { SectionHeader } from '#mobile/components/ui/SectionHeader.tsx';
 import { GUTTER, SPACING } from '#mobile/constants/tokens.ts';
-import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
 import { useMembers, useRefreshTeam, useTeam } from '#mobile/lib/hooks/useTeam.ts';
 
 type TeamScreenProps = StaticScreenProps<{ inviteCode: string } | undefined>;
@@ -33,7 +32,6 @@ function compareMembers(first: Member, second: Member): number {
 
 export function TeamScreen({ route }: TeamScreenProps): ReactNode {
   const { t } = useTranslation('team');
-  const isAdmin = useMembership().role === 'admin';
   const teamQuery = useTeam();
   const membersQuery = useMembers();
   const [selectedUserId, setSelectedUserId] = useState<string | null>(null);
@@ -61,10 +59,7 @@ export function TeamScreen({ route }: TeamScreenProps): ReactNode {
         // Otherwise the list scrolls along with a member whose new role reorders it.
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
-          <MemberRow
-            member={item}
-            onPress={isAdmin ? () => setSelectedUserId(item.userId) : undefined}
-          />
+          <MemberRow member={item} onPress={() => setSelectedUserId(item.userId)} />
         )}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CurrentForm } from '@bunchline/core/contract/performance.ts';
-import { getLocalDate } from '@bunchline/core/localDate.ts';
 import { Stat, StatGrid } from '#mobile/components/ui/Stat.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
-import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
-import { useNowMs } from '#mobile/lib/hooks/useNowMs.ts';
+import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
 import { FormPill, getFormStatus } from './FormPill.tsx';
 
@@ -23,7 +21,7 @@ interface FormSummaryProps {
 export function FormSummary({ form, accessory }: FormSummaryProps): ReactNode {
   const { t } = useTranslation('performance', { keyPrefix: 'form' });
   const { formatDate, formatNumber } = useFormatters();
-  const today = getLocalDate(useNowMs(), useCurrentUser().timeZone);
+  const today = useTodayDate();
   const hasLoad = form.ctl > 0;
   const tsbSign = Math.round(form.tsb) > 0 ? '+' : '';
 

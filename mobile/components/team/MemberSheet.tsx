@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Member, type Role, ROLES } from '@bunchline/core/contract/teams.ts';
+import { hasRole, type Member, type Role, ROLES } from '@bunchline/core/contract/teams.ts';
 import { ActionSheet, type SheetAction } from '#mobile/components/ui/ActionSheet.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
+import { useOpenDirectChat } from '#mobile/lib/hooks/useChats.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
@@ -11,14 +13,20 @@ import { useChangeRole, useRemoveMember } from '#mobile/lib/hooks/useTeam.ts';
 
 import { getMemberName } from './memberName.ts';
 
+const ROLE_ICONS = {
+  rider: 'bicycle-outline',
+  coach: 'clipboard-outline',
+  admin: 'key-outline',
+} as const;
+
 interface MemberSheetProps {
   /** The sheet is open while there is a member. */
   member: Member | undefined;
   onClose: () => void;
 }
 
-/** An admin's actions on one member. */
-export function MemberSheet({ member: selectedMember, onClose }: MemberSheetProps): ReactNode {
+/** Returns a function that lists an admin's actions on a member. */
+function useAdminActions(): (member: Member) => SheetAction[] {
   const { t } = useTranslation('team');
   const ownUserId = useMembership().userId;
   const roleMutation = useChangeRole();
@@ -63,19 +71,54 @@ export function MemberSheet({ member: selectedMember, onClose }: MemberSheetProp
     });
   }
 
-  function listActions(member: Member): SheetAction[] {
+  return (member) => {
     const roleActions = ROLES.map((role) => ({
       label: t(`roles.${role}`),
       description: t(`roleDescriptions.${role}`),
+      icon: ROLE_ICONS[role],
       isSelected: role === member.role,
       onPress: () => selectRole(member, role),
     }));
-    const removalAction = {
+    const removalAction: SheetAction = {
+      icon: 'person-remove-outline',
       label: t('remove.action'),
       isDestructive: true,
       onPress: () => confirmRemoval(member),
     };
     return member.userId === ownUserId ? roleActions : [...roleActions, removalAction];
+  };
+}
+
+export function MemberSheet({ member: selectedMember, onClose }: MemberSheetProps): ReactNode {
+  const { t } = useTranslation(['chat', 'scoring', 'performance']);
+  const navigation = useNavigation();
+  const { userId: ownUserId, role } = useMembership();
+  const openDirectChat = useOpenDirectChat();
+  const listAdminActions = useAdminActions();
+
+  function listActions(member: Member): SheetAction[] {
+    const { userId } = member;
+    const messageAction: SheetAction = {
+      label: t('details.sendMessage'),
+      icon: 'chatbubble-outline',
+      onPress: () => openDirectChat(userId),
+    };
+    const badgesAction: SheetAction = {
+      label: t('scoring:badges.memberAction'),
+      icon: 'ribbon-outline',
+      onPress: () => navigation.navigate('Badges', { userId }),
+    };
+    const performanceAction: SheetAction = {
+      label: t('performance:title'),
+      icon: 'pulse-outline',
+      onPress: () => navigation.navigate('Performance', { userId }),
+    };
+    return [
+      ...(userId === ownUserId ? [] : [messageAction]),
+      badgesAction,
+      ...(hasRole(role, 'coach') ? [performanceAction] : []),
+      ...(hasRole(role, 'admin') ? listAdminActions(member) : []),
+    ];
   }
 
   return (

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { PowerBest, PowerCurve } from '@bunchline/core/contract/performance.ts';
 import { addDaysToDate } from '@bunchline/core/localDate.ts';
-import { POWER_CURVE_DURATIONS_S } from '@bunchline/core/training/powerCurve.ts';
+import { findPowerBest, POWER_CURVE_DURATIONS_S } from '@bunchline/core/training/powerCurve.ts';
 import type { Database } from '#server/database/database.ts';
 
 const RECENT_DAY_COUNT = 90;
