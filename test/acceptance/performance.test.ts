@@ -47,7 +47,7 @@ describe('Performance', () => {
   beforeEach(async () => {
     await saveRide(rider, HARD_RIDE);
     await launchApp(rider);
-    await pressButton(/Form today/);
+    fireEvent.press(screen.getByText('Form today'));
   });
 
   test('gives advice on form once it is no longer provisional', async () => {
@@ -133,8 +133,8 @@ describe('Leaderboards', () => {
   test('ranks and marks the own row as soon as a ride is saved', async () => {
     await saveRide(team.admin, { startedAt: '2027-03-20T09:00:00Z' });
 
-    expect(await screen.findByLabelText(/^Rank 2, Ada Admin \(you\), 6 pts/)).toBeOnTheScreen();
-    expect(screen.getByText('62 points behind Rae Rider.')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Rank 2, You, 6 pts/)).toBeOnTheScreen();
+    expect(screen.getByText('You’re 62 points behind Rae Rider.')).toBeOnTheScreen();
   });
 
   test('shows a past month', async () => {

@@ -10,7 +10,7 @@ const HISTORY_DAY_COUNT = 90;
 const WARM_UP_DAY_COUNT = 10 * CTL_TIME_CONSTANT_DAYS;
 
 /** In descending order. A band starts at its `minTsb`, inclusive. */
-export const FORM_BANDS = [
+const FORM_BANDS = [
   { band: 'veryFresh', minTsb: 26 },
   { band: 'fresh', minTsb: 6 },
   { band: 'neutral', minTsb: -10 },

@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { getISODay } from 'date-fns/getISODay';
 import { setHours } from 'date-fns/setHours';
+import { setISODay } from 'date-fns/setISODay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
+import { subWeeks } from 'date-fns/subWeeks';
 
 import type { SaveRideRequest } from '@bunchline/core/contract/rides.ts';
 import type { User } from '@bunchline/core/contract/users.ts';
@@ -67,6 +69,17 @@ const WEEKLY_RIDES: WeeklyRide[] = [
   },
 ];
 
+/** Older than 90 days, so that the all-time power curve differs from the recent one. */
+const RACE_AGE_WEEKS = 26;
+const RACE: WeeklyRide = {
+  isoWeekday: 7,
+  startHour: 10,
+  titles: ['Club championship'],
+  distanceM: 48_000,
+  intensity: 0.98,
+  hilliness: 1.4,
+};
+
 function createRideRequest(
   user: User,
   day: Date,
@@ -122,4 +135,8 @@ export async function seedRides({ clock }: SeedContext, team: SeedTeam): Promise
       return seedRideHistory(member, history, today, createRandom(index));
     }),
   );
+
+  const raceDay = setISODay(subWeeks(today, RACE_AGE_WEEKS), RACE.isoWeekday);
+  const race = createRideRequest(team.rider.user, raceDay, RACE, createRandom(0));
+  await requireSuccess(team.rider.client.put(`/rides/${randomUUID()}`, race));
 }

@@ -49,6 +49,12 @@ function OwnPerformance(): ReactNode {
           onPress={() => navigation.navigate('ZoneCalculator')}
         />
         <ListRow
+          icon="download-outline"
+          title={t('import.title')}
+          subtitle={t('import.description')}
+          onPress={() => navigation.navigate('RideImport')}
+        />
+        <ListRow
           icon="refresh-outline"
           title={t('recalculation.title')}
           subtitle={t('recalculation.description')}

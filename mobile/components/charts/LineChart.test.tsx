@@ -7,11 +7,12 @@ import { LineChart } from './LineChart.tsx';
 
 const layout = { width: 300, height: 160 };
 
-async function renderChart(values) {
+async function renderChart(values, xTicks) {
   renderComponent(
     <LineChart
       summary="Power over time"
       xValues={values.map((_, index) => index)}
+      xTicks={xTicks}
       series={[{ label: 'Power', color: '#8A0C69', values, variant: 'area' }]}
       formatX={(x) => `${x} min`}
       formatY={(y) => `${y} W`}
@@ -33,6 +34,14 @@ it('reads out the value nearest to the finger', async () => {
 
   expect(screen.getByText('300 W', { includeHiddenElements: true })).toBeOnTheScreen();
   expect(screen.getByText('2 min', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('plots the values beyond its last tick', async () => {
+  await renderChart([100, 200, 300], [0, 1]);
+
+  dragTo(280);
+
+  expect(screen.getByText('300 W', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('reads out a gap as missing', async () => {

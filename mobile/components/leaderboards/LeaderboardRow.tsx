@@ -52,12 +52,12 @@ export function LeaderboardRow({
   unit,
   details,
 }: LeaderboardRowProps): ReactNode {
-  const { t } = useTranslation(['scoring', 'team']);
+  const { t } = useTranslation('scoring');
   const styles = useStyles();
   const navigation = useNavigation();
   const isOwn = useAccount().userId === member.userId;
   const name = getMemberName(member);
-  const title = isOwn ? t('team:ownName', { name }) : name;
+  const title = isOwn ? t('leaderboard.ownName') : name;
   const spokenParts = { rank, name: title, value, unit, details };
 
   return (

@@ -73,17 +73,17 @@ export function PowerBestsCard({ curve, weightKg, onOpenBest }: PowerBestsCardPr
         xTicks={indexes.filter((index) => index % 2 === 0)}
         series={[
           {
+            label: t('allTime'),
+            color: colors.onSurfaceVariant,
+            values: listValues(curve.allTime),
+            variant: 'dashed',
+          },
+          {
             label: t('last90Days'),
             color: colors.primary,
             values: listValues(curve.last90Days),
             variant: 'area',
             hasPoints: true,
-          },
-          {
-            label: t('allTime'),
-            color: colors.onSurfaceVariant,
-            values: listValues(curve.allTime),
-            variant: 'dashed',
           },
         ]}
         formatX={(index) => formatDuration(durationsS[index] ?? 0)}
