@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasRole } from '@bunchline/core/contract/teams.ts';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { FtpOffer } from '#mobile/components/performance/FtpOffer.tsx';
@@ -13,7 +14,6 @@ import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
-import { hasRole } from '@bunchline/core/contract/teams.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';

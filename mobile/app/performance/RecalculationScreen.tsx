@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { rideRecalculationRequestSchema } from '@bunchline/core/contract/rides.ts';
+import {
+  rideRecalculationRequestSchema,
+  type RideRecalculation,
+} from '@bunchline/core/contract/rides.ts';
 import { addDaysToDate } from '@bunchline/core/localDate.ts';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
@@ -14,11 +16,10 @@ import { OfflineNotice } from '#mobile/components/ui/OfflineNotice.tsx';
 import { Stat, StatGrid } from '#mobile/components/ui/Stat.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
-import { recalculateRides } from '#mobile/lib/api/performance.ts';
-import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
 import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
+import { useRideRecalculation } from '#mobile/lib/hooks/usePerformance.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
 const DEFAULT_RANGE_DAYS = 28;
@@ -26,7 +27,7 @@ const DEFAULT_RANGE_DAYS = 28;
 export function RecalculationScreen(): ReactNode {
   const { t } = useTranslation('performance', { keyPrefix: 'recalculation' });
   const navigation = useNavigation();
-  const { api } = useAccount();
+  const recalculation = useRideRecalculation();
   const { ftpW, maxHr, restHr } = useCurrentUser();
   const { formatDate, formatHeartRate, formatPower } = useFormatters();
   const { showToast } = useToast();
@@ -36,12 +37,10 @@ export function RecalculationScreen(): ReactNode {
   const [toDate, setToDate] = useState(today);
   const isValid = rideRecalculationRequestSchema.safeParse({ fromDate, toDate }).success;
 
-  const recalculation = useMutation({
-    mutationFn: () => recalculateRides(api, { fromDate, toDate }),
-    onSuccess({ rideCount, isPending }) {
-      showToast(t(isPending ? 'pending' : 'done', { count: rideCount }));
-    },
-  });
+  function handleSuccess({ rideCount, isPending }: RideRecalculation): void {
+    showToast(t(isPending ? 'pending' : 'done', { count: rideCount }));
+    navigation.goBack();
+  }
 
   function confirmRecalculation(): void {
     requestConfirmation({
@@ -49,9 +48,8 @@ export function RecalculationScreen(): ReactNode {
       message: t('confirmMessage', { fromDate: formatDate(fromDate), toDate: formatDate(toDate) }),
       confirmLabel: t('action'),
       isDestructive: true,
-      // This callback does not run if the rider has left the screen in the meantime.
       onConfirm: () =>
-        recalculation.mutateAsync(undefined, { onSuccess: () => navigation.goBack() }),
+        recalculation.mutateAsync({ fromDate, toDate }, { onSuccess: handleSuccess }),
     });
   }
 

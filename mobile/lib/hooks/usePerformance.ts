@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 
 import type {
   FormHistory,
@@ -6,14 +6,20 @@ import type {
   RideStatistics,
   WeekLoad,
 } from '@bunchline/core/contract/performance.ts';
+import type {
+  RideRecalculation,
+  RideRecalculationRequest,
+} from '@bunchline/core/contract/rides.ts';
 import {
   fetchFormHistory,
   fetchPowerCurve,
   fetchRecentRideStatistics,
   fetchRideStatistics,
   fetchWeekLoads,
+  recalculateRides,
 } from '#mobile/lib/api/performance.ts';
 
+import { useAccount } from './useAccount.ts';
 import { useRiderQuery } from './useRiderQuery.ts';
 
 export function useFormHistory(userId: string): UseQueryResult<FormHistory> {
@@ -36,4 +42,15 @@ export function useRideStatistics(userId: string, rideId: string): UseQueryResul
   return useRiderQuery(userId, ['rideStatistics', rideId], (api) =>
     fetchRideStatistics(api, userId, rideId),
   );
+}
+
+export function useRideRecalculation(): UseMutationResult<
+  RideRecalculation,
+  Error,
+  RideRecalculationRequest
+> {
+  const { api } = useAccount();
+  return useMutation({
+    mutationFn: (range: RideRecalculationRequest) => recalculateRides(api, range),
+  });
 }
