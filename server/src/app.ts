@@ -43,6 +43,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Htt
     await jobRunner.stop();
     await context.workerPool.close();
     await pool.end();
+    await broadcaster.flush();
   });
   return server;
 }

@@ -180,6 +180,14 @@ describe('a missed notification of a group message', () => {
     expect(await listNotifications(reader)).toEqual([]);
   });
 
+  test('ends when the recipient blocks the sender', async () => {
+    const { sender, reader } = await sendGroupMessage();
+
+    await requireSuccess(reader.put(`/blocks/${sender.id}`));
+
+    expect(await listNotifications(reader)).toEqual([]);
+  });
+
   test('ends when the recipient leaves the group', async () => {
     const { reader, chatId } = await sendGroupMessage();
 

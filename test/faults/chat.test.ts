@@ -1,117 +1,131 @@
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { enqueueJob } from '@bunchline/server/jobs/job.ts';
 import { unlockAbandonedJobsJob } from '@bunchline/server/jobs/recovery.ts';
-import { buildSendRequest, connectChatUser, listChanges } from '#test/builders/chat.ts';
-import { insertSignedInTeam } from '#test/builders/storedTeams.ts';
-import { createHttpClient, requireSuccess } from '#test/support/httpClient.ts';
-import { createServerCluster } from '#test/support/serverProcess.ts';
-import { startTcpProxy } from '#test/support/tcpProxy.ts';
+import { buildSendRequest, listChanges } from '#test/builders/chat.ts';
+import { requireSuccess } from '#test/support/httpClient.ts';
 
+import { POLL_OPTIONS, startChatCluster, waitForLiveDelivery } from './chatCluster.ts';
 import { startChatLoad } from './chatLoad.ts';
 
 const SENDER_COUNT = 30;
 const OBSERVER_COUNT = 20;
-const RECOVERY_POLL_OPTIONS = { interval: 500, timeout: 60_000 };
 
-/** Two instances whose database connections pass through one proxy, with 30 members sending. */
+/** `probes` has one member on each instance, the first of whom is the admin. */
 async function startLoadedCluster() {
-  const cluster = await createServerCluster();
-  const proxy = await startTcpProxy(cluster.databaseUrl);
-  onTestFinished(proxy.stop);
-  onTestFinished(cluster.stop);
-  const startInstance = () => cluster.startInstance({ DATABASE_URL: proxy.url });
-  const instances = await Promise.all([startInstance(), startInstance()]);
-
-  const { database } = cluster;
-  const team = await insertSignedInTeam(database, 1 + OBSERVER_COUNT + SENDER_COUNT);
-  // The admin is on the first instance, and the observers alternate from the second.
-  const [admin, ...observers] = await Promise.all(
-    team.members.slice(0, -SENDER_COUNT).map((member, index) => {
-      const instance = instances[index % 2];
-      const client = createHttpClient(instance.url, member.token);
-      return connectChatUser(instance, { ...member, ...client });
-    }),
-  );
+  const cluster = await startChatCluster(2 + OBSERVER_COUNT + SENDER_COUNT);
+  const { chatId, instances, members, connectMembers } = cluster;
+  const probes = await connectMembers(members.slice(0, 2));
+  const observers = await connectMembers(members.slice(2, -SENDER_COUNT));
 
   const urls = instances.map((instance) => instance.url);
-  const load = startChatLoad(urls, { ...team, members: team.members.slice(-SENDER_COUNT) });
+  const tokens = members.slice(-SENDER_COUNT).map((member) => member.token);
+  const load = await startChatLoad(urls, chatId, tokens);
   await load.waitForMessages(100);
+  return { ...cluster, probes, observers, load };
+}
 
-  async function interruptDatabase() {
-    proxy.setReachable(false);
-    for (const user of [admin, observers[0]]) {
-      const ack = await user.emitMessage(buildSendRequest(team.chatId));
-      expect(ack.error.code).toBe('internal_error');
-    }
-    proxy.setReachable(true);
-    await load.waitForMessages(200);
+async function killInstance({ instances }) {
+  await instances[1].kill();
+}
+
+/** Cuts every database connection until a send has failed on both instances. */
+async function interruptDatabase({ databaseProxy, probes, chatId }) {
+  databaseProxy.setReachable(false);
+  for (const probe of probes) {
+    expect((await probe.emitMessage(buildSendRequest(chatId))).error.code).toBe('internal_error');
   }
+  databaseProxy.setReachable(true);
+}
 
-  /** Runs the periodic recovery with a short timeout, so that the test need not wait a minute. */
-  async function countUnnotifiedMessages() {
+/** Runs the periodic recovery with a short timeout, so that the test need not wait a minute. */
+async function waitForNotifications({ database }) {
+  async function listUnnotifiedMessages() {
     await enqueueJob(database, unlockAbandonedJobsJob, { timeoutS: 2 });
     const { rows } = await sql`
-      select from messages where id not in (select source_id from notifications)
+      select id from messages where id not in (select source_id from notifications)
     `.execute(database);
-    return rows.length;
+    return rows;
   }
+  await expect.poll(listUnnotifiedMessages, POLL_OPTIONS).toEqual([]);
+}
 
-  return { ...team, instances, admin, observers, load, interruptDatabase, countUnnotifiedMessages };
+/** Stores the chat's last sequence number in each removal's own transaction, where it is exact. */
+async function recordRemovals(database) {
+  await sql`
+    create table removals (user_id uuid, sequence_number integer);
+    create function record_removal() returns trigger language plpgsql as $$
+    begin
+      insert into removals
+      select user_id, new.sequence_number
+      from unnest(old.member_ids) user_id
+      where user_id <> all (new.member_ids);
+      return null;
+    end
+    $$;
+    create trigger record_removal after update of member_ids on chats
+    for each row execute function record_removal();
+  `.execute(database);
+}
+
+async function listMessageIdsAfterRemoval(database, userId) {
+  const { rows } = await sql`
+    select id from messages
+    where sequence_number > (select sequence_number from removals where user_id = ${userId})
+  `.execute(database);
+  return rows.map((row) => row.id);
 }
 
 test.each([
-  ['an instance is killed', ({ instances }) => instances[1].kill()],
-  ['both instances lose the database', ({ interruptDatabase }) => interruptDatabase()],
+  ['an instance is killed', killInstance],
+  ['both instances lose their database connections', interruptDatabase],
 ])('every acknowledged message is stored once and notified when %s', async (_name, causeFault) => {
   const cluster = await startLoadedCluster();
-  const { chatId, admin, load, countUnnotifiedMessages } = cluster;
+  const { chatId, probes, load } = cluster;
 
   await causeFault(cluster);
   await load.waitForMessages(100);
-
   const acknowledged = await load.finish();
-  expect(await listChanges(admin, chatId)).toEqual(acknowledged);
-  await expect.poll(countUnnotifiedMessages, RECOVERY_POLL_OPTIONS).toBe(0);
+
+  const stored = await listChanges(probes[0], chatId);
+  expect(stored).toEqual(acknowledged);
+  expect(new Set(stored.map((message) => message.clientId)).size).toBe(stored.length);
+  await waitForNotifications(cluster);
 });
 
 test('live delivery between instances resumes after repeated database failures', async () => {
-  const { chatId, admin, observers, load, interruptDatabase } = await startLoadedCluster();
+  const cluster = await startLoadedCluster();
 
   // One more than the size of the adapter's pool, which leaked connections would exhaust.
-  for (let count = 0; count < 4; count++) {
-    await interruptDatabase();
+  for (let count = 0; count < 3; count++) {
+    await interruptDatabase(cluster);
+    await waitForLiveDelivery(cluster.probes, cluster.chatId);
   }
-  await load.finish();
-
-  // This body is too large for NOTIFY, so it also passes through the attachment table.
-  const body = '€'.repeat(4000);
-  async function exchangeMessages() {
-    await Promise.all([admin, observers[0]].map((user) => user.sendMessage(chatId, { body })));
-    return [admin, observers[0]].map((user) =>
-      user
-        .listEvents('message:new')
-        .some((event) => event.body === body && event.senderId !== user.id),
-    );
-  }
-  await expect.poll(exchangeMessages, RECOVERY_POLL_OPTIONS).toEqual([true, true]);
 });
 
 test('a member who is removed under load receives nothing sent after the removal', async () => {
-  const { teamId, chatId, admin, observers, load } = await startLoadedCluster();
+  const cluster = await startLoadedCluster();
+  const { database, teamId, chatId, probes, observers, load } = cluster;
+  await recordRemovals(database);
 
-  const removals = [];
   for (const observer of observers) {
+    await requireSuccess(probes[0].delete(`/teams/${teamId}/members/${observer.id}`));
     await load.waitForMessages(10);
-    await requireSuccess(admin.delete(`/teams/${teamId}/members/${observer.id}`));
-    removals.push({ observer, lastMessage: (await admin.findChat(chatId)).lastMessage });
   }
-  await load.waitForMessages(100);
+  await load.finish();
+  await waitForNotifications(cluster);
+  // Broadcasts keep their order, so every earlier one has now arrived.
+  await waitForLiveDelivery(probes, chatId);
 
-  for (const { observer, lastMessage } of removals) {
-    const received = observer.listEvents('message:new').map((message) => message.sequenceNumber);
-    expect(received).not.toEqual([]);
-    expect(Math.max(...received)).toBeLessThanOrEqual(lastMessage.sequenceNumber);
+  for (const observer of observers) {
+    const laterIds = await listMessageIdsAfterRemoval(database, observer.id);
+    const receivedIds = [
+      ...observer.listEvents('message:new').map((message) => message.id),
+      ...observer.listEvents('notification:new').map(({ data }) => data.sourceId),
+    ];
+    expect(laterIds).not.toEqual([]);
+    expect(receivedIds).not.toEqual([]);
+    expect(receivedIds.filter((id) => laterIds.includes(id))).toEqual([]);
   }
 });

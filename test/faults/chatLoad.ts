@@ -1,68 +1,85 @@
-import { io } from 'socket.io-client';
+import { setTimeout } from 'node:timers/promises';
+
+import type { Socket } from 'socket.io-client';
 import { expect, onTestFinished } from 'vitest';
 
-import type { Message } from '@bunchline/core/contract/messages.ts';
+import type { Message, SendMessageRequest } from '@bunchline/core/contract/messages.ts';
 import { buildSendRequest } from '#test/builders/chat.ts';
-import type { SignedInTeam } from '#test/builders/storedTeams.ts';
+import { connectSocket } from '#test/support/socketClient.ts';
+
+import { POLL_OPTIONS } from './chatCluster.ts';
 
 /** Just below the rate limit of 30 messages in 10 s. */
 const SEND_INTERVAL_MS = 350;
 
-/** Sends like the app's outbox: one message at a time, repeated until it is acknowledged. */
-function startSender(urls: string[], token: string, chatId: string) {
-  const acknowledged = new Map<string, Message>();
-  let request = buildSendRequest(chatId);
-  let isFinishing = false;
-
-  // Trying the instances in order stands in for a load balancer.
-  const sockets = urls.map((url) =>
-    io(url, { transports: ['websocket'], auth: { token }, forceNew: true }).on(
-      'message:ack',
-      ({ message }) => message && acknowledged.set(message.clientId, message),
-    ),
-  );
-
-  const timer = setInterval(() => {
-    if (acknowledged.has(request.clientId) && !isFinishing) {
-      request = buildSendRequest(chatId);
+/** Resolves with undefined after an error or a disconnection. */
+function attemptSend(socket: Socket, request: SendMessageRequest): Promise<Message | undefined> {
+  return new Promise((resolve) => {
+    function handleResult({ message }) {
+      socket.off('message:ack', handleResult).off('disconnect', handleResult);
+      resolve(message);
     }
-    if (!acknowledged.has(request.clientId)) {
-      sockets.find((socket) => socket.connected)?.emit('message:send', request);
-    }
-  }, SEND_INTERVAL_MS);
-
-  onTestFinished(() => {
-    clearInterval(timer);
-    sockets.forEach((socket) => socket.disconnect());
+    socket.on('message:ack', handleResult).on('disconnect', handleResult);
+    socket.emit('message:send', request);
   });
-
-  return {
-    acknowledged,
-    async finish() {
-      isFinishing = true;
-      await expect.poll(() => acknowledged.has(request.clientId)).toBe(true);
-    },
-  };
 }
 
-/** Makes every member send continuously, half of them preferring each of the two instances. */
-export function startChatLoad(urls: string[], { chatId, members }: Omit<SignedInTeam, 'teamId'>) {
-  const senders = members.map(({ token }, index) =>
-    startSender(index % 2 === 0 ? urls : urls.toReversed(), token, chatId),
+/**
+ * Makes the owner of each token send continuously, like the app's outbox: one message at a time,
+ * repeated until it is acknowledged. Every third message is repeated once more, as after a lost
+ * acknowledgement, so that a fault always finds retries of stored messages.
+ */
+export async function startChatLoad(urls: string[], chatId: string, tokens: string[]) {
+  const acknowledgedById = new Map<string, Message>();
+  const abortController = new AbortController();
+  let isFinishing = false;
+
+  /** Using the first connected socket stands in for a load balancer. */
+  async function sendUntilAcknowledged(sockets: Socket[], request: SendMessageRequest) {
+    let message: Message | undefined;
+    while (!message) {
+      await setTimeout(SEND_INTERVAL_MS, undefined, { signal: abortController.signal });
+      const socket = sockets.find(({ connected }) => connected);
+      message = socket && (await attemptSend(socket, request));
+    }
+    acknowledgedById.set(message.id, message);
+    return message;
+  }
+
+  async function runSender(sockets: Socket[]) {
+    while (!isFinishing) {
+      const request = buildSendRequest(chatId);
+      const { sequenceNumber } = await sendUntilAcknowledged(sockets, request);
+      if (sequenceNumber % 3 === 0) {
+        await sendUntilAcknowledged(sockets, request);
+      }
+    }
+  }
+
+  // Half of the senders prefer each instance.
+  const socketsBySender = await Promise.all(
+    tokens.map((token, index) => {
+      const orderedUrls = index % 2 === 0 ? urls : urls.toReversed();
+      return Promise.all(orderedUrls.map((url) => connectSocket(url, token)));
+    }),
   );
-  const listAcknowledged = () => senders.flatMap((sender) => [...sender.acknowledged.values()]);
+  const sendersStopped = Promise.allSettled(socketsBySender.map(runSender));
+  onTestFinished(() => abortController.abort());
 
   return {
     async waitForMessages(messageCount: number) {
-      const expectedCount = listAcknowledged().length + messageCount;
+      const expectedCount = acknowledgedById.size + messageCount;
       await expect
-        .poll(() => listAcknowledged().length, { interval: 1, timeout: 60_000 })
+        .poll(() => acknowledgedById.size, { ...POLL_OPTIONS, interval: 1 })
         .toBeGreaterThanOrEqual(expectedCount);
     },
     /** Resolves with every message that was sent, once each is acknowledged, in sequence order. */
     async finish() {
-      await Promise.all(senders.map((sender) => sender.finish()));
-      return listAcknowledged().sort((left, right) => left.sequenceNumber - right.sequenceNumber);
+      isFinishing = true;
+      await sendersStopped;
+      return [...acknowledgedById.values()].sort(
+        (left, right) => left.sequenceNumber - right.sequenceNumber,
+      );
     },
   };
 }

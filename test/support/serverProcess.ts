@@ -58,8 +58,8 @@ export async function createServerCluster() {
     database,
     databaseUrl: variables.DATABASE_URL,
     async startInstance(environment: NodeJS.ProcessEnv = {}) {
-      const entryPath = path.join(serverDirectory, 'dist/main.js');
-      const instance = await startListeningProcess([entryPath], { ...variables, ...environment });
+      const args = ['--enable-source-maps', path.join(serverDirectory, 'dist/main.js')];
+      const instance = await startListeningProcess(args, { ...variables, ...environment });
       instances.push(instance);
       return instance;
     },

@@ -34,7 +34,7 @@ export interface ChatServerEvents {
   typing: (event: { chatId: string; userId: string }) => void;
 }
 
-/** The server handles the `message:send` events of one socket in the order of their arrival. */
+/** The server stores a socket's `message:send` events to one chat in the order of their arrival. */
 export interface ChatClientEvents {
   'message:send': (request: SendMessageRequest) => void;
   'reaction:set': (

@@ -8,9 +8,8 @@ import type { Config } from '#server/config.ts';
 import { createPool } from '#server/database/pool.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
 
-const ADAPTER_POOL_SIZE = 3;
-/** NOTIFY drops a payload of 8,000 bytes, which is the adapter's default threshold. */
-const ADAPTER_PAYLOAD_THRESHOLD_BYTES = 7000;
+/** One connection listens. The other runs every query, which keeps broadcasts in order. */
+const ADAPTER_POOL_SIZE = 2;
 
 /** The team and role are absent because they can change while the socket is connected. */
 interface SocketData {
@@ -57,7 +56,6 @@ export function attachSocketServer(
     transports: ['websocket'],
     serveClient: false,
     adapter: createAdapter(pool, {
-      payloadThreshold: ADAPTER_PAYLOAD_THRESHOLD_BYTES,
       errorHandler: (error) => dependencies.logger.warn({ err: error }, 'Broadcast failed'),
     }),
   });

@@ -2,8 +2,8 @@ import { sql, type Kysely } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    -- Payloads of the Socket.IO adapter that are too large for NOTIFY.
-    create table socket_io_attachments (
+    -- Payloads of the Socket.IO adapter that are too large for NOTIFY. None need survive a crash.
+    create unlogged table socket_io_attachments (
       id bigserial primary key,
       created_at timestamptz not null default now(),
       payload bytea

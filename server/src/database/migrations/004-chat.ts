@@ -96,18 +96,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on reports (team_id);
 
     -- Numbers and inserts a message and queues its notification job. The lock on the chat row makes
-    -- commit order equal sequence order and fixes the recipients. Returns no row if the sender is
+    -- commit order equal sequence order and fixes the recipients. Returns null if the sender is
     -- not in the chat or session_id has ended. It is a function because PostgreSQL caches the plans
     -- of a function's statements, and planning them costs more than running them.
-    create function append_message(fields json, session_id uuid, job_name text)
-    returns table (
-      sequence_number integer,
-      change_sequence_number integer,
-      mentions json,
-      member_ids json
-    )
+    create function append_message(fields json, session_id uuid, job_name text) returns json
     language plpgsql as $$
-    #variable_conflict use_column
     declare
       message messages := json_populate_record(null::messages, fields);
       chat chats;
@@ -119,7 +112,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         and (session_id is null or exists (select from sessions where sessions.id = session_id))
       returning * into chat;
       if not found then
-        return;
+        return null;
       end if;
 
       message.sequence_number := chat.sequence_number;
@@ -135,11 +128,12 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         perform graphile_worker.add_job(job_name, json_build_object('messageId', message.id));
       end if;
 
-      sequence_number := chat.sequence_number;
-      change_sequence_number := chat.change_sequence_number;
-      mentions := to_json(message.mentions);
-      member_ids := to_json(chat.member_ids);
-      return next;
+      return json_build_object(
+        'sequenceNumber', message.sequence_number,
+        'changeSequenceNumber', message.change_sequence_number,
+        'mentions', message.mentions,
+        'memberIds', chat.member_ids
+      );
     end
     $$;
   `.execute(database);

@@ -9,6 +9,7 @@ import {
 } from '@bunchline/core/contract/messages.ts';
 import { createMemoryRateLimiter, type RateLimit } from '#server/access/rateLimiter.ts';
 import type { ServerContext } from '#server/context.ts';
+import { createKeyedQueue } from '#server/realtime/keyedQueue.ts';
 import { getSocketReply, requireActiveSession } from '#server/realtime/socketRequests.ts';
 import type { ClientSocket, SocketServer } from '#server/realtime/socketServer.ts';
 
@@ -34,21 +35,21 @@ function isAcknowledgement(value: unknown): value is (reply: object) => void {
 
 function registerMessageHandler(socketServer: SocketServer, context: ServerContext): void {
   const consumeAttempt = createMemoryRateLimiter({ name: 'messages', ...MESSAGE_RATE_LIMIT });
+  // A chat's sends wait here in order of arrival. Waiting for its row lock would hold a connection.
+  const runInOrder = createKeyedQueue();
 
   socketServer.on('connection', (socket) => {
-    // Each send waits for the one before it, so that messages are stored in the order sent.
-    let previousSend: Promise<unknown> = Promise.resolve();
-
     socket.on('message:send', async (payload) => {
       const reply = await getSocketReply(context.logger, async () => {
         await consumeAttempt(socket.data.userId);
         const request = sendMessageRequestSchema.parse(payload);
-        const send = previousSend.then(() => sendMessage(context, socket.data, request));
-        previousSend = Promise.allSettled([send]);
-        const message = await send;
+        const message = await runInOrder(request.chatId, () =>
+          sendMessage(context, socket.data, request),
+        );
         return { id: message.id, message };
       });
-      socket.emit('message:ack', { ...clientIdSchema.parse(payload), ...reply });
+      const { clientId } = clientIdSchema.parse(payload);
+      socket.emit('message:ack', { clientId, ...reply });
     });
   });
 }

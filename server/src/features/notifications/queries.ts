@@ -106,7 +106,7 @@ export async function getLastSequenceNumber(
 
 /**
  * The newest notifications after `cursor` from the user's current membership, oldest first. It
- * omits those of messages that the user has read or can no longer see.
+ * omits those of messages that the user has read, has blocked or can no longer see.
  */
 export async function listNotifications(
   database: Database,
@@ -125,8 +125,11 @@ export async function listNotifications(
         select from messages
         join chats on chats.id = messages.chat_id
         left join read_positions on read_positions.chat_id = chats.id and read_positions.user_id = ${userId}
-        where messages.id = source_id
-          and (messages.sequence_number <= read_sequence_number or ${userId} != all(member_ids))
+        where messages.id = source_id and (
+          messages.sequence_number <= read_sequence_number
+          or ${userId} != all(member_ids)
+          or sender_id in (select blocked_id from blocks where blocker_id = ${userId})
+        )
       )`,
     )
     .where('sequenceNumber', '>', cursor)

@@ -22,12 +22,28 @@ export interface ChatMessage {
   message: MessageRow;
 }
 
-export function toMessage({ mediaId, createdAt, editedAt, ...fields }: MessageRow): Message {
+export function toMessage(row: MessageRow): Message {
   return {
-    ...fields,
-    mediaPath: mediaId && getMediaPath(fields.chatId, mediaId),
-    createdAt: createdAt.toISOString(),
-    editedAt: editedAt?.toISOString() ?? null,
+    id: row.id,
+    clientId: row.clientId,
+    chatId: row.chatId,
+    senderId: row.senderId,
+    sequenceNumber: row.sequenceNumber,
+    changeSequenceNumber: row.changeSequenceNumber,
+    kind: row.kind,
+    body: row.body,
+    mentions: row.mentions,
+    replyToId: row.replyToId,
+    quote: row.quote,
+    mediaPath: row.mediaId && getMediaPath(row.chatId, row.mediaId),
+    durationS: row.durationS,
+    waveform: row.waveform,
+    widthPx: row.widthPx,
+    heightPx: row.heightPx,
+    reactions: row.reactions,
+    createdAt: row.createdAt.toISOString(),
+    editedAt: row.editedAt?.toISOString() ?? null,
+    deleted: row.deleted,
   };
 }
 

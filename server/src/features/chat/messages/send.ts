@@ -22,8 +22,15 @@ interface Sender {
   sessionId?: string;
 }
 
-type AssignedFields = Pick<MessageRow, 'sequenceNumber' | 'changeSequenceNumber'>;
-type Draft = Omit<MessageRow, keyof AssignedFields>;
+type Draft = Omit<MessageRow, 'sequenceNumber' | 'changeSequenceNumber'>;
+
+/** The return value of the SQL function append_message. */
+interface AppendResult {
+  sequenceNumber: number;
+  changeSequenceNumber: number;
+  mentions: string[];
+  memberIds: string[];
+}
 
 interface AppendedMessage {
   row: MessageRow;
@@ -79,14 +86,15 @@ async function appendMessage(
     created_at: draft.createdAt,
     deleted: draft.deleted,
   };
-  const { rows } = await sql<AssignedFields & { mentions: string[]; memberIds: string[] }>`
-    select * from append_message(${columns}, ${sessionId ?? null}, ${notifyOfMessageJob.name})
+  const { rows } = await sql<{ result: AppendResult | null }>`
+    select append_message(${columns}, ${sessionId ?? null}, ${notifyOfMessageJob.name}) as result
   `.execute(database);
-  if (!rows[0]) {
+  const result = rows[0]?.result;
+  if (!result) {
     throw new NotFoundError('Chat');
   }
-  const { memberIds, ...assignedFields } = rows[0];
-  return { row: { ...draft, ...assignedFields }, memberIds };
+  const { sequenceNumber, changeSequenceNumber, mentions, memberIds } = result;
+  return { row: { sequenceNumber, changeSequenceNumber, ...draft, mentions }, memberIds };
 }
 
 /** Copies the quote and the media's dimensions under the chat's lock, so neither can be outdated. */
