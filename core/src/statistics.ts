@@ -23,13 +23,14 @@ export function getMaximum(values: readonly number[]): number | null {
 
 /** The mean of the window that ends at each value. The first `windowSize - 1` are partial. */
 export function getTrailingMeans(values: readonly number[], windowSize: number): number[] {
+  const means = [...values];
   let sum = 0;
-  return values.map((value, index) => {
-    sum += value;
-    if (index < windowSize) {
-      return sum / (index + 1);
+  for (let index = 0; index < values.length; index += 1) {
+    sum += values[index] ?? 0;
+    if (index >= windowSize) {
+      sum -= values[index - windowSize] ?? 0;
     }
-    sum -= values[index - windowSize] ?? 0;
-    return sum / windowSize;
-  });
+    means[index] = sum / Math.min(index + 1, windowSize);
+  }
+  return means;
 }

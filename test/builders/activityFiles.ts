@@ -33,7 +33,8 @@ function getSegments({ samples = DEFAULT_RIDE.samples, segments }: Session): Rid
   return segments ?? splitTimerIntervals(samples);
 }
 
-function getRecordFields({ lat, lon, altM, hr, cad, speedMs, powerW }: RideSample): FitField[] {
+function getRecordFields(record: RideSample & { otherFields?: FitField[] }): FitField[] {
+  const { lat, lon, altM, hr, cad, speedMs, powerW, otherFields = [] } = record;
   return [
     [0, 'Sint32', lat * SEMICIRCLES_PER_DEGREE],
     [1, 'Sint32', lon * SEMICIRCLES_PER_DEGREE],
@@ -42,6 +43,7 @@ function getRecordFields({ lat, lon, altM, hr, cad, speedMs, powerW }: RideSampl
     [4, 'Uint8', cad],
     [6, 'Uint16', speedMs * 1000],
     [7, 'Uint16', powerW],
+    ...otherFields,
   ];
 }
 

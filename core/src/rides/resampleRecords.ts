@@ -17,15 +17,18 @@ export function sortRecords(records: readonly RawSample[]): RawSample[] {
   return records.filter(({ t }) => !Number.isNaN(t)).sort((a, b) => a.t - b.t);
 }
 
-/** Sanitizes and sorts a file's records, and joins those of the same second. */
-export function normalizeRecords(rawRecords: readonly RawSample[]): RideSample[] {
+/** Sanitizes sorted records, counts `t` from `rideStartS` and joins those of the same second. */
+function normalizeRecords(rawRecords: readonly RawSample[], rideStartS: number): RideSample[] {
   const records: RideSample[] = [];
-  for (const record of sortRecords(rawRecords).map(sanitizeRecord)) {
-    const previous = records.at(-1);
+  let previous: RideSample | undefined;
+  for (const rawRecord of rawRecords) {
+    const record = sanitizeRecord(rawRecord);
+    record.t -= rideStartS;
     if (previous?.t === record.t) {
       Object.assign(previous, record);
     } else {
       records.push(record);
+      previous = record;
     }
   }
   return records;
@@ -49,13 +52,15 @@ function interpolateSample(previous: RideSample, next: RideSample, t: number): R
 }
 
 /**
- * Creates one sample for each second of the ascending `timerIntervals`, from normalized `records`
- * on the same time axis. The first sample has `t` = 0.
+ * Creates one sanitized sample for each second of the ascending `timerIntervals`, from sorted
+ * records on the same time axis. The first sample has `t` = 0.
  */
 export function resampleRecords(
-  records: readonly RideSample[],
+  rawRecords: readonly RawSample[],
   timerIntervals: readonly TimerInterval[],
 ): RideSample[] {
+  const rideStartS = timerIntervals[0]?.startS ?? 0;
+  const records = normalizeRecords(rawRecords, rideStartS);
   let nextIndex = 0;
 
   function createSample(t: number, { startS, endS }: TimerInterval): RideSample {
@@ -74,11 +79,11 @@ export function resampleRecords(
   }
 
   const samples: RideSample[] = [];
-  const rideStartS = timerIntervals[0]?.startS ?? 0;
-  let t = rideStartS;
-  for (const interval of timerIntervals) {
+  let t = 0;
+  for (const { startS, endS } of timerIntervals) {
+    const interval = { startS: startS - rideStartS, endS: endS - rideStartS };
     for (t = Math.max(t, interval.startS); t < interval.endS; t += 1) {
-      samples.push({ ...createSample(t, interval), t: t - rideStartS });
+      samples.push(createSample(t, interval));
     }
   }
   return samples;

@@ -1,8 +1,7 @@
 import type { ImportReason } from '@bunchline/core/contract/rideImports.ts';
-import type { RawSample, RideSample } from '@bunchline/core/contract/rides.ts';
+import type { RawSample } from '@bunchline/core/contract/rides.ts';
 import {
   MAX_RECORD_STEP_S,
-  normalizeRecords,
   sortRecords,
 } from '@bunchline/core/rides/resampleRecords.ts';
 import { getTimerIntervals, type TimerInterval } from '@bunchline/core/rides/timerIntervals.ts';
@@ -14,8 +13,8 @@ export const MAX_RECORD_COUNT = 1_000_000;
 /** The cycling part of a FIT, TCX or GPX file. Times are Unix seconds. */
 export interface Activity {
   name?: string;
-  /** The result of `normalizeRecords`. */
-  records: RideSample[];
+  /** The result of `sortRecords`. */
+  records: RawSample[];
   /** By ascending start. */
   timerIntervals: TimerInterval[];
   distanceM?: number;
@@ -33,8 +32,9 @@ export class ImportError extends RequestError {
 export function joinSegments(
   segments: RawSample[][],
 ): Pick<Activity, 'records' | 'timerIntervals'> {
-  const timerIntervals = segments
-    .flatMap((segment) => getTimerIntervals(sortRecords(segment), MAX_RECORD_STEP_S))
+  const sortedSegments = segments.map(sortRecords);
+  const timerIntervals = sortedSegments
+    .flatMap((records) => getTimerIntervals(records, MAX_RECORD_STEP_S))
     .sort((a, b) => a.startS - b.startS);
-  return { records: normalizeRecords(segments.flat()), timerIntervals };
+  return { records: sortRecords(sortedSegments.flat()), timerIntervals };
 }

@@ -1,7 +1,7 @@
 import FitParser, { type ParsedFit } from 'fit-file-parser';
 
-import type { RawSample, RideSample } from '@bunchline/core/contract/rides.ts';
-import { normalizeRecords } from '@bunchline/core/rides/resampleRecords.ts';
+import type { RawSample } from '@bunchline/core/contract/rides.ts';
+import { sortRecords } from '@bunchline/core/rides/resampleRecords.ts';
 import {
   getTimerIntervals,
   intersectIntervals,
@@ -16,7 +16,7 @@ type Session = TimerInterval & Pick<Activity, 'distanceM' | 'ascentM'> & { sport
 
 function getTimeS(time: Date | undefined): number {
   // A field that a device declares with the wrong type is not decoded to a date.
-  return time instanceof Date ? time.getTime() / 1000 : NaN;
+  return time instanceof Date ? Math.round(time.getTime() / 1000) : NaN;
 }
 
 async function decodeFit(bytes: Buffer<ArrayBuffer>): Promise<ParsedFit> {
@@ -34,9 +34,9 @@ async function decodeFit(bytes: Buffer<ArrayBuffer>): Promise<ParsedFit> {
   }
 }
 
-function readRecords({ records = [] }: ParsedFit): RideSample[] {
-  return normalizeRecords(
-    records.map((record): RawSample => ({
+function readRecords({ records = [] }: ParsedFit): RawSample[] {
+  return sortRecords(
+    records.map((record) => ({
       t: getTimeS(record.timestamp),
       lat: record.position_lat,
       lon: record.position_long,
@@ -65,7 +65,7 @@ function readSessions({ sessions = [], sports = [], records = [] }: ParsedFit): 
 }
 
 /** The second of a stop event is timer time if it has a record. */
-function readTimerIntervals({ events = [] }: ParsedFit, records: RideSample[]): TimerInterval[] {
+function readTimerIntervals({ events = [] }: ParsedFit, records: RawSample[]): TimerInterval[] {
   const timerEvents = events
     .filter(
       ({ event, event_type }) => event === 'timer' && /^(start|stop)/.test(String(event_type)),
@@ -73,7 +73,8 @@ function readTimerIntervals({ events = [] }: ParsedFit, records: RideSample[]): 
     .map((event) => ({ t: getTimeS(event.timestamp), isStart: event.event_type === 'start' }))
     .filter(({ t }) => !Number.isNaN(t))
     .sort((a, b) => a.t - b.t);
-  const recordTimes = new Set(records.map(({ t }) => t));
+  const eventTimes = new Set(timerEvents.map(({ t }) => t));
+  const recordTimes = new Set(records.filter(({ t }) => eventTimes.has(t)).map(({ t }) => t));
 
   const intervals: TimerInterval[] = [];
   let startS = timerEvents[0]?.isStart ? null : 0;
