@@ -79,14 +79,16 @@ test('picking one teammate opens a two-person chat named after them', async () =
 
 test('tapping a notification opens its message, far from the latest', async () => {
   const groupId = await sender.createGroup([admin, reader]);
-  const message = await sender.sendMessage(groupId, { body: 'Bring lights' });
+  const { notifications } = phone.native;
+  await sender.sendMessage(groupId, { body: 'Bring lights', mentions: [admin.id] });
+  await waitFor(() => expect(notifications.history).toHaveLength(1));
   for (let count = 0; count < 28; count += 1) {
     await Promise.all([sender, reader, admin].map((user) => user.sendMessage(groupId)));
   }
   await admin.put(`/chats/${groupId}/read-position`, { sequenceNumber: 85 });
   await (await phone.getAccount()).chat.syncChats();
 
-  phone.native.notifications.tapNotification({ path: `chats/${groupId}?messageId=${message.id}` });
+  notifications.tapNotification(notifications.history[0]);
 
   expect(await screen.findByText('Bring lights')).toBeOnTheScreen();
 });
@@ -158,6 +160,19 @@ describe('moderation', () => {
       expect((await admin.get(`/teams/${team.id}/reports`)).body.items).toMatchObject([
         { reason: 'spam', message: { id: message.id } },
       ]),
+    );
+  });
+
+  test('a report can also block the sender', async () => {
+    await openChat();
+    await chooseMessageAction('Buy my wheels', 'Report');
+    await pressControl('radio', 'Spam');
+    await pressControl('switch', 'Also block Sam Sender');
+    await screen.findByRole('switch', { checked: true });
+    await pressButton('Send report');
+
+    await waitFor(async () =>
+      expect((await admin.get('/blocks')).body.items).toEqual([{ userId: sender.id }]),
     );
   });
 

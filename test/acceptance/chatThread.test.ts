@@ -176,6 +176,44 @@ test('an edit that the server rejects is reported', async () => {
   expect(await screen.findByText('Your edit wasn’t saved')).toBeOnTheScreen();
 });
 
+test('copying a message puts its text on the clipboard', async () => {
+  await sender.sendMessage(chatId, { body: 'Gate code 4821' });
+
+  await chooseMessageAction('Gate code 4821', 'Copy');
+
+  await waitFor(() => expect(phone.native.system.clipboardText).toBe('Gate code 4821'));
+});
+
+test('a text above the limit stays in the composer, which names the limit', async () => {
+  await fillField('Message', 'a'.repeat(4001));
+
+  expect(await screen.findByText(/can have 4,000 characters/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('returning to the foreground fetches a message whose broadcast was lost', async () => {
+  const { socket, chat } = await phone.getAccount();
+  await chat.syncChats();
+  phone.native.appState.setForeground(false);
+  socket.off('message:new');
+  await sender.sendMessage(chatId, { body: 'Start moved to nine' });
+
+  phone.native.appState.setForeground(true);
+
+  expect(await screen.findByText('Start moved to nine')).toBeOnTheScreen();
+});
+
+test('messages that a reconnection brings to an open chat get the unread divider', async () => {
+  phone.setOnline(false);
+  for (let count = 0; count < 5; count += 1) {
+    await sender.sendMessage(chatId);
+  }
+
+  phone.setOnline(true);
+
+  expect(await screen.findByRole('heading', { name: '5 unread messages' })).toBeOnTheScreen();
+});
+
 test('tapping a link opens it', async () => {
   await sender.sendMessage(chatId, { body: 'Entries: example.org/race.' });
 

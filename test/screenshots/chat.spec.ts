@@ -86,10 +86,15 @@ test('Chat list and thread', async ({ page, context }) => {
   await getComposer(page).fill('Great, that makes three with @');
   await captureScreen(page, 'chat-reply-and-mention');
   await getButton(page, 'Cancel reply').click();
-  await getComposer(page).fill('');
 
   await getButton(page, 'Back').click();
   await getButton(page, /^Tomás Ferreira, /).click();
+  await longPress(getMessage(page, 'Will do, thanks'));
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Save changes').waitFor();
+  await captureScreen(page, 'chat-edit');
+  await getButton(page, 'Cancel editing').click();
+
   await getButton(page, 'Record a voice message').hover();
   await page.mouse.down();
   await page.getByRole('timer').getByText('0:02').waitFor();
@@ -102,18 +107,30 @@ test('Chat list and thread', async ({ page, context }) => {
   await page.getByLabel(/, Sending$/).waitFor();
   await page.clock.setSystemTime(Date.now() + HOUR_MS);
   await getButton(page, /Tap to retry/).waitFor();
+  await captureScreen(page, 'chat-failed');
+
+  const photo = { name: 'ride.jpg', mimeType: 'image/jpeg', buffer: await drawPhoto() };
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Attach a photo').click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'ride.jpg', mimeType: 'image/jpeg', buffer: await drawPhoto() });
-  await page.waitForTimeout(1500);
+  await (await fileChooser).setFiles([photo, photo]);
+  await getButton(page, 'Remove photo 2').waitFor();
+  await getComposer(page).fill('Top of the ridge, and the legs are finally coming round');
+  await captureScreen(page, 'chat-photo-draft');
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Open photo').nth(1).waitFor();
   await captureScreen(page, 'chat-unsent');
 
   await context.grantPermissions([]);
   await getButton(page, 'Record a voice message').click();
   await page.getByText('Microphone access is off').waitFor();
   await captureScreen(page, 'chat-microphone-denied');
+  await closeSheet(page);
+
+  await getButton(page, 'Chat details').click();
+  await captureScreen(page, 'chat-details-direct');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'chat-list-offline');
 });
 
 test('Groups and moderation', async ({ page }) => {
@@ -146,6 +163,11 @@ test('Groups and moderation', async ({ page }) => {
 
   await getButton(page, /Owen Gallagher/).click();
   await captureScreen(page, 'chat-member-actions');
+  await getButton(page, 'Send a private message').click();
+  await page.getByRole('heading', { name: 'No messages yet' }).waitFor();
+  await captureScreen(page, 'chat-thread-empty');
+  await getButton(page, 'Back').click();
+  await getButton(page, /Owen Gallagher/).click();
   await getButton(page, 'Block Owen Gallagher').click();
   await getButton(page, 'Block').click();
   await getButton(page, 'Back').click();

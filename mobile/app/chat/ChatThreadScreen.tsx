@@ -2,7 +2,7 @@ import { useFocusEffect, type StaticScreenProps } from '@react-navigation/native
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { ChatLoader } from '#mobile/components/chat/ChatLoader.tsx';
@@ -160,6 +160,11 @@ export function ChatThreadScreen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   conversation: { flex: 1, backgroundColor: colors.surfaceContainerLow },
-  messages: { flex: 1, overflow: 'hidden' },
+  messages: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outline,
+  },
   composer: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
 }));

@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Avatar, IconAvatar } from '#mobile/components/ui/Avatar.tsx';
 import { useChatName } from '#mobile/lib/hooks/useChats.ts';
 import type { StoredChat } from '#mobile/lib/services/chat/replica.ts';
 
-export function ChatAvatar({ chat, size }: { chat: StoredChat; size: 'md' | 'lg' }): ReactNode {
+interface ChatAvatarProps {
+  chat: StoredChat;
+  size: 'sm' | 'md' | 'lg';
+}
+
+/** A person is a circle. The team and its groups are rounded squares. */
+export function ChatAvatar({ chat, size }: ChatAvatarProps): ReactNode {
   const name = useChatName(chat);
-  if (chat.kind === 'team') {
-    return <IconAvatar icon="bicycle" size={size} />;
-  }
-  return chat.peerId === null ? (
-    <IconAvatar icon="people" tone="info" size={size} />
+  return chat.kind === 'team' ? (
+    <IconAvatar icon="bicycle" size={size} style={styles.square} />
   ) : (
-    <Avatar name={name} size={size} />
+    <Avatar name={name} size={size} style={chat.peerId === null && styles.square} />
   );
 }
+
+const styles = StyleSheet.create({ square: { borderRadius: '32%', borderCurve: 'continuous' } });

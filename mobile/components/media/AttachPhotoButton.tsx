@@ -11,8 +11,8 @@ import { PermissionSheet } from './PermissionSheet.tsx';
 const MAX_PHOTO_COUNT = 10;
 
 interface AttachPhotoButtonProps {
-  /** Called for each photo in turn. If it rejects, the rider sees the error. */
-  onPicked: (draft: MediaDraft) => unknown;
+  /** Called for each photo, in the order of selection. */
+  onPicked: (draft: MediaDraft) => void;
 }
 
 export function AttachPhotoButton({ onPicked }: AttachPhotoButtonProps): ReactNode {

@@ -15,9 +15,9 @@ import { useImageUri } from '#mobile/lib/hooks/useImageUri.ts';
 import { useIsOnline } from '#mobile/lib/hooks/useIsOnline.ts';
 import { createThemedStyles, useTheme } from '#mobile/lib/hooks/useTheme.ts';
 
-import { PhotoViewer } from './PhotoViewer.tsx';
+import { PhotoViewer, type ViewedPhoto } from './PhotoViewer.tsx';
 
-const MAX_WIDTH = 240;
+export const MAX_PHOTO_WIDTH = 272;
 /** A taller or wider photo is cropped in the bubble. */
 const ASPECT_RATIO_RANGE = { min: 0.75, max: 2 };
 
@@ -42,7 +42,7 @@ export function ImageContent({
   const uploadProgress = useStore(useAccount().media.uploadProgress, (state) => state[mediaPath]);
   const { uri, hasFailed, retryLoad } = useImageUri(mediaPath);
   // A copy, because the list may recycle this row for another message while the viewer is open.
-  const [viewedPhoto, setViewedPhoto] = useState<{ uri: string; aspectRatio: number } | null>(null);
+  const [viewedPhoto, setViewedPhoto] = useState<ViewedPhoto | null>(null);
   const aspectRatio = widthPx && heightPx ? widthPx / heightPx : 1;
   const failureMessage = t(isOnline ? 'photo.retry' : 'photo.offline');
 
@@ -52,7 +52,9 @@ export function ImageContent({
         aria-label={hasFailed ? failureMessage : t('photo.open')}
         aria-busy={uri === null && !hasFailed}
         feedback="fade"
-        onPress={() => (uri === null ? retryLoad() : setViewedPhoto({ uri, aspectRatio }))}
+        onPress={() =>
+          uri === null ? retryLoad() : setViewedPhoto({ mediaPath, uri, aspectRatio })
+        }
         onLongPress={onLongPress}
         style={[
           styles.frame,
@@ -95,19 +97,19 @@ export function ImageContent({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    width: MAX_WIDTH,
+    width: MAX_PHOTO_WIDTH,
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: RADII.md,
+    borderRadius: RADII.card - SPACING.xs,
     backgroundColor: colors.surfaceContainerLow,
   },
   failure: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
   upload: {
     position: 'absolute',
+    top: SPACING.sm,
     right: SPACING.sm,
-    bottom: SPACING.sm,
     left: SPACING.sm,
     padding: SPACING.xs,
     borderRadius: RADII.full,

@@ -10,24 +10,40 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { THEMES } from '#mobile/constants/theme.ts';
 import { GUTTER, SPACING } from '#mobile/constants/tokens.ts';
+import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import { ThemeContext } from '#mobile/providers/ThemeProvider.tsx';
 
 import { useZoomGesture } from './useZoomGesture.ts';
 
-interface PhotoViewerProps {
+export interface ViewedPhoto {
+  mediaPath: string;
   uri: string;
   aspectRatio: number;
+}
+
+interface PhotoViewerProps extends ViewedPhoto {
   onClose: () => void;
 }
 
 /** A full-screen photo, on a dark ground in both schemes. */
-export function PhotoViewer({ uri, aspectRatio, onClose }: PhotoViewerProps): ReactNode {
+export function PhotoViewer({ mediaPath, uri, aspectRatio, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation(['media', 'common']);
+  const { media } = useAccount();
+  const showError = useErrorToast();
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const width = Math.min(windowSize.width, windowSize.height * aspectRatio);
   const photoSize = { width, height: width / aspectRatio };
   const { gesture, zoomStyle } = useZoomGesture(photoSize, windowSize, onClose);
+
+  function sharePhoto(): void {
+    media.sharePhoto(mediaPath).catch((error: unknown) => {
+      // The viewer would cover the toast.
+      onClose();
+      showError(error);
+    });
+  }
 
   return (
     <Modal
@@ -52,13 +68,20 @@ export function PhotoViewer({ uri, aspectRatio, onClose }: PhotoViewerProps): Re
           </View>
         </GestureDetector>
         <ThemeContext value={THEMES.dark}>
-          <IconButton
-            icon="close"
-            label={t('common:actions.close')}
-            variant="glass"
-            onPress={onClose}
-            style={[styles.close, { top: insets.top + SPACING.sm }]}
-          />
+          <View style={[styles.buttons, { top: insets.top + SPACING.sm }]}>
+            <IconButton
+              icon="close"
+              label={t('common:actions.close')}
+              variant="glass"
+              onPress={onClose}
+            />
+            <IconButton
+              icon="share-outline"
+              label={t('photo.share')}
+              variant="glass"
+              onPress={sharePhoto}
+            />
+          </View>
         </ThemeContext>
       </GestureHandlerRootView>
     </Modal>
@@ -69,5 +92,12 @@ const styles = StyleSheet.create({
   root: { flex: 1, overflow: 'hidden', backgroundColor: THEMES.dark.colors.background },
   container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   photo: { pointerEvents: 'none' },
-  close: { position: 'absolute', right: GUTTER },
+  buttons: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
 });

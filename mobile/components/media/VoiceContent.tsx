@@ -6,53 +6,47 @@ import { useStore } from 'zustand';
 import { Icon } from '#mobile/components/ui/Icon.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { Touchable } from '#mobile/components/ui/Touchable.tsx';
-import { RADII, SIZES, SPACING } from '#mobile/constants/tokens.ts';
+import type { ColorToken } from '#mobile/constants/theme.ts';
+import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from '#mobile/constants/tokens.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 import { IDLE_PLAYER_STATE } from '#mobile/lib/services/media/voicePlayer.ts';
-import { resampleWaveform } from '#mobile/lib/services/media/waveform.ts';
 
-const BAR_COUNT = 28;
-const BAR_WIDTH = 3;
-const WAVEFORM_HEIGHT = 24;
-const BUTTON_SIZE = 40;
+import { SeekableWaveform, Waveform } from './Waveform.tsx';
+
+const MAX_WIDTH = 244;
+
+function RateButton({ color }: { color: ColorToken }): ReactNode {
+  const { t } = useTranslation('media');
+  const { player } = useAccount().media;
+  const rate = useStore(player.rate);
+  return (
+    <Touchable
+      aria-label={t('voice.rateLabel', { rate })}
+      feedback="fade"
+      haptic="selection"
+      onPress={player.selectNextRate}
+      style={styles.circle}
+    >
+      <Text variant="label" color={color} isTabular allowFontScaling={false}>
+        {t('voice.rate', { rate })}
+      </Text>
+    </Touchable>
+  );
+}
 
 interface VoiceContentProps {
   mediaPath: string;
-  durationS: number | null;
-  waveform: readonly number[] | null;
+  durationS: number;
+  waveform: readonly number[];
   /** Whether it lies on a `primary` bubble. */
   isOwn: boolean;
   onLongPress?: () => void;
 }
 
-interface WaveformProps {
-  waveform: readonly number[];
-  /** Between 0 and 1. */
-  progress: number;
-  color: string;
-}
-
-function Waveform({ waveform, progress, color }: WaveformProps): ReactNode {
-  return (
-    <View style={styles.waveform}>
-      {resampleWaveform(waveform, BAR_COUNT).map((loudness, index) => (
-        <View
-          key={index}
-          style={[
-            styles.bar,
-            { height: `${loudness}%`, backgroundColor: color },
-            index >= progress * BAR_COUNT && styles.unplayed,
-          ]}
-        />
-      ))}
-    </View>
-  );
-}
-
-/** The content of a voice message's bubble. A press anywhere on it plays or pauses. */
+/** The content of a voice message's bubble. Its waveform starts the playback, and then seeks in it. */
 export function VoiceContent({
   mediaPath,
   durationS,
@@ -69,62 +63,79 @@ export function VoiceContent({
     state.mediaPath === mediaPath ? state : IDLE_PLAYER_STATE,
   );
   const action = status === 'playing' ? 'pause' : 'play';
-  const fillColor = colors[isOwn ? 'onPrimary' : 'primary'];
+  const fillColor = isOwn ? 'onPrimary' : 'primary';
   const iconColor = isOwn ? 'primary' : 'onPrimary';
-  const lengthS = durationS ?? 0;
   const hasStarted = status === 'playing' || status === 'paused';
+  const waveformProps = {
+    waveform,
+    progress: durationS > 0 ? positionS / durationS : 0,
+    color: colors[fillColor],
+  };
 
   return (
-    <Touchable
-      aria-label={t(`voice.${action}`, { duration: formatDuration(lengthS) })}
-      aria-busy={status === 'loading'}
-      feedback="fade"
-      onPress={() => void player.togglePlayback(mediaPath).catch(showError)}
-      onLongPress={onLongPress}
-      style={styles.row}
-    >
-      <View style={[styles.button, { backgroundColor: fillColor }]}>
-        {status === 'loading' ? (
-          <ActivityIndicator aria-hidden color={colors[iconColor]} />
-        ) : (
-          <Icon name={action} color={iconColor} />
+    <View style={styles.content}>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={t(`voice.${action}`, { duration: formatDuration(durationS) })}
+          aria-busy={status === 'loading'}
+          feedback="fade"
+          onPress={() => void player.togglePlayback(mediaPath).catch(showError)}
+          onLongPress={onLongPress}
+          style={[styles.row, !hasStarted && styles.fill]}
+        >
+          <View style={[styles.circle, styles.playIcon, { backgroundColor: colors[fillColor] }]}>
+            {status === 'loading' ? (
+              <ActivityIndicator aria-hidden color={colors[iconColor]} />
+            ) : (
+              <Icon name={action} color={iconColor} />
+            )}
+          </View>
+          {!hasStarted && <Waveform {...waveformProps} />}
+        </Touchable>
+        {hasStarted && (
+          <>
+            <SeekableWaveform
+              {...waveformProps}
+              onSeek={(progress) => void player.seekTo(progress * durationS).catch(showError)}
+            />
+            <RateButton color={fillColor} />
+          </>
         )}
       </View>
-      <View style={styles.details}>
-        <Waveform
-          waveform={waveform ?? []}
-          progress={lengthS > 0 ? positionS / lengthS : 0}
-          color={fillColor}
-        />
-        <Text variant="caption" color={isOwn ? 'onPrimary' : 'onSurfaceVariant'} isTabular>
-          {status === 'failed' ? t('voice.failed') : formatClock(hasStarted ? positionS : lengthS)}
-        </Text>
-      </View>
-    </Touchable>
+      <Text
+        variant="caption"
+        color={isOwn ? 'onPrimary' : 'onSurfaceTertiary'}
+        isTabular
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        style={styles.time}
+      >
+        {status === 'failed' ? t('voice.failed') : formatClock(hasStarted ? positionS : durationS)}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: SIZES.touchTarget,
+  content: {
+    width: MAX_WIDTH,
+    maxWidth: '100%',
+    paddingTop: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
   },
-  button: {
-    width: BUTTON_SIZE,
-    height: BUTTON_SIZE,
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  circle: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.full,
   },
-  details: { flexShrink: 1, gap: SPACING.xxs },
-  waveform: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xxs,
-    height: WAVEFORM_HEIGHT,
+  playIcon: { marginRight: SPACING.sm },
+  time: {
+    marginTop: -SPACING.xs,
+    marginBottom: SPACING.xxs,
+    marginLeft: SIZES.touchTarget + SPACING.sm,
   },
-  bar: { flexShrink: 1, width: BAR_WIDTH, minHeight: BAR_WIDTH, borderRadius: RADII.full },
-  unplayed: { opacity: 0.45 },
 });

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { hasContent } from '#mobile/lib/services/chat/drafts.ts';
 import type { ThreadMessage } from '#mobile/lib/services/chat/pendingChanges.ts';
 import type { StoredChat } from '#mobile/lib/services/chat/replica.ts';
 
@@ -25,7 +26,7 @@ export function useChatList(): ChatListItem[] {
   const applyChanges = usePendingMessageChanges();
   const draftChatIds = useStore(
     useAccount().chat.drafts,
-    useShallow((drafts) => Object.keys(drafts).filter((chatId) => drafts[chatId]?.text)),
+    useShallow((drafts) => Object.keys(drafts).filter((chatId) => hasContent(drafts[chatId]))),
   );
   return chats
     .map((chat) => ({

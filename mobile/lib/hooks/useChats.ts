@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getDirectChatId } from '@bunchline/core/chat/directChatId.ts';
+import { EMPTY_DRAFT, type ChatDraft } from '#mobile/lib/services/chat/drafts.ts';
 import { applyChatChanges } from '#mobile/lib/services/chat/pendingChanges.ts';
 import type { StoredChat } from '#mobile/lib/services/chat/replica.ts';
 
@@ -26,6 +27,10 @@ export function useChats(): StoredChat[] {
 export function useChatName({ name, peerId }: StoredChat): string {
   const getName = useMemberNames();
   return peerId !== null && name === '' ? getName(peerId) : name;
+}
+
+export function useDraft(chatId: string): ChatDraft {
+  return useStore(useAccount().chat.drafts, (drafts) => drafts[chatId] ?? EMPTY_DRAFT);
 }
 
 /** Says who is typing in the chat, if anyone is. */

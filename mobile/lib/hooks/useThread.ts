@@ -2,17 +2,23 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { StoredChat } from '#mobile/lib/services/chat/replica.ts';
-import { buildThreadRows, type ThreadRow } from '#mobile/lib/services/chat/threadRows.ts';
+import {
+  buildThreadRows,
+  type ThreadRow,
+  type UnreadDivider,
+} from '#mobile/lib/services/chat/threadRows.ts';
 import { ThreadWindow, type WindowState } from '#mobile/lib/services/chat/threadWindow.ts';
 
 import { useAccount } from './useAccount.ts';
 import { useErrorToast } from './useErrorToast.ts';
 import { usePendingMessageChanges, useUnsentMessages } from './useMessages.ts';
 import { useBlockedIds } from './useModeration.ts';
+import { useUnreadDivider } from './useUnreadDivider.ts';
 
 export interface Thread extends Omit<WindowState, 'messages'> {
   threadWindow: ThreadWindow;
   rows: ThreadRow[];
+  divider: UnreadDivider;
 }
 
 /**
@@ -25,8 +31,6 @@ export function useThread(chat: StoredChat, messageId: string | undefined): Thre
   const blockedIds = useBlockedIds();
   const allUnsentMessages = useUnsentMessages();
   const applyChanges = usePendingMessageChanges();
-  // The unread divider stays where it was when the chat opened.
-  const [initialChat] = useState(chat);
   const [threadWindow] = useState(() => new ThreadWindow(account, account.chat.replica, chat.id));
   const { messages, ...windowState } = useStore(threadWindow.store);
 
@@ -34,7 +38,7 @@ export function useThread(chat: StoredChat, messageId: string | undefined): Thre
     if (messageId !== undefined && (await threadWindow.focusStoredMessage(messageId))) {
       return;
     }
-    await threadWindow.openRecent(initialChat.firstUnreadSequenceNumber ?? undefined);
+    await threadWindow.openRecent(chat.firstUnreadSequenceNumber ?? undefined);
     if (messageId !== undefined) {
       // A notification can reach the phone before its message does.
       await account.chat.syncChats();
@@ -51,7 +55,12 @@ export function useThread(chat: StoredChat, messageId: string | undefined): Thre
     .map(applyChanges);
   const unsentMessages = windowState.hasNewer
     ? []
-    : allUnsentMessages.filter((message) => message.chatId === initialChat.id);
-  const rows = buildThreadRows(storedMessages, unsentMessages, initialChat);
-  return { ...windowState, threadWindow, rows };
+    : allUnsentMessages.filter((message) => message.chatId === chat.id);
+  const divider = useUnreadDivider(chat, storedMessages);
+  const rows = buildThreadRows(storedMessages, unsentMessages, divider);
+  // The first row's day separator and sender name depend on the message before it, so loading that
+  // message would change the row's height and shift the list.
+  const isFirstRowHidden =
+    windowState.hasOlder && rows[0]?.message.sequenceNumber !== windowState.focus?.sequenceNumber;
+  return { ...windowState, threadWindow, divider, rows: isFirstRowHidden ? rows.slice(1) : rows };
 }

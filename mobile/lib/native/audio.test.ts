@@ -26,7 +26,7 @@ beforeEach(() => {
     stop: jest.fn(async () => undefined),
     release: jest.fn(),
   };
-  player = { addListener: jest.fn(), play: jest.fn() };
+  player = { addListener: jest.fn(), play: jest.fn(), seekTo: jest.fn() };
   AudioModule.AudioRecorder.mockImplementation(() => recorder);
   createAudioPlayer.mockReturnValue(player);
 });
@@ -78,4 +78,12 @@ it.each([
   player.addListener.mock.lastCall[1]({ ...status, currentTime: 2 });
 
   expect(listener).toHaveBeenCalledWith({ state, positionS: 2 });
+});
+
+it('seeks without tolerance', async () => {
+  const playback = await audioAdapter.startPlayback('file:///voice.m4a', jest.fn());
+
+  await playback.seekTo(12);
+
+  expect(player.seekTo).toHaveBeenCalledWith(12, 0, 0);
 });

@@ -34,6 +34,8 @@ export interface PlaybackStatus {
 export interface AudioPlayback {
   pause: () => void;
   resume: () => void;
+  seekTo: (positionS: number) => Promise<void>;
+  setRate: (rate: number) => void;
   release: () => void;
 }
 
@@ -115,6 +117,9 @@ export const audioAdapter: AudioAdapter = {
     return {
       pause: () => player.pause(),
       resume: () => player.play(),
+      // Both tolerances are infinite by default on iOS.
+      seekTo: (positionS) => player.seekTo(positionS, 0, 0),
+      setRate: (rate) => player.setPlaybackRate(rate),
       release() {
         subscription.remove();
         player.pause();

@@ -4,6 +4,7 @@ import type { FakeFiles } from './files.ts';
 
 interface FakePlayback {
   content: Buffer;
+  rate: number;
   reportStatus: (status: PlaybackStatus) => void;
 }
 
@@ -59,6 +60,7 @@ export class FakeAudio implements AudioAdapter {
     let positionS = 0;
     const playback: FakePlayback = {
       content: this.files.readFile(uri),
+      rate: 1,
       reportStatus(status) {
         positionS = status.positionS;
         listener(status);
@@ -68,6 +70,10 @@ export class FakeAudio implements AudioAdapter {
     return {
       pause: () => listener({ state: 'paused', positionS }),
       resume: () => listener({ state: 'playing', positionS }),
+      seekTo: async (targetS) => playback.reportStatus({ state: 'playing', positionS: targetS }),
+      setRate: (rate) => {
+        playback.rate = rate;
+      },
       release: () => {
         this.playbacks = this.playbacks.filter((candidate) => candidate !== playback);
       },

@@ -1,21 +1,25 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { useStore } from 'zustand';
 
-import type { EditMessageRequest, Message } from '@bunchline/core/contract/messages.ts';
+import type { Message } from '@bunchline/core/contract/messages.ts';
 import { AttachPhotoButton } from '#mobile/components/media/AttachPhotoButton.tsx';
 import { VoiceRecordButton } from '#mobile/components/media/VoiceRecordButton.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useDraft } from '#mobile/lib/hooks/useChats.ts';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
-import type { TextDraft } from '#mobile/lib/services/chat/chatService.ts';
+import { EMPTY_DRAFT, type ChatDraft, type TextDraft } from '#mobile/lib/services/chat/drafts.ts';
+import type { OutgoingMessage } from '#mobile/lib/services/chat/pendingChanges.ts';
 import type { StoredChat } from '#mobile/lib/services/chat/replica.ts';
 import type { MediaDraft } from '#mobile/lib/services/media/mediaFiles.ts';
 
 import { ComposerBanner } from './ComposerBanner.tsx';
+import { DraftPhotos } from './DraftPhotos.tsx';
 import { MessageInput } from './MessageInput.tsx';
 
-const EMPTY_DRAFT: TextDraft = { text: '', pickedUsers: [] };
+type MessageContent = Pick<OutgoingMessage, 'body' | 'mentions' | 'replyTo'>;
+
+const NO_TEXT: MessageContent = { body: '', mentions: [] };
 
 interface ComposerProps {
   chat: StoredChat;
@@ -24,14 +28,16 @@ interface ComposerProps {
   onQueued: () => void;
 }
 
-/** Writes new messages. Its text is the chat's saved draft. */
+/** Writes new messages. Its text and photos are the chat's saved draft. */
 export function Composer({ chat, replyTo, onCancelReply, onQueued }: ComposerProps): ReactNode {
   const { t } = useTranslation('chat');
-  const { drafts, sendMessage, notifyTyping } = useAccount().chat;
+  const { chat: chatService, media } = useAccount();
+  const { updateDraft, sendMessage, notifyTyping } = chatService;
   const showError = useErrorToast();
   const inputRef = useRef<TextInput>(null);
   const chatId = chat.id;
-  const draft = useStore(drafts, (draftsByChatId) => draftsByChatId[chatId] ?? EMPTY_DRAFT);
+  const draft = useDraft(chatId);
+  const hasPhotos = draft.photos.length > 0;
 
   const replyToId = replyTo?.id;
   useEffect(() => {
@@ -40,43 +46,62 @@ export function Composer({ chat, replyTo, onCancelReply, onQueued }: ComposerPro
     }
   }, [replyToId]);
 
-  function changeDraft(changedDraft: TextDraft): void {
-    drafts.setState({ [chatId]: changedDraft });
+  function changeText(textDraft: TextDraft): void {
+    updateDraft(chatId, () => textDraft);
     notifyTyping(chatId);
   }
 
-  function sendText(content: EditMessageRequest): void {
-    // Cleared first, so that a second tap cannot send the same text again.
-    drafts.setState({ [chatId]: undefined });
-    sendMessage({ ...content, chatId, replyTo }).then(onQueued, (error: unknown) => {
-      drafts.setState({ [chatId]: draft });
-      showError(error);
-    });
+  function addPhoto(photo: MediaDraft): void {
+    updateDraft(chatId, ({ photos }) => ({ photos: [...photos, photo] }));
   }
 
-  async function sendMedia(mediaDraft: MediaDraft): Promise<void> {
-    await sendMessage({ chatId, body: '', mentions: [], replyTo, mediaDraft });
+  function removePhoto(photo: MediaDraft): void {
+    updateDraft(chatId, ({ photos }) => ({ photos: photos.filter((other) => other !== photo) }));
+    media.discardDraft(photo).catch(showError);
+  }
+
+  /** Each photo is one message, and `content` goes with the first. A failure restores the unsent part. */
+  async function queueDraft(unsentDraft: ChatDraft, content: MessageContent): Promise<void> {
+    const [mediaDraft, ...photos] = unsentDraft.photos;
+    await sendMessage({ ...content, chatId, mediaDraft }).catch((error: unknown) => {
+      updateDraft(chatId, () => unsentDraft);
+      throw error;
+    });
+    if (photos.length > 0) {
+      await queueDraft({ ...EMPTY_DRAFT, photos }, NO_TEXT);
+    }
+  }
+
+  function sendDraft(content: MessageContent): void {
+    // Cleared first, so that a second tap cannot send the same draft again.
+    updateDraft(chatId, () => EMPTY_DRAFT);
+    queueDraft(draft, { ...content, replyTo }).then(onQueued, showError);
+  }
+
+  async function sendVoiceMessage(mediaDraft: MediaDraft): Promise<void> {
+    await sendMessage({ ...NO_TEXT, chatId, replyTo, mediaDraft });
     onQueued();
   }
 
   return (
     <MessageInput
       inputRef={inputRef}
+      mode={hasPhotos ? 'caption' : 'message'}
       memberIds={chat.memberIds}
       draft={draft}
-      onChange={changeDraft}
-      onSubmit={sendText}
-      leadingButton={<AttachPhotoButton onPicked={sendMedia} />}
-      idleButton={<VoiceRecordButton onRecorded={sendMedia} />}
-      banner={
-        replyTo && (
-          <ComposerBanner
-            quote={replyTo}
-            cancelLabel={t('composer.cancelReply')}
-            onCancel={onCancelReply}
-          />
-        )
-      }
-    />
+      onChange={changeText}
+      onSubmit={sendDraft}
+      leadingButton={<AttachPhotoButton onPicked={addPhoto} />}
+      idleButton={!hasPhotos && <VoiceRecordButton onRecorded={sendVoiceMessage} />}
+    >
+      {replyTo && (
+        <ComposerBanner
+          quote={replyTo}
+          cancelLabel={t('composer.cancelReply')}
+          onCancel={onCancelReply}
+        />
+      )}
+      {hasPhotos && <DraftPhotos chatId={chatId} photos={draft.photos} onRemove={removePhoto} />}
+    </MessageInput>
   );
 }

@@ -33,19 +33,18 @@ export function MessageEditor({ chat, message, onClose }: MessageEditorProps): R
 
   return (
     <MessageInput
-      isEditing
+      mode="edit"
       memberIds={chat.memberIds}
       draft={draft}
       onChange={setDraft}
       onSubmit={(edit) => void saveEdit(edit).catch(showError)}
-      banner={
-        <ComposerBanner
-          quote={message}
-          title={t('composer.editing')}
-          cancelLabel={t('composer.cancelEdit')}
-          onCancel={onClose}
-        />
-      }
-    />
+    >
+      <ComposerBanner
+        quote={message}
+        title={t('composer.editing')}
+        cancelLabel={t('composer.cancelEdit')}
+        onCancel={onClose}
+      />
+    </MessageInput>
   );
 }

@@ -18,7 +18,7 @@ import { ThemedTextInput } from '#mobile/components/ui/ThemedTextInput.tsx';
 import { SIZES, SPACING } from '#mobile/constants/tokens.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useNamedUsers } from '#mobile/lib/hooks/useMemberNames.ts';
-import type { TextDraft } from '#mobile/lib/services/chat/chatService.ts';
+import type { TextDraft } from '#mobile/lib/services/chat/drafts.ts';
 
 import { MentionList } from './MentionList.tsx';
 
@@ -26,14 +26,15 @@ const CAPSULE_RADIUS = SIZES.touchTarget / 2 + SPACING.xs;
 const MAX_INPUT_HEIGHT = 120;
 
 interface MessageInputProps {
+  /** Only a caption may be empty. */
+  mode: 'message' | 'caption' | 'edit';
   memberIds: string[];
   draft: TextDraft;
   onChange: (draft: TextDraft) => void;
   onSubmit: (content: EditMessageRequest) => void;
-  isEditing?: boolean;
   inputRef?: Ref<TextInput>;
   /** Shown inside the capsule, above the text. */
-  banner?: ReactNode;
+  children?: ReactNode;
   leadingButton?: ReactNode;
   /** Replaces the submit button while there is no text. */
   idleButton?: ReactNode;
@@ -41,13 +42,13 @@ interface MessageInputProps {
 
 /** The capsule in which a message is typed, with the @ list above it. */
 export function MessageInput({
+  mode,
   memberIds,
   draft: { text, pickedUsers },
   onChange,
   onSubmit,
-  isEditing = false,
   inputRef,
-  banner,
+  children,
   leadingButton,
   idleButton,
 }: MessageInputProps): ReactNode {
@@ -59,6 +60,7 @@ export function MessageInput({
   const query = findMentionQuery(text, cursorIndex ?? text.length);
   const suggestedUsers = query ? filterByName(otherMembers, query.searchText) : [];
   const body = text.trim();
+  const isEditing = mode === 'edit';
   const isTooLong = body.length > MAX_MESSAGE_LENGTH;
 
   function pickMention(mentionQuery: MentionQuery, user: NamedUser): void {
@@ -82,13 +84,13 @@ export function MessageInput({
         />
       )}
       <GlassSurface radius={CAPSULE_RADIUS} style={styles.capsule}>
-        {banner}
+        {children}
         <View style={styles.row}>
           {leadingButton}
           <ThemedTextInput
             ref={inputRef}
             aria-label={t('composer.label')}
-            placeholder={t('composer.label')}
+            placeholder={t(mode === 'caption' ? 'composer.caption' : 'composer.label')}
             autoFocus={isEditing}
             multiline
             value={text}
@@ -103,7 +105,7 @@ export function MessageInput({
               icon={isEditing ? 'checkmark' : 'arrow-up'}
               label={t(isEditing ? 'composer.saveEdit' : 'composer.send')}
               variant="primary"
-              isDisabled={body === '' || isTooLong}
+              isDisabled={(body === '' && mode !== 'caption') || isTooLong}
               onPress={() => onSubmit({ body, mentions: listMentionedIds(body, pickedUsers) })}
             />
           )}

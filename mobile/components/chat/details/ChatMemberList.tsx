@@ -21,7 +21,10 @@ export function ChatMemberList({ chat }: { chat: StoredChat }): ReactNode {
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useNavigation();
   const account = useAccount();
-  const members = useNamedUsers(chat.memberIds);
+  const members = [
+    ...useNamedUsers([account.userId]),
+    ...useNamedUsers(chat.memberIds.filter((memberId) => memberId !== account.userId)),
+  ];
   const openDirectChat = useOpenDirectChat();
   const getBlockToggle = useBlockToggle();
   const requestConfirmation = useConfirmation();

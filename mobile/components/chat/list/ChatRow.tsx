@@ -2,7 +2,6 @@ import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { ChatAvatar } from '#mobile/components/chat/ChatAvatar.tsx';
 import { DeliveryIcon, getDeliveryStatus } from '#mobile/components/chat/message/DeliveryIcon.tsx';
@@ -11,14 +10,17 @@ import { CountBadge } from '#mobile/components/ui/CountBadge.tsx';
 import { Icon } from '#mobile/components/ui/Icon.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { Touchable } from '#mobile/components/ui/Touchable.tsx';
-import { GUTTER, MAX_FONT_SCALE, SPACING } from '#mobile/constants/tokens.ts';
+import { GUTTER, MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '#mobile/constants/tokens.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import type { ChatListItem } from '#mobile/lib/hooks/useChatList.ts';
-import { useChatName, useTypingText } from '#mobile/lib/hooks/useChats.ts';
+import { useChatName, useDraft, useTypingText } from '#mobile/lib/hooks/useChats.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useMemberNames } from '#mobile/lib/hooks/useMemberNames.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 import { useTodayMs } from '#mobile/lib/hooks/useTodayMs.ts';
+import { hasContent } from '#mobile/lib/services/chat/drafts.ts';
+
+const PREVIEW_LINE_COUNT = 2;
 
 function usePreviewText({ chat, latestMessage }: ChatListItem): string {
   const { t } = useTranslation('chat');
@@ -30,6 +32,18 @@ function usePreviewText({ chat, latestMessage }: ChatListItem): string {
   const text = summarizeMessage(latestMessage, t);
   const name = latestMessage.senderId === userId ? t('you') : getName(latestMessage.senderId);
   return chat.peerId === null ? t('list.preview', { name, text }) : text;
+}
+
+function useDraftText(chatId: string): string | undefined {
+  const { t } = useTranslation('chat');
+  const draft = useDraft(chatId);
+  if (!hasContent(draft)) {
+    return undefined;
+  }
+  const kind = draft.photos.length > 0 ? 'image' : 'text';
+  return t('list.draft', {
+    text: summarizeMessage({ kind, body: draft.text.trim(), deleted: false }, t),
+  });
 }
 
 function useActivityTime(instant: string | undefined): string | undefined {
@@ -53,8 +67,8 @@ export function ChatRow({ chat, latestMessage, onPress, onLongPress }: ChatRowPr
   const name = useChatName(chat);
   const time = useActivityTime(latestMessage?.createdAt);
   const previewText = usePreviewText({ chat, latestMessage });
-  const draftText = useStore(account.chat.drafts, (drafts) => drafts[chat.id]?.text.trim());
-  const activityText = useTypingText(chat) ?? (draftText && t('list.draft', { text: draftText }));
+  const draftText = useDraftText(chat.id);
+  const activityText = useTypingText(chat) ?? draftText;
   const hasUnread = chat.unreadCount > 0;
   const hasMention = chat.unreadMentionCount > 0;
   const labelParts = [
@@ -62,7 +76,7 @@ export function ChatRow({ chat, latestMessage, onPress, onLongPress }: ChatRowPr
     hasUnread && t('unreadCount', { count: chat.unreadCount }),
     hasMention && t('list.mentioned'),
     chat.muted && t('list.muted'),
-    activityText || previewText,
+    activityText ?? previewText,
     time,
   ];
 
@@ -88,26 +102,30 @@ export function ChatRow({ chat, latestMessage, onPress, onLongPress }: ChatRowPr
             {time}
           </Text>
         </View>
-        <View style={styles.line}>
+        <View style={styles.previewLine}>
           {!activityText &&
             latestMessage?.senderId === account.userId &&
             !latestMessage.deleted && (
-              <DeliveryIcon
-                status={getDeliveryStatus(latestMessage, chat)}
-                color="onSurfaceTertiary"
-              />
+              <View style={styles.deliveryIcon}>
+                <DeliveryIcon
+                  status={getDeliveryStatus(latestMessage, chat)}
+                  color="onSurfaceTertiary"
+                />
+              </View>
             )}
           <Text
             variant="bodySmall"
             color={activityText ? 'primary' : 'onSurfaceVariant'}
-            numberOfLines={1}
+            numberOfLines={PREVIEW_LINE_COUNT}
             style={styles.fill}
           >
-            {activityText || previewText}
+            {activityText ?? previewText}
           </Text>
-          {chat.muted && <Icon name="notifications-off" size="xs" color="onSurfaceTertiary" />}
-          {hasMention && <CountBadge count="@" />}
-          <CountBadge count={chat.unreadCount} tone={chat.muted ? 'neutral' : 'accent'} />
+          <View style={styles.line}>
+            {chat.muted && <Icon name="notifications-off" size="xs" color="onSurfaceTertiary" />}
+            {hasMention && <CountBadge count="@" />}
+            <CountBadge count={chat.unreadCount} tone={chat.muted ? 'neutral' : 'accent'} />
+          </View>
         </View>
       </View>
     </Touchable>
@@ -119,11 +137,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: {
     flex: 1,
     gap: SPACING.xxs,
-    paddingVertical: SPACING.lg,
+    paddingVertical: SPACING.sm,
     paddingRight: GUTTER,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.outline,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  // Every row has the same height, so a typing indicator does not shift the list.
+  previewLine: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+    minHeight: PREVIEW_LINE_COUNT * TYPOGRAPHY.bodySmall.lineHeight,
+  },
+  deliveryIcon: { justifyContent: 'center', height: TYPOGRAPHY.bodySmall.lineHeight },
   fill: { flex: 1 },
 }));

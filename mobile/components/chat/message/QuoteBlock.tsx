@@ -35,17 +35,19 @@ export function QuoteBlock({
   const getName = useMemberNames();
   const isBlocked = useBlockedIds().includes(quote.senderId);
   const name = getName(quote.senderId);
+  const isOwn = quote.senderId === userId;
+  const senderTone = isOwn ? theme.tones.primary : getIdentityTone(theme, name);
   const { onPrimary } = theme.colors;
   const { container, content } = isOnPrimary
     ? { container: applyOpacity(onPrimary, ON_PRIMARY_FILL_OPACITY), content: onPrimary }
-    : getIdentityTone(theme, name);
+    : senderTone;
 
   return (
     <View style={[styles.quote, { backgroundColor: container }]}>
       <View style={[styles.bar, { backgroundColor: content }]} />
       <View style={styles.texts}>
         <Text variant="label" numberOfLines={1} style={{ color: content }}>
-          {title ?? (quote.senderId === userId ? t('you') : name)}
+          {title ?? (isOwn ? t('you') : name)}
         </Text>
         <Text
           variant="bodySmall"

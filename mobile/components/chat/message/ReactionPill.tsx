@@ -50,7 +50,7 @@ export function ReactionPill({ reactions, onPress }: ReactionPillProps): ReactNo
 
 const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
-    marginTop: -SPACING.sm,
+    marginTop: -SPACING.xs,
     marginHorizontal: SPACING.sm,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xxs,

@@ -78,15 +78,14 @@ export function MessageSheets({
           />
         )}
       </Sheet>
-      <Sheet
-        isVisible={sheet === 'viewers'}
-        title={t('viewers.title')}
-        isPadded={false}
-        onClose={onClose}
-      >
-        {message && <ViewerList messageId={message.id} />}
+      <Sheet isVisible={sheet === 'viewers'} title={t('viewers.title')} onClose={onClose}>
+        {message && <ViewerList message={message} memberIds={chat.memberIds} />}
       </Sheet>
-      <ReportSheet message={sheet === 'report' ? message : undefined} onClose={onClose} />
+      <ReportSheet
+        memberIds={chat.memberIds}
+        message={sheet === 'report' ? message : undefined}
+        onClose={onClose}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +18,7 @@ import { Sheet } from '#mobile/components/ui/Sheet.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useMemberNames } from '#mobile/lib/hooks/useMemberNames.ts';
 import { translateError } from '#mobile/lib/i18n/errorMessages.ts';
 
 const formSchema = reportMessageRequestSchema.required();
@@ -25,12 +26,15 @@ const formSchema = reportMessageRequestSchema.required();
 interface ReportSheetProps {
   /** Undefined hides the sheet. What was typed stays until a report is sent. */
   message: Message | undefined;
+  /** A sender who is still a member can also be blocked. */
+  memberIds: string[];
   onClose: () => void;
 }
 
-export function ReportSheet({ message, onClose }: ReportSheetProps): ReactNode {
+export function ReportSheet({ message, memberIds, onClose }: ReportSheetProps): ReactNode {
   const { t } = useTranslation('chat');
-  const { changeMessage } = useAccount().chat;
+  const { changeMessage, changeBlock } = useAccount().chat;
+  const getName = useMemberNames();
   const { showToast } = useToast();
   const { control, handleSubmit, reset, setError } = useForm({
     resolver: zodResolver(formSchema),
@@ -40,6 +44,8 @@ export function ReportSheet({ message, onClose }: ReportSheetProps): ReactNode {
     control,
     name: 'reason',
   }).field;
+  const [userIdToBlock, setUserIdToBlock] = useState<string | null>(null);
+  const shouldBlock = userIdToBlock === message?.senderId;
 
   async function queueReport(report: ReportMessageRequest): Promise<void> {
     if (message) {
@@ -49,8 +55,12 @@ export function ReportSheet({ message, onClose }: ReportSheetProps): ReactNode {
         messageId: message.id,
         report,
       });
+      if (shouldBlock) {
+        await changeBlock({ userId: message.senderId, isBlocked: true });
+      }
       onClose();
       reset();
+      setUserIdToBlock(null);
       showToast(t('report.queued'), 'success');
     }
   }
@@ -89,8 +99,17 @@ export function ReportSheet({ message, onClose }: ReportSheetProps): ReactNode {
         name="comment"
         label={t('report.comment')}
         invalidMessage={t('report.commentInvalid', { maxLength: MAX_REPORT_COMMENT_LENGTH })}
-        multiline
       />
+      {message && memberIds.includes(message.senderId) && (
+        <ListGroup footer={t('blocks.blockMessage')}>
+          <ListRow
+            title={t('report.alsoBlock', { name: getName(message.senderId) })}
+            accessory="switch"
+            isChecked={shouldBlock}
+            onPress={() => setUserIdToBlock(shouldBlock ? null : message.senderId)}
+          />
+        </ListGroup>
+      )}
     </Sheet>
   );
 }

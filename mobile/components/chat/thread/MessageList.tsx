@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '#mobile/constants/tokens.ts';
+import { useIsScreenVisible } from '#mobile/lib/hooks/useIsScreenVisible.ts';
 import type { Thread } from '#mobile/lib/hooks/useThread.ts';
 import type { StoredChat } from '#mobile/lib/services/chat/replica.ts';
 import type { ThreadRow } from '#mobile/lib/services/chat/threadRows.ts';
@@ -25,12 +26,28 @@ function findRowIndex(rows: readonly ThreadRow[], sequenceNumber: number): numbe
 }
 
 /** Undefined starts the list at its end. */
-function getInitialIndex({ rows, focus, generation }: Thread): number | undefined {
-  if (focus) {
-    return Math.max(0, findRowIndex(rows, focus.sequenceNumber));
+function getInitialIndex(
+  rows: ThreadRow[],
+  focusedSequenceNumber: number | undefined,
+  startsAtDivider: boolean,
+): number | undefined {
+  if (focusedSequenceNumber !== undefined) {
+    return Math.max(0, findRowIndex(rows, focusedSequenceNumber));
   }
-  const unreadIndex = rows.findIndex((row) => row.unreadCount > 0);
-  return generation === 1 && unreadIndex >= 0 ? unreadIndex : undefined;
+  const dividerIndex = rows.findIndex((row) => row.unreadCount > 0);
+  return startsAtDivider && dividerIndex >= 0 ? dividerIndex : undefined;
+}
+
+/**
+ * A list at its end would follow a backlog to the last message, and so mark all of it as read. The
+ * returned count increases in the render that adds the backlog, and remounts the list at its divider.
+ */
+function useBacklogCount(divider: Thread['divider'], isAtEnd: boolean): number {
+  const [previous, setPrevious] = useState({ divider, count: 0 });
+  if (divider !== previous.divider) {
+    setPrevious({ divider, count: isAtEnd ? previous.count + 1 : previous.count });
+  }
+  return previous.count;
 }
 
 /** Scrolls to each newly focused message, and returns its sequence number for a moment. */
@@ -68,8 +85,11 @@ export function MessageList({
   onJumpToLatest,
 }: MessageListProps): ReactNode {
   const { rows, hasOlder, hasNewer, threadWindow } = thread;
+  const isScreenVisible = useIsScreenVisible();
   const [viewport, setViewport] = useState<Viewport>({ visibleMessageIds: [], isAtEnd: true });
   const highlightedSequenceNumber = useHighlight(listRef, thread.focus);
+  const backlogCount = useBacklogCount(thread.divider, viewport.isAtEnd);
+  const startsAtDivider = thread.generation === 1 || backlogCount > 0;
   const { mutate: loadOlder, ...olderPage } = useMutation({
     mutationFn: () => threadWindow.loadOlder(),
   });
@@ -86,19 +106,26 @@ export function MessageList({
 
   function updateViewport(): void {
     if (listRef.current) {
-      const measuredViewport = measureViewport(listRef.current);
-      setViewport((previous) => replaceEqualDeep(previous, measuredViewport));
+      const { visibleMessageIds, isAtEnd } = measureViewport(listRef.current);
+      setViewport((previous) =>
+        replaceEqualDeep(previous, {
+          visibleMessageIds,
+          // In the background, the scroll to a new message waits for the next frame.
+          isAtEnd: isScreenVisible ? isAtEnd : previous.isAtEnd,
+        }),
+      );
     }
   }
 
   return (
     <View style={styles.container}>
       <FlashList
+        key={backlogCount}
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.message.kind}
-        initialScrollIndex={getInitialIndex(thread)}
+        initialScrollIndex={getInitialIndex(rows, highlightedSequenceNumber, startsAtDivider)}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : FOLLOW_THRESHOLD,
@@ -127,7 +154,9 @@ export function MessageList({
           />
         )}
       />
-      <ViewTimers chatId={chat.id} visibleMessageIds={viewport.visibleMessageIds} />
+      {isScreenVisible && (
+        <ViewTimers chatId={chat.id} visibleMessageIds={viewport.visibleMessageIds} />
+      )}
       {(hasNewer || !viewport.isAtEnd) && (
         <JumpButton unreadCount={chat.unreadCount} onPress={onJumpToLatest} />
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '#mobile/components/ui/Text.tsx';
-import { SPACING } from '#mobile/constants/tokens.ts';
+import { RADII, SPACING } from '#mobile/constants/tokens.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 import { useTodayMs } from '#mobile/lib/hooks/useTodayMs.ts';
@@ -14,9 +14,11 @@ export function DaySeparator({ instant }: { instant: string }): ReactNode {
   const todayMs = useTodayMs();
   return (
     <View style={styles.separator}>
-      <Text role="heading" variant="captionStrong" color="onSurfaceTertiary">
-        {formatRelativeDay(instant, todayMs)}
-      </Text>
+      <View style={styles.dayPill}>
+        <Text role="heading" variant="captionStrong" color="onSurfaceVariant">
+          {formatRelativeDay(instant, todayMs)}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -42,8 +44,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.lg,
+    paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
+  },
+  dayPill: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.full,
+    backgroundColor: colors.surfaceContainer,
   },
   line: { flex: 1, height: StyleSheet.hairlineWidth, backgroundColor: colors.primary },
 }));

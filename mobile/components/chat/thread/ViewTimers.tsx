@@ -1,7 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
-import { useIsScreenVisible } from '#mobile/lib/hooks/useIsScreenVisible.ts';
 
 const MIN_VIEW_DURATION_MS = 1000;
 
@@ -19,12 +18,9 @@ interface ViewTimersProps {
   visibleMessageIds: string[];
 }
 
-/** Records a view of each message that stays visible for a second, with the app in the foreground. */
+/** Records a view of each message that stays visible for a second. Unmount it to cancel. */
 export function ViewTimers({ chatId, visibleMessageIds }: ViewTimersProps): ReactNode {
-  return (
-    useIsScreenVisible() &&
-    visibleMessageIds.map((messageId) => (
-      <ViewTimer key={messageId} chatId={chatId} messageId={messageId} />
-    ))
-  );
+  return visibleMessageIds.map((messageId) => (
+    <ViewTimer key={messageId} chatId={chatId} messageId={messageId} />
+  ));
 }

@@ -1,29 +1,17 @@
-import type { StoreApi } from 'zustand';
-
-import type { NamedUser } from '@bunchline/core/chat/mentions.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import type { MediaService } from '#mobile/lib/services/media/mediaService.ts';
 import type { NotificationService } from '#mobile/lib/services/notifications/notificationService.ts';
-import { createPersistedStore } from '#mobile/lib/stores/persistedStore.ts';
 
 import { createBlocks, type Blocks } from './blocks.ts';
 import { createChatSync, type ChatSync } from './chatSync.ts';
 import { createChatWrites, type ChatWrites } from './chatWrites.ts';
+import { loadDrafts, type Drafts } from './drafts.ts';
 import { ChatReplica } from './replica.ts';
 import { createTyping, type Typing } from './typing.ts';
 import { createViewRecorder, type RecordView } from './views.ts';
 
-/** What the user has typed and not sent. */
-export interface TextDraft {
-  text: string;
-  /** The users picked from the @ list. */
-  pickedUsers: NamedUser[];
-}
-
-export interface ChatService extends Blocks, ChatSync, ChatWrites, Typing {
+export interface ChatService extends Blocks, ChatSync, ChatWrites, Drafts, Typing {
   replica: ChatReplica;
-  /** By chat id. */
-  drafts: StoreApi<Partial<Record<string, TextDraft>>>;
   /** Call it once a message has been on screen for long enough. */
   recordView: RecordView;
 }
@@ -58,32 +46,26 @@ export async function loadChatService(
   context: AccountContext,
   { notifications, media }: ChatDependencies,
 ): Promise<ChatService> {
-  const { database, userId, accountStorage, reportError } = context;
+  const { database, userId, reportError } = context;
   const blocks = createBlocks(context);
   const replica = new ChatReplica(database, userId, blocks.blockedIds.getState);
   const sync = createChatSync(context, replica);
-  const drafts = createPersistedStore<Partial<Record<string, TextDraft>>>(
-    accountStorage,
-    'chatDrafts',
-    {},
-  );
 
   registerNotificationCleanup(replica, notifications);
   blocks.blockedIds.subscribe(() => void replica.publishChats().catch(reportError));
   replica.addListener({
-    onChatRemoved: (chatId) => drafts.setState({ [chatId]: undefined }),
     onMessagesErased: (messages) =>
       void Promise.all(messages.map(media.eraseMedia)).catch(reportError),
   });
-  await Promise.all([replica.publishChats(), drafts.hydration]);
+  await replica.publishChats();
 
   return {
     ...blocks,
     ...sync,
     ...createChatWrites(context, replica, sync, media),
+    ...(await loadDrafts(context, replica, media)),
     ...createTyping(context),
     replica,
-    drafts,
     recordView: createViewRecorder(context, replica),
   };
 }

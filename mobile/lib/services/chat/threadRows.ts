@@ -6,6 +6,8 @@ import type { StoredChat } from './replica.ts';
 
 const MAX_GROUP_GAP_MINUTES = 5;
 
+export type UnreadDivider = Pick<StoredChat, 'firstUnreadSequenceNumber' | 'unreadCount'>;
+
 export interface ThreadRow {
   /** The same before and after the message is sent. */
   key: string;
@@ -25,7 +27,7 @@ export function getRowKey({ senderId, clientId }: ThreadMessage): string {
 export function buildThreadRows(
   storedMessages: ThreadMessage[],
   unsentMessages: ThreadMessage[],
-  unread: Pick<StoredChat, 'firstUnreadSequenceNumber' | 'unreadCount'>,
+  unread: UnreadDivider,
 ): ThreadRow[] {
   // A message is stored a moment before it leaves the outbox.
   const storedKeys = new Set(storedMessages.map(getRowKey));

@@ -24,6 +24,8 @@ export interface MediaFiles {
   discardDraft: (draft: MediaDraft) => Promise<void>;
   /** Resolves with the URI of the cached copy, which it creates from the draft or the server. */
   loadMediaUri: (kind: MediaKind, mediaPath: string) => Promise<string>;
+  /** Opens the system's share sheet for a photo that has been loaded. */
+  sharePhoto: (mediaPath: string) => Promise<void>;
   /** Deletes the cached copy. `message` is the message as it was before its deletion. */
   eraseMedia: (message: Pick<Message, 'kind' | 'mediaPath'>) => Promise<void>;
   eraseAllMedia: () => Promise<void>;
@@ -121,6 +123,8 @@ export function createMediaFiles({ native, files, userId }: MediaFilesContext): 
           (await ensureCachedCopy(key)) ?? files.downloadFile(mediaPath, getPath('cache', key)),
       );
     },
+    sharePhoto: (mediaPath) =>
+      native.files.shareFile(getPath('cache', parseMediaKey('image', mediaPath)), 'image/jpeg'),
     async eraseMedia({ kind, mediaPath }) {
       if (kind !== 'text' && mediaPath !== null) {
         await deleteCopies(parseMediaKey(kind, mediaPath));

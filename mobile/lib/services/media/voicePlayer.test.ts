@@ -36,6 +36,25 @@ it('pauses at the current position', async () => {
   expect(player.store.getState()).toEqual({ mediaPath: '/first', status: 'paused', positionS: 4 });
 });
 
+it('plays the next message at the selected rate', async () => {
+  await player.togglePlayback('/first');
+  player.selectNextRate();
+  await player.togglePlayback('/second');
+
+  expect(audio.playbacks).toMatchObject([{ rate: 1.5 }]);
+});
+
+it('returns to the normal rate after the highest', () => {
+  const rates = [];
+  player.rate.subscribe((rate) => rates.push(rate));
+
+  player.selectNextRate();
+  player.selectNextRate();
+  player.selectNextRate();
+
+  expect(rates).toEqual([1.5, 2, 1]);
+});
+
 it('releases the player at the end of a message', async () => {
   await player.togglePlayback('/first');
   audio.playbacks[0].reportStatus({ state: 'finished', positionS: 9 });

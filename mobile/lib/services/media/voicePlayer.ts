@@ -4,6 +4,9 @@ import type { AudioAdapter, AudioPlayback, PlaybackStatus } from '#mobile/lib/na
 
 import type { MediaFiles } from './mediaFiles.ts';
 
+const RATE_STEP = 0.5;
+const MAX_RATE = 2;
+
 interface VoicePlayerState {
   /** The one message that `status` and `positionS` describe. */
   mediaPath: string | null;
@@ -13,9 +16,13 @@ interface VoicePlayerState {
 
 export interface VoicePlayer {
   store: StoreApi<VoicePlayerState>;
+  /** The playback speed, which carries over to the next message. */
+  rate: StoreApi<number>;
   /** Plays, pauses or resumes a message, and stops any other. Rejects if the download fails. */
   togglePlayback: (mediaPath: string) => Promise<void>;
   stopPlayback: () => void;
+  seekTo: (positionS: number) => Promise<void>;
+  selectNextRate: () => void;
 }
 
 export const IDLE_PLAYER_STATE: VoicePlayerState = {
@@ -29,6 +36,7 @@ export function createVoicePlayer(
   { loadMediaUri }: Pick<MediaFiles, 'loadMediaUri'>,
 ): VoicePlayer {
   const store = createStore(() => IDLE_PLAYER_STATE);
+  const rate = createStore(() => 1);
   let playback: AudioPlayback | null = null;
   let pendingStart: AbortController | null = null;
 
@@ -60,12 +68,21 @@ export function createVoicePlayer(
       return;
     }
     playback = newPlayback;
+    playback.setRate(rate.getState());
     store.setState({ status: 'playing' });
   }
 
   return {
     store,
+    rate,
     stopPlayback,
+    async seekTo(positionS) {
+      await playback?.seekTo(positionS);
+    },
+    selectNextRate() {
+      rate.setState((currentRate) => (currentRate < MAX_RATE ? currentRate + RATE_STEP : 1));
+      playback?.setRate(rate.getState());
+    },
     async togglePlayback(mediaPath) {
       const state = store.getState();
       if (playback && state.mediaPath === mediaPath) {
