@@ -6,6 +6,7 @@ import { parseConfig } from '@bunchline/server/config.ts';
 import { createDatabase } from '@bunchline/server/database/database.ts';
 import { createPool } from '@bunchline/server/database/pool.ts';
 import { createPushSender } from '@bunchline/server/features/notifications/pushSender.ts';
+import { ruleBasedProvider } from '@bunchline/server/features/suggestions/ruleBasedProvider.ts';
 import type { HttpServer } from '@bunchline/server/http/httpServer.ts';
 import { createSmtpMailer } from '@bunchline/server/integrations/mailer.ts';
 import { createStorage } from '@bunchline/server/integrations/storage.ts';
@@ -53,6 +54,7 @@ export async function startApiServer(options: DevOptions): Promise<HttpServer> {
     logger,
     mailer: createSmtpMailer(config),
     storage: await createStorage(config),
+    suggestionProvider: ruleBasedProvider,
     createPushSender,
   });
 

@@ -8,6 +8,7 @@ import type { Config } from './config.ts';
 import type { Database } from './database/database.ts';
 import type { Mailer } from './integrations/mailer.ts';
 import type { PushSender, PushSenderDependencies } from './integrations/pushSender.ts';
+import type { SuggestionProvider } from './integrations/suggestionProvider.ts';
 import type { Broadcaster } from './realtime/broadcaster.ts';
 import type { WorkerPool } from './workerPool.ts';
 
@@ -18,6 +19,7 @@ export interface ServerDependencies {
   logger: Logger;
   mailer: Mailer;
   storage: Disk;
+  suggestionProvider: SuggestionProvider;
   createPushSender: (dependencies: PushSenderDependencies) => PushSender;
 }
 

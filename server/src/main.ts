@@ -1,6 +1,7 @@
 import { buildServer } from './app.ts';
 import { parseConfig } from './config.ts';
 import { createPushSender } from './features/notifications/pushSender.ts';
+import { ruleBasedProvider } from './features/suggestions/ruleBasedProvider.ts';
 import { createSmtpMailer } from './integrations/mailer.ts';
 import { createStorage } from './integrations/storage.ts';
 import { createLogger } from './logger.ts';
@@ -13,6 +14,7 @@ const server = await buildServer({
   logger: createLogger(config.LOG_LEVEL),
   mailer: createSmtpMailer(config),
   storage: await createStorage(config),
+  suggestionProvider: ruleBasedProvider,
   createPushSender,
 });
 

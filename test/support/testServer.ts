@@ -9,6 +9,7 @@ import { createLogger } from '@bunchline/server/logger.ts';
 import { createFakeClock } from '#test/fakes/clock.ts';
 import { FakeMailer } from '#test/fakes/mailer.ts';
 import { FakePushSender } from '#test/fakes/pushSender.ts';
+import { FakeSuggestionProvider } from '#test/fakes/suggestionProvider.ts';
 
 import { createTestEnvironment } from './testEnvironment.ts';
 
@@ -32,7 +33,11 @@ export async function startTestServer({ environment, dependencies }: TestServerO
     },
   });
 
-  const fakes = { clock: createFakeClock(), mailer: new FakeMailer() };
+  const fakes = {
+    clock: createFakeClock(),
+    mailer: new FakeMailer(),
+    suggestionProvider: new FakeSuggestionProvider(),
+  };
   const pushSender = new FakePushSender();
   const storage = await createStorage(config);
   const httpServer = await buildServer({

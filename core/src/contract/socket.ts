@@ -19,7 +19,9 @@ export type Topic =
   | 'events'
   | 'rideImports'
   | 'leaderboards'
-  | 'plans';
+  | 'plans'
+  | 'suggestions'
+  | 'strava';
 
 export interface ServerEvents extends ChatServerEvents, NotificationServerEvents {
   /** Tells the client to fetch the resources of these topics again. */

@@ -4,6 +4,8 @@ import { seedEvents } from './events.ts';
 import { seedPlans } from './plans.ts';
 import { seedRides } from './rides.ts';
 import { seedRoutes } from './routes.ts';
+import { seedStrava } from './strava.ts';
+import { seedSuggestions } from './suggestions.ts';
 import { seedTeam } from './team.ts';
 
 const seedSteps: ((context: SeedContext, team: SeedTeam) => Promise<void>)[] = [
@@ -12,6 +14,8 @@ const seedSteps: ((context: SeedContext, team: SeedTeam) => Promise<void>)[] = [
   seedRoutes,
   seedEvents,
   seedPlans,
+  seedSuggestions,
+  seedStrava,
 ];
 
 /** Creates the demonstration team and its history through the running server. */

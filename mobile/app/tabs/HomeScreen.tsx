@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CelebrationSheet } from '#mobile/components/badges/CelebrationSheet.tsx';
 import { NextRaceCard } from '#mobile/components/calendar/NextRaceCard.tsx';
+import { UpcomingEvents } from '#mobile/components/calendar/UpcomingEvents.tsx';
+import { RidingNowCard } from '#mobile/components/groupRide/RidingNowCard.tsx';
 import { Shortcuts } from '#mobile/components/home/Shortcuts.tsx';
 import { LargeHeader } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
@@ -11,6 +13,7 @@ import { TeamPlansLink } from '#mobile/components/plans/home/TeamPlansLink.tsx';
 import { TodayWorkoutCard } from '#mobile/components/plans/home/TodayWorkoutCard.tsx';
 import { WeekStrip } from '#mobile/components/plans/home/WeekStrip.tsx';
 import { RecentRides } from '#mobile/components/rides/RecentRides.tsx';
+import { SuggestionCard } from '#mobile/components/suggestions/SuggestionCard.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 
 export function HomeScreen(): ReactNode {
@@ -22,10 +25,13 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <Shortcuts />
+      <RidingNowCard />
       <TodayWorkoutCard />
       <WeekStrip />
+      <UpcomingEvents />
       <TeamPlansLink />
       <FormCard />
+      <SuggestionCard />
       <NextRaceCard />
       <RecentRides />
       <CelebrationSheet />

@@ -4,6 +4,7 @@ import calendar from './calendar.json';
 import chat from './chat.json';
 import common from './common.json';
 import format from './format.json';
+import groupRide from './groupRide.json';
 import guide from './guide.json';
 import home from './home.json';
 import map from './map.json';
@@ -19,6 +20,8 @@ import routes from './routes.json';
 import scoring from './scoring.json';
 import sensors from './sensors.json';
 import settings from './settings.json';
+import strava from './strava.json';
+import suggestions from './suggestions.json';
 import team from './team.json';
 import workoutExport from './workoutExport.json';
 
@@ -30,6 +33,7 @@ export const en = {
   chat,
   common,
   format,
+  groupRide,
   guide,
   home,
   map,
@@ -45,6 +49,8 @@ export const en = {
   scoring,
   sensors,
   settings,
+  strava,
+  suggestions,
   team,
   workoutExport,
 };

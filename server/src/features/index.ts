@@ -2,12 +2,16 @@ import type { ServerContext } from '#server/context.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
 import type { Job } from '#server/jobs/job.ts';
 
+import { registerAccountEndpoints } from './account/endpoints.ts';
+import { accountJobs } from './account/jobs.ts';
 import { registerAuthEndpoints } from './auth/endpoints.ts';
 import { authJobs } from './auth/jobs.ts';
 import { registerChatEndpoints } from './chat/endpoints.ts';
 import { chatJobs } from './chat/jobs.ts';
 import { registerEventEndpoints } from './events/endpoints.ts';
 import { registerHealthEndpoints } from './health/endpoints.ts';
+import { registerLivePositionEndpoints } from './livePositions/endpoints.ts';
+import { livePositionJobs } from './livePositions/jobs.ts';
 import { registerNotificationEndpoints } from './notifications/endpoints.ts';
 import { notificationJobs } from './notifications/jobs.ts';
 import { registerPerformanceEndpoints } from './performance/endpoints.ts';
@@ -18,6 +22,9 @@ import { registerRideEndpoints } from './rides/endpoints.ts';
 import { registerRouteEndpoints } from './routes/endpoints.ts';
 import { deleteUnusedRoutesJob } from './routes/jobs.ts';
 import { registerScoringEndpoints } from './scoring/endpoints.ts';
+import { registerStravaEndpoints } from './strava/endpoints.ts';
+import { stravaJobs } from './strava/jobs.ts';
+import { registerSuggestionEndpoints } from './suggestions/endpoints.ts';
 import { registerTeamEndpoints } from './teams/endpoints.ts';
 import { registerUserEndpoints } from './users/endpoints.ts';
 
@@ -35,6 +42,10 @@ export function registerEndpoints(server: HttpServer, context: ServerContext): v
   registerScoringEndpoints(server, context);
   registerRideImportEndpoints(server, context);
   registerPlanEndpoints(server, context);
+  registerSuggestionEndpoints(server, context);
+  registerStravaEndpoints(server, context);
+  registerLivePositionEndpoints(server, context);
+  registerAccountEndpoints(server, context);
 }
 
 export const jobs: Job[] = [
@@ -42,5 +53,8 @@ export const jobs: Job[] = [
   ...chatJobs,
   ...notificationJobs,
   ...rideImportJobs,
+  ...stravaJobs,
+  ...livePositionJobs,
+  ...accountJobs,
   deleteUnusedRoutesJob,
 ];

@@ -10,6 +10,9 @@ import * as routes from './007-routes.ts';
 import * as events from './008-events.ts';
 import * as rideImports from './009-rideImports.ts';
 import * as plans from './010-plans.ts';
+import * as suggestions from './011-suggestions.ts';
+import * as strava from './012-strava.ts';
+import * as livePositions from './013-livePositions.ts';
 
 /** Applied in key order. A released migration is never edited or renamed. */
 export const migrations: Record<string, Migration> = {
@@ -23,4 +26,7 @@ export const migrations: Record<string, Migration> = {
   '008-events': events,
   '009-rideImports': rideImports,
   '010-plans': plans,
+  '011-suggestions': suggestions,
+  '012-strava': strava,
+  '013-livePositions': livePositions,
 };

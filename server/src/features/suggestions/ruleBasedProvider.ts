@@ -1,0 +1,3 @@
+import type { SuggestionProvider } from '#server/integrations/suggestionProvider.ts';
+
+export const ruleBasedProvider: SuggestionProvider = {};
