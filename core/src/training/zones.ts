@@ -1,5 +1,5 @@
 /** Inclusive upper bounds of Z1 to Z6, in percent of FTP. Z7 has none. */
-export const POWER_ZONE_UPPER_BOUNDS_PCT = [55, 75, 90, 105, 120, 150];
+const POWER_ZONE_UPPER_BOUNDS_PCT = [55, 75, 90, 105, 120, 150];
 
 /** Inclusive lower bounds of Z1 to Z5, in percent of heart rate reserve. */
 const HR_ZONE_LOWER_BOUNDS_PCT = [50, 60, 70, 80, 90];

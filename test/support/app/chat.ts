@@ -15,7 +15,7 @@ export async function sendText(text: string) {
   await pressButton('Send');
 }
 
-export async function openMessageActions(text: string | RegExp) {
+async function openMessageActions(text: string | RegExp) {
   fireEvent(await screen.findByText(text), 'longPress');
 }
 
