@@ -33,7 +33,7 @@ describe('access', () => {
     });
     const event = await createEvent(coach, fields);
 
-    const expected = { ...fields, id: event.id, teamId: team.id, route: null };
+    const expected = { ...fields, id: event.id, teamId: team.id, route: null, rsvps: [] };
     expect((await rider.get(getPath(event))).body).toEqual(expected);
     expect(await listEvents(rider)).toEqual([expected]);
   });

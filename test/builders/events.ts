@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { EventFields, TeamEvent } from '@bunchline/core/contract/events.ts';
+import type { EventFields, RsvpStatus, TeamEvent } from '@bunchline/core/contract/events.ts';
 import { addDaysToDate, getLocalDate } from '@bunchline/core/localDate.ts';
 import { requireSuccess, type HttpClient } from '#test/support/httpClient.ts';
 
@@ -27,4 +27,12 @@ export function createEvent(
   overrides: Partial<EventFields> = {},
 ): Promise<TeamEvent> {
   return requireSuccess(coach.put(`/events/${randomUUID()}`, buildEventFields(overrides)));
+}
+
+export function setRsvp(
+  member: HttpClient,
+  eventId: string,
+  status: RsvpStatus = 'going',
+): Promise<TeamEvent> {
+  return requireSuccess(member.put(`/events/${eventId}/rsvp`, { status }));
 }

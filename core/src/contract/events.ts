@@ -31,12 +31,22 @@ export type EventFields = z.infer<typeof eventFieldsSchema>;
 export const eventChangesSchema = eventFieldsSchema.partial();
 export type EventChanges = z.infer<typeof eventChangesSchema>;
 
+export const RSVP_STATUSES = ['going', 'maybe', 'no'] as const;
+export type RsvpStatus = (typeof RSVP_STATUSES)[number];
+
+/** Body of `PUT /events/:eventId/rsvp`, which replies with the event. */
+export const rsvpRequestSchema = z.object({ status: z.enum(RSVP_STATUSES) });
+
+const rsvpSchema = rsvpRequestSchema.extend({ userId: idSchema });
+export type Rsvp = z.infer<typeof rsvpSchema>;
+
 export const eventSchema = eventFieldsSchema.extend({
   id: idSchema,
   teamId: idSchema,
   route: routeSummarySchema
     .pick({ id: true, name: true, distanceM: true, ascentM: true, outline: true })
     .nullable(),
+  rsvps: z.array(rsvpSchema).describe('One per current member who has answered, oldest first'),
 });
 /** A race or group ride. `Event` is the name of a global. */
 export type TeamEvent = z.infer<typeof eventSchema>;
@@ -53,6 +63,10 @@ export type EventPage = z.infer<typeof eventPageSchema>;
 /** The linking path of an event. */
 export function getEventPath(eventId: string): string {
   return `events/${eventId}`;
+}
+
+export function findRsvpStatus({ rsvps }: TeamEvent, userId: string): RsvpStatus | undefined {
+  return rsvps.find((rsvp) => rsvp.userId === userId)?.status;
 }
 
 /** Returns the fields of `current` whose values differ from those of `previous`. */

@@ -14,7 +14,7 @@ import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
 import { useUnsavedChangesGuard } from '#mobile/lib/hooks/useUnsavedChangesGuard.ts';
 
 /** The form holds the course's summary instead of its id, so that an unsent event can show it. */
-const formSchema = eventSchema.omit({ id: true, teamId: true, routeId: true });
+const formSchema = eventSchema.omit({ id: true, teamId: true, routeId: true, rsvps: true });
 type EventFormValues = z.infer<typeof formSchema>;
 export type EventFormControl = Control<EventFormValues>;
 
@@ -56,7 +56,8 @@ export function useEventForm(initialEvent: TeamEvent | null): EventForm {
 
   const submission = useFormSubmit(form, 'name', async (values) => {
     const routeId = values.route?.id ?? null;
-    await events.saveEvent({ ...values, id, teamId, routeId }, initialEvent);
+    const rsvps = initialEvent?.rsvps ?? [];
+    await events.saveEvent({ ...values, id, teamId, routeId, rsvps }, initialEvent);
     showToast(t('form.saved'));
     disableGuard();
     navigation.goBack();

@@ -22,5 +22,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on events (team_id, date);
     create index on events (route_id);
+
+    -- It references the membership, so that leaving the team withdraws every answer.
+    create table event_rsvps (
+      event_id uuid references events on delete cascade,
+      user_id uuid references memberships on delete cascade,
+      status text not null check (status in ('going', 'maybe', 'no')),
+      answered_at timestamptz not null,
+      primary key (event_id, user_id)
+    );
+    create index on event_rsvps (user_id);
   `.execute(database);
 }

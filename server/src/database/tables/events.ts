@@ -1,4 +1,4 @@
-import type { TeamEvent } from '@bunchline/core/contract/events.ts';
+import type { Rsvp, TeamEvent } from '@bunchline/core/contract/events.ts';
 
 export interface EventTables {
   /** Every id that was ever created. */
@@ -6,5 +6,6 @@ export interface EventTables {
     id: string;
     teamId: string;
   };
-  events: Omit<TeamEvent, 'route'>;
+  events: Omit<TeamEvent, 'route' | 'rsvps'>;
+  eventRsvps: Rsvp & { eventId: string; answeredAt: Date };
 }

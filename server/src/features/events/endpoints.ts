@@ -8,6 +8,7 @@ import {
   eventListQuerySchema,
   eventPageSchema,
   eventSchema,
+  rsvpRequestSchema,
 } from '@bunchline/core/contract/events.ts';
 import { getLocalDate } from '@bunchline/core/localDate.ts';
 import { getTeamCaller } from '#server/access/httpAccess.ts';
@@ -15,6 +16,7 @@ import type { ServerContext } from '#server/context.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
 
 import { getEvent, listEvents } from './queries.ts';
+import { setRsvp } from './rsvps.ts';
 import { createEvent, deleteEvent, updateEvent } from './service.ts';
 
 const params = z.object({ eventId: idSchema });
@@ -72,5 +74,15 @@ export function registerEventEndpoints(server: HttpServer, context: ServerContex
       await deleteEvent(context, getTeamCaller(request), request.params.eventId);
       return reply.status(204).send();
     },
+  );
+
+  server.put(
+    '/events/:eventId/rsvp',
+    {
+      config: { access: 'rider' },
+      schema: { params, body: rsvpRequestSchema, response: { 200: eventSchema } },
+    },
+    (request) =>
+      setRsvp(context, getTeamCaller(request), request.params.eventId, request.body.status),
   );
 }

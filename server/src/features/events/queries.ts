@@ -22,11 +22,24 @@ const routeColumn = sql<TeamEvent['route']>`(
   where routes.id = events.route_id
 )`.as('route');
 
+const rsvpsColumn = sql<TeamEvent['rsvps']>`(
+  select coalesce(
+    json_agg(json_build_object('userId', user_id, 'status', status) order by answered_at, user_id),
+    '[]'
+  )
+  from event_rsvps
+  where event_id = events.id
+)`.as('rsvps');
+
 function selectEvents(
   database: Database,
   teamId: string,
 ): SelectQueryBuilder<Tables, 'events', TeamEvent> {
-  return database.selectFrom('events').selectAll().select(routeColumn).where('teamId', '=', teamId);
+  return database
+    .selectFrom('events')
+    .selectAll()
+    .select([routeColumn, rsvpsColumn])
+    .where('teamId', '=', teamId);
 }
 
 /** A cursor is the date of the latest event that no earlier reply has included. */
@@ -129,4 +142,24 @@ export async function updateEventRow(
 
 export async function deleteEventRow(transaction: Database, eventId: string): Promise<void> {
   await transaction.deleteFrom('events').where('id', '=', eventId).execute();
+}
+
+/** Returns false if the user had already given this answer. */
+export async function upsertRsvp(
+  transaction: Database,
+  rsvp: Tables['eventRsvps'],
+): Promise<boolean> {
+  const { status, answeredAt } = rsvp;
+  const row = await transaction
+    .insertInto('eventRsvps')
+    .values(rsvp)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['eventId', 'userId'])
+        .doUpdateSet({ status, answeredAt })
+        .where('eventRsvps.status', '!=', status),
+    )
+    .returning('eventId')
+    .executeTakeFirst();
+  return row !== undefined;
 }

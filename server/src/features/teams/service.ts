@@ -37,7 +37,7 @@ import {
 const JOIN_FAILURE_LIMIT: RateLimit = { name: 'failed invite codes', maxCount: 10, windowS: 3600 };
 
 /** The resources that change when a member joins or leaves. */
-const MEMBER_LIST_TOPICS: Topic[] = ['team', 'chats', 'leaderboards', 'plans'];
+const MEMBER_LIST_TOPICS: Topic[] = ['team', 'chats', 'leaderboards', 'plans', 'events'];
 
 type Dependencies = Pick<ServerContext, 'database' | 'clock' | 'broadcaster' | 'rateLimiter'>;
 
