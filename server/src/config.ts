@@ -27,6 +27,10 @@ const configSchema = z
     PUSH_GATEWAY_URL: httpUrlSchema.optional(),
     APPLICATION_ID: z.string().default('app.bunchline'),
 
+    PRIVACY_POLICY_URL: z.url({ protocol: /^https?$/ }).optional(),
+    TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
+    CONTACT_EMAIL: z.email().optional(),
+
     STRAVA_CLIENT_ID: z.string().optional(),
     STRAVA_CLIENT_SECRET: z.string().optional(),
     STRAVA_LEADERBOARD_ENABLED: z.stringbool({ truthy: ['true'], falsy: ['false'] }).optional(),

@@ -1,3 +1,4 @@
+import account from './account.json';
 import app from './app.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
@@ -27,6 +28,7 @@ import workoutExport from './workoutExport.json';
 
 /** One namespace per area of the app. */
 export const en = {
+  account,
   app,
   auth,
   calendar,

@@ -3,7 +3,6 @@ import type { HttpServer } from '#server/http/httpServer.ts';
 import type { Job } from '#server/jobs/job.ts';
 
 import { registerAccountEndpoints } from './account/endpoints.ts';
-import { accountJobs } from './account/jobs.ts';
 import { registerAuthEndpoints } from './auth/endpoints.ts';
 import { authJobs } from './auth/jobs.ts';
 import { registerChatEndpoints } from './chat/endpoints.ts';
@@ -55,6 +54,5 @@ export const jobs: Job[] = [
   ...rideImportJobs,
   ...stravaJobs,
   ...livePositionJobs,
-  ...accountJobs,
   deleteUnusedRoutesJob,
 ];

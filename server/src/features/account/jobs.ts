@@ -1,3 +1,0 @@
-import type { Job } from '#server/jobs/job.ts';
-
-export const accountJobs: Job[] = [];
