@@ -34,6 +34,8 @@ const configSchema = z
     STRAVA_CLIENT_ID: z.string().optional(),
     STRAVA_CLIENT_SECRET: z.string().optional(),
     STRAVA_LEADERBOARD_ENABLED: z.stringbool({ truthy: ['true'], falsy: ['false'] }).optional(),
+    STRAVA_WEBHOOK_VERIFY_TOKEN: z.string().optional(),
+    STRAVA_WEBHOOK_SUBSCRIPTION_ID: z.string().optional(),
     STRAVA_API_URL: httpUrlSchema.default('https://www.strava.com/api/v3'),
     STRAVA_OAUTH_URL: httpUrlSchema.default('https://www.strava.com/oauth'),
   })
