@@ -21,7 +21,8 @@ export type Topic =
   | 'leaderboards'
   | 'plans'
   | 'suggestions'
-  | 'strava';
+  | 'strava'
+  | 'livePositions';
 
 export interface ServerEvents extends ChatServerEvents, NotificationServerEvents {
   /** Tells the client to fetch the resources of these topics again. */

@@ -1,4 +1,67 @@
+import type { FastifyRequest } from 'fastify';
+
+import { noContentSchema } from '@bunchline/core/contract/common.ts';
+import {
+  liveRiderListSchema,
+  shareParamsSchema,
+  shareUpdateSchema,
+} from '@bunchline/core/contract/livePositions.ts';
+import { getCaller, getTeamCaller } from '#server/access/httpAccess.ts';
 import type { ServerContext } from '#server/context.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
 
-export function registerLivePositionEndpoints(_server: HttpServer, _context: ServerContext): void {}
+import type { Share } from './queries.ts';
+import { endShare, listTeammates, updateShare } from './service.ts';
+
+function getShare(request: Pick<FastifyRequest, 'caller'>, shareId: string): Share {
+  const { userId, teamId } = getTeamCaller(request);
+  return { shareId, userId, teamId, sessionId: getCaller(request).sessionId };
+}
+
+export function registerLivePositionEndpoints(server: HttpServer, context: ServerContext): void {
+  server.get(
+    '/live-positions',
+    {
+      config: { access: 'rider' },
+      schema: {
+        description: 'The latest position of each teammate who is sharing, without the caller.',
+        response: { 200: liveRiderListSchema },
+      },
+    },
+    async (request) => ({ items: await listTeammates(context, getTeamCaller(request)) }),
+  );
+
+  server.put(
+    '/live-positions/:shareId',
+    {
+      config: { access: 'rider' },
+      schema: {
+        description:
+          "Replaces the caller's position, unless the share has ended. Replies as GET /live-positions.",
+        params: shareParamsSchema,
+        body: shareUpdateSchema,
+        response: { 200: liveRiderListSchema },
+      },
+    },
+    async (request) => {
+      const share = getShare(request, request.params.shareId);
+      return { items: await updateShare(context, share, request.body.position) };
+    },
+  );
+
+  server.delete(
+    '/live-positions/:shareId',
+    {
+      config: { access: 'rider' },
+      schema: {
+        description: "Ends the caller's share and deletes its position.",
+        params: shareParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await endShare(context, getShare(request, request.params.shareId));
+      return reply.status(204).send();
+    },
+  );
+}
