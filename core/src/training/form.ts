@@ -40,6 +40,11 @@ export function stepForm({ ctl, atl }: TrainingLoad, date: string, tss: number):
   };
 }
 
+/** What the day's TSS did to CTL. The starting load from weekly hours is not a change. */
+export function getCtlChange({ tss, ctl }: FormDay): number {
+  return (tss - ctl) / (CTL_TIME_CONSTANT_DAYS - 1);
+}
+
 /** The earliest date whose rides `getFormHistory` reads. */
 export function getFormStartDate(today: string): string {
   return addDaysToDate(today, 1 - HISTORY_DAY_COUNT - WARM_UP_DAY_COUNT);

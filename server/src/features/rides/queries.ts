@@ -9,6 +9,7 @@ import type {
 import type { Database } from '#server/database/database.ts';
 import type { Tables } from '#server/database/tables/index.ts';
 import { NotFoundError } from '#server/errors.ts';
+import { lockUser } from '#server/features/users/queries.ts';
 
 import { resolveDuplicates } from './duplicates.ts';
 import type { PreparedRide } from './prepareRide.ts';
@@ -56,12 +57,7 @@ export function runWithRideLock<Result>(
   changeRides: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', userId)
-      .forNoKeyUpdate()
-      .execute();
+    await lockUser(transaction, userId);
     return changeRides(transaction);
   });
 }

@@ -31,6 +31,16 @@ export async function getUser(database: Database, userId: string): Promise<User>
   };
 }
 
+/** Serializes the transactions that call it for this user. */
+export async function lockUser(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export async function updateUser(
   database: Database,
   userId: string,
