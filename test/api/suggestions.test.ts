@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { createEvent } from '#test/builders/events.ts';
+import { createEvent, setRsvp } from '#test/builders/events.ts';
 import { buildWorkout, publishPlan, saveDraft } from '#test/builders/plans.ts';
 import { saveRide } from '#test/builders/rides.ts';
 import { buildSamples } from '#test/builders/samples.ts';
@@ -145,7 +145,7 @@ describe("the provider's input", () => {
     await createEvent(team.admin, { date: '2027-03-11', kind: 'group_ride' });
     const declined = await createEvent(team.admin, { date: '2027-03-12' });
     await createEvent(team.admin, { date: '2027-03-14', name: 'Hill climb' });
-    await requireSuccess(rider.put(`/events/${declined.id}/rsvp`, { status: 'no' }));
+    await setRsvp(rider, declined.id, 'no');
 
     expect((await getProviderInput()).nextRace).toEqual({ name: 'Hill climb', date: '2027-03-14' });
   });
