@@ -15,6 +15,6 @@ test('a 12 MB GPX is rejected with a size message and creates no route', async (
   await pickRouteFile(phone, buildGpx().padEnd(12 * 1024 * 1024));
 
   expect(await screen.findByText(/^This file is larger than 10 MB/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Import route' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Import route' })).not.toBeOnTheScreen();
   expect((await rider.get('/routes')).body.items).toEqual([]);
 });

@@ -59,7 +59,7 @@ test("the rider's week is read-only", async () => {
 
   await pressButton(/^This week/);
   expect(await screen.findByText(/^Read-only/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Edit|Add workout|Publish/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Edit|Add workout|Publish/ })).not.toBeOnTheScreen();
 });
 
 test("a workout shows its targets in the rider's watts", async () => {

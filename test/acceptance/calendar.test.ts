@@ -47,7 +47,7 @@ async function startNewEvent(name) {
 
 async function saveForm() {
   await pressButton('Save and notify team');
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
 }
 
 async function editOpenEvent(label, text) {
@@ -89,12 +89,14 @@ describe('a rider', () => {
 
   test('is offered no way to add or edit an event', async () => {
     await openServerRace();
-    expect(screen.queryByRole('button', { name: /More options|Add a course/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /More options|Add a course/ }),
+    ).not.toBeOnTheScreen();
 
     await pressButton('Back');
     await pressButton('All events');
     await screen.findByText('Upcoming');
-    expect(screen.queryByRole('button', { name: 'Add event' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Add event' })).not.toBeOnTheScreen();
   });
 
   test('opens a linked event that is older than the loaded ones', async () => {

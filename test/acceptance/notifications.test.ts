@@ -186,7 +186,9 @@ describe('without a gateway', () => {
 
       notifications.permission = 'granted';
       act(() => phone.native.appState.setForeground(true));
-      await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+      await waitFor(() =>
+        expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen(),
+      );
     });
 
     test('mention emails can be turned off', async () => {

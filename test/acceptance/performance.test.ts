@@ -196,7 +196,7 @@ describe('a ride saved offline', () => {
 
     phone.restartApp();
     await pressButton('Done');
-    await waitFor(() => expect(screen.queryByText('Chapeau!')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Chapeau!')).not.toBeOnTheScreen());
     phone.restartApp();
     await screen.findByText('Form today');
 

@@ -48,7 +48,7 @@ test.each([
   await pressButton('Open Settings');
   await act(async () => phone.native.appState.setForeground(true));
 
-  expect(screen.queryByText(title)).toBeNull();
+  expect(screen.queryByText(title)).not.toBeOnTheScreen();
 });
 
 test("battery optimisation has a remedy that opens the system's list", async () => {

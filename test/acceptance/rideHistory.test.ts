@@ -45,7 +45,7 @@ async function renameOpenRide(title) {
   await pressButton('Rename ride');
   await fillField('Ride name', title);
   await pressButton('Save');
-  await waitFor(() => expect(screen.queryByLabelText('Ride name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Ride name')).not.toBeOnTheScreen());
 }
 
 async function deleteOpenRide() {

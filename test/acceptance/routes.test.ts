@@ -126,7 +126,7 @@ test('the search ignores case and accents', async () => {
   await fillField('Search routes', 'cote ');
 
   expect(screen.getByText('Côte de Domancy')).toBeOnTheScreen();
-  expect(screen.queryByText('Lake loop')).toBeNull();
+  expect(screen.queryByText('Lake loop')).not.toBeOnTheScreen();
 });
 
 describe('a route', () => {

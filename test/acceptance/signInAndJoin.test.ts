@@ -45,7 +45,7 @@ describe('after asking for a sign-in code', () => {
   });
 
   test('a new code is offered only after a minute', async () => {
-    expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Send a new code' })).not.toBeOnTheScreen();
 
     phone.clock.advanceTime(60_000);
     await pressButton('Send a new code');

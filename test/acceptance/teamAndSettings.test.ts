@@ -82,8 +82,10 @@ describe('a rider on the team screen', () => {
     await pressButton(/Ada Admin/);
     await screen.findByText('Level and badges');
 
-    expect(screen.queryByRole('button', { name: /Share invite|Remove|Performance/ })).toBeNull();
-    expect(screen.queryByRole('radio')).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Share invite|Remove|Performance/ }),
+    ).not.toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
   });
 
   test("opens a teammate's level and badges", async () => {

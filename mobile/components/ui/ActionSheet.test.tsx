@@ -25,7 +25,7 @@ it('runs the chosen action only after the sheet has left the screen', async () =
 
   expect(onRemove).not.toHaveBeenCalled();
   await waitFor(() => expect(onRemove).toHaveBeenCalledTimes(1));
-  expect(screen.queryByText('Remove', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText('Remove', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 it('runs no action when it is closed', async () => {
