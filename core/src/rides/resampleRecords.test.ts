@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { resampleRecords, sanitizeRecord, sortRecords } from './resampleRecords.ts';
+import { resampleRecords, sortRecords } from './resampleRecords.ts';
 import { getTimerIntervals } from './timerIntervals.ts';
 
 /** With the timer running from the first record to the last. */
@@ -79,7 +79,7 @@ test('the records of one second are joined', () => {
 });
 
 test('0° N, 0° E is a missing position', () => {
-  expect(sanitizeRecord({ t: 0, lat: 0, lon: 0, hr: 140 })).toEqual({ t: 0, hr: 140 });
+  expect(resampleWithoutPause({ t: 0, lat: 0, lon: 0, hr: 140 })).toEqual([{ t: 0, hr: 140 }]);
 });
 
 test('sorting drops the records without a time', () => {

@@ -3,6 +3,7 @@ import type { HttpServer } from '#server/http/httpServer.ts';
 import type { Job } from '#server/jobs/job.ts';
 
 import { registerAccountEndpoints } from './account/endpoints.ts';
+import { accountJobs } from './account/jobs.ts';
 import { registerAuthEndpoints } from './auth/endpoints.ts';
 import { authJobs } from './auth/jobs.ts';
 import { registerChatEndpoints } from './chat/endpoints.ts';
@@ -54,5 +55,6 @@ export const jobs: Job[] = [
   ...rideImportJobs,
   ...stravaJobs,
   ...livePositionJobs,
+  ...accountJobs,
   deleteUnusedRoutesJob,
 ];
