@@ -44,6 +44,14 @@ async function pairSensors() {
   return (readings) => act(async () => send({ timeMs: phone.clock.getTimeMs(), ...readings }));
 }
 
+/** Replies to Home's requests also render texts. */
+async function clearRendersWhenIdle() {
+  const { socket, queryClient } = await phone.getAccount();
+  await waitFor(() => expect([socket.connected, queryClient.isFetching()]).toEqual([true, 0]));
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  Text.mockClear();
+}
+
 test('the six tiles show the live figures and zones', async () => {
   const sendReadings = await pairSensors();
 
@@ -65,7 +73,7 @@ test('a new reading renders only its tile', async () => {
   const sendReadings = await pairSensors();
   const readings = { powerW: 210, hr: 165, cad: 88, speedMs: 10 };
   await sendReadings(readings);
-  Text.mockClear();
+  await clearRendersWhenIdle();
 
   await sendReadings({ ...readings, powerW: 320 });
 
@@ -82,7 +90,7 @@ test('with a route and a workout, a new reading renders only the mean power', as
   const sendReadings = await pairSensors();
   const readings = { powerW: 210, hr: 165, cad: 88, speedMs: 10 };
   await sendReadings(readings);
-  Text.mockClear();
+  await clearRendersWhenIdle();
 
   await sendReadings({ ...readings, powerW: 320 });
 
