@@ -23,6 +23,7 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
     waveform: null,
     widthPx: null,
     heightPx: null,
+    card: null,
     reactions: [],
     createdAt: CREATED_AT,
     editedAt: null,

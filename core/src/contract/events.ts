@@ -69,6 +69,10 @@ export function findRsvpStatus({ rsvps }: TeamEvent, userId: string): RsvpStatus
   return rsvps.find((rsvp) => rsvp.userId === userId)?.status;
 }
 
+export function listAttendeeIds({ rsvps }: TeamEvent): string[] {
+  return rsvps.filter(({ status }) => status === 'going').map(({ userId }) => userId);
+}
+
 /** Returns the fields of `current` whose values differ from those of `previous`. */
 export function getEventChanges(previous: EventFields, current: EventFields): EventChanges {
   const fieldNames = eventFieldsSchema.keyof().options;

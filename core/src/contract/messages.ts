@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createListSchema, createTextSchema, idSchema, instantSchema } from './common.ts';
+import { messageCardSchema } from './messageCards.ts';
 import { MAX_MEMBER_COUNT } from './teams.ts';
 
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -15,7 +16,7 @@ const MAX_EMOJI_LENGTH = 16;
 
 export const sequenceNumberSchema = z.int32().min(0);
 
-const messageKindSchema = z.enum(['text', 'voice', 'image']);
+const messageKindSchema = z.enum(['text', 'voice', 'image', 'event', 'ride', 'route']);
 export type MessageKind = z.infer<typeof messageKindSchema>;
 
 const reactionSchema = z.object({ userId: idSchema, emoji: z.string() });
@@ -29,7 +30,7 @@ const quoteSchema = z.object({
   sequenceNumber: sequenceNumberSchema,
   senderId: idSchema,
   kind: messageKindSchema,
-  body: z.string(),
+  body: z.string().describe('The text or caption, otherwise the title of the card'),
   deleted: z.boolean(),
 });
 export type Quote = z.infer<typeof quoteSchema>;
@@ -55,10 +56,13 @@ export const messageSchema = z.object({
   waveform: z.array(z.int()).nullable(),
   widthPx: z.int().nullable(),
   heightPx: z.int().nullable(),
+  card: messageCardSchema.nullable().describe('Set when kind is event, ride or route'),
   reactions: z.array(reactionSchema).describe('One per user, oldest first'),
   createdAt: instantSchema,
   editedAt: instantSchema.nullable(),
-  deleted: z.boolean().describe('A deleted message has no body, mention, quote, media or reaction'),
+  deleted: z
+    .boolean()
+    .describe('A deleted message has no body, mention, quote, media, card or reaction'),
 });
 export type Message = z.infer<typeof messageSchema>;
 
@@ -73,11 +77,13 @@ export const sendMessageRequestSchema = z
   .object({
     clientId: idSchema,
     chatId: idSchema,
-    kind: messageKindSchema,
+    kind: messageKindSchema.exclude(['event']),
     body: bodySchema.default(''),
     mentions: mentionsSchema,
     replyToId: idSchema.nullish(),
     mediaId: idSchema.nullish(),
+    /** One of the sender's rides or of the team's routes, from which the server builds the card. */
+    cardId: idSchema.nullish(),
     /** Loudness of a voice message over time, in percent. */
     waveform: z.array(z.int().min(0).max(100)).max(MAX_WAVEFORM_LENGTH).nullish(),
   })
@@ -85,9 +91,13 @@ export const sendMessageRequestSchema = z
     path: ['body'],
     message: 'Required when kind is text',
   })
-  .refine(({ kind, mediaId }) => (kind === 'text') === !mediaId, {
+  .refine(({ kind, mediaId }) => (kind === 'voice' || kind === 'image') === Boolean(mediaId), {
     path: ['mediaId'],
     message: 'Required when kind is voice or image, and not allowed otherwise',
+  })
+  .refine(({ kind, cardId }) => (kind === 'ride' || kind === 'route') === Boolean(cardId), {
+    path: ['cardId'],
+    message: 'Required when kind is ride or route, and not allowed otherwise',
   });
 export type SendMessageRequest = z.infer<typeof sendMessageRequestSchema>;
 

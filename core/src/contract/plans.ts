@@ -120,6 +120,7 @@ const daySummarySchema = z.object({
   status: z.enum(['rest', 'unplanned', 'planned', 'completed', 'partial', 'missed']),
   plannedDurationS: z.int(),
   plannedTss: z.number(),
+  isHard: z.boolean().describe('Whether the workouts are too hard for the day before a race'),
   riddenDurationS: z.int(),
   riddenTss: z.number(),
 });

@@ -1,4 +1,10 @@
-import type { DaySummary, RiderWeek, ScheduledWorkout, WeekRide } from '#core/contract/plans.ts';
+import type {
+  DaySummary,
+  RiderWeek,
+  ScheduledWorkout,
+  Segment,
+  WeekRide,
+} from '#core/contract/plans.ts';
 import { addDaysToDate, DAYS_PER_WEEK } from '#core/localDate.ts';
 import { getSum } from '#core/statistics.ts';
 import { getPlannedTss, getWorkoutDurationS } from '#core/workouts/totals.ts';
@@ -7,6 +13,12 @@ import { listAllRides } from './riderWeek.ts';
 
 /** A matched ride below this share of the planned duration completes its workout only in part. */
 const MIN_COMPLETED_PCT = 80;
+
+/** A day is hard if it reaches either limit. Race openers and a few sprints stay below both. */
+const HARD_DAY_MIN_TSS = 100;
+const HARD_DAY_MIN_EFFORT_S = 10 * 60;
+/** The lower bound of sweet spot. */
+const EFFORT_MIN_PCT_FTP = 88;
 
 /** A day takes the first of these that one of its workouts has. */
 const WORKOUT_STATUSES = ['missed', 'planned', 'partial', 'completed'] as const;
@@ -44,15 +56,23 @@ export function listWeekDays({ weekStart, workouts, unmatchedRides }: RiderWeek)
   }));
 }
 
+function isHardDay(segments: Segment[], plannedTss: number): boolean {
+  const efforts = segments.filter(({ targetPctFtp }) => targetPctFtp >= EFFORT_MIN_PCT_FTP);
+  return plannedTss >= HARD_DAY_MIN_TSS || getWorkoutDurationS(efforts) >= HARD_DAY_MIN_EFFORT_S;
+}
+
 function summarizeDay({ date, workouts, unmatchedRides }: WeekDay, today: string): DaySummary {
   const statuses = workouts.map((workout) => getWorkoutStatus(workout, today));
   const rides = listAllRides({ workouts, unmatchedRides });
   const statusWithoutWorkout = rides.length > 0 ? 'unplanned' : 'rest';
+  const plannedTss = getSum(workouts.map((workout) => getPlannedTss(workout.segments)));
+  const segments = workouts.flatMap((workout) => workout.segments);
   return {
     date,
     status: WORKOUT_STATUSES.find((status) => statuses.includes(status)) ?? statusWithoutWorkout,
-    plannedDurationS: getSum(workouts.map(({ segments }) => getWorkoutDurationS(segments))),
-    plannedTss: getSum(workouts.map(({ segments }) => getPlannedTss(segments))),
+    plannedDurationS: getWorkoutDurationS(segments),
+    plannedTss,
+    isHard: isHardDay(segments, plannedTss),
     riddenDurationS: getSum(rides.map(({ durationS }) => durationS)),
     riddenTss: getSum(rides.map(({ tss }) => tss ?? 0)),
   };
@@ -63,7 +83,7 @@ export function summarizeDays(week: RiderWeek, today: string): DaySummary[] {
   return listWeekDays(week).map((weekDay) => summarizeDay(weekDay, today));
 }
 
-export function getWeekTotals(days: DaySummary[]): Omit<DaySummary, 'date' | 'status'> {
+export function getWeekTotals(days: DaySummary[]): Omit<DaySummary, 'date' | 'status' | 'isHard'> {
   return {
     plannedDurationS: getSum(days.map((day) => day.plannedDurationS)),
     plannedTss: getSum(days.map((day) => day.plannedTss)),

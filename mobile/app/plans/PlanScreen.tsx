@@ -20,6 +20,7 @@ import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
 import { WorkoutExportSheet } from '#mobile/components/workoutExport/WorkoutExportSheet.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useAgenda } from '#mobile/lib/hooks/useEvents.ts';
 import { useIsCoach } from '#mobile/lib/hooks/useIsCoach.ts';
 import { useRiderWeek } from '#mobile/lib/hooks/usePlans.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
@@ -31,22 +32,28 @@ function WeekContent({ week }: { week: RiderWeek }): ReactNode {
   const navigation = useNavigation();
   const today = useTodayDate();
   const isCoach = useIsCoach();
-  if (!week.isPublished) {
+  const agenda = useAgenda(useAccount().userId, summarizeDays(week, today));
+  if (!week.isPublished && agenda.every(({ events }) => events.length === 0)) {
     return (
       <EmptyState icon="clipboard-outline" title={t('noPlan')} message={t('home.noPlanMessage')} />
     );
   }
   return (
     <>
-      <WeekProgressCard days={summarizeDays(week, today)} />
+      {week.isPublished ? (
+        <WeekProgressCard days={agenda} />
+      ) : (
+        <Notice tone="neutral" icon="clipboard-outline" message={t('noPlan')} />
+      )}
       <WeekDayList
         week={week}
+        agenda={agenda}
         getStatus={(workout) => getWorkoutStatus(workout, today)}
         onPressWorkout={({ id }) =>
           navigation.navigate('Workout', { weekStart: week.weekStart, workoutId: id })
         }
       />
-      {!isCoach && (
+      {week.isPublished && !isCoach && (
         <Notice tone="neutral" icon="lock-closed-outline" message={t('rider.readOnly')} />
       )}
     </>

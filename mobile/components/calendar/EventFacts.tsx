@@ -25,39 +25,41 @@ function FactRow({ icon, text }: { icon: IconName; text: string }): ReactNode {
   );
 }
 
-/** An event's kind, countdown, name, start, location and notes. */
+/** An event's kind, countdown, name, start and location. */
 export function EventFacts({ event }: { event: TeamEvent }): ReactNode {
   const { t } = useTranslation('calendar');
   const { formatDate } = useFormatters();
   const { countdownLabel, startTimeLabel } = useEventLabels(event);
 
   return (
-    <>
-      <View style={styles.facts}>
-        <View style={styles.pills}>
-          <StatusPill {...KIND_STYLES[event.kind]} label={t(`kinds.${event.kind}`)} />
-          <StatusPill label={countdownLabel ?? t('periods.past')} />
-        </View>
-        <Text role="heading" variant="title">
-          {event.name}
-        </Text>
-        <FactRow icon="calendar-outline" text={formatDate(event.date, 'full')} />
-        {startTimeLabel !== null && (
-          <FactRow icon="time-outline" text={t('detail.start', { time: startTimeLabel })} />
-        )}
-        {event.location !== '' && <FactRow icon="location-outline" text={event.location} />}
+    <View style={styles.facts}>
+      <View style={styles.pills}>
+        <StatusPill {...KIND_STYLES[event.kind]} label={t(`kinds.${event.kind}`)} />
+        <StatusPill label={countdownLabel ?? t('periods.past')} />
       </View>
-      {event.notes !== '' && (
-        <Card style={styles.notes}>
-          <Text role="heading" variant="overline" color="onSurfaceTertiary">
-            {t('detail.notes')}
-          </Text>
-          <Text selectable>
-            <LinkedText text={event.notes} />
-          </Text>
-        </Card>
+      <Text role="heading" variant="title">
+        {event.name}
+      </Text>
+      <FactRow icon="calendar-outline" text={formatDate(event.date, 'full')} />
+      {startTimeLabel !== null && (
+        <FactRow icon="time-outline" text={t('detail.start', { time: startTimeLabel })} />
       )}
-    </>
+      {event.location !== '' && <FactRow icon="location-outline" text={event.location} />}
+    </View>
+  );
+}
+
+export function EventNotes({ notes }: { notes: string }): ReactNode {
+  const { t } = useTranslation('calendar');
+  return (
+    <Card style={styles.notes}>
+      <Text role="heading" variant="overline" color="onSurfaceTertiary">
+        {t('detail.notes')}
+      </Text>
+      <Text selectable>
+        <LinkedText text={notes} />
+      </Text>
+    </Card>
   );
 }
 

@@ -5,6 +5,7 @@ import type { TeamEvent } from '@bunchline/core/contract/events.ts';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 
+import { RsvpPill } from './RsvpPill.tsx';
 import { joinLabels, useEventLabels } from './useEventLabels.ts';
 
 interface EventSummaryProps {
@@ -15,7 +16,7 @@ interface EventSummaryProps {
 
 /** The text of an event's card. */
 export function EventSummary({ event, caption }: EventSummaryProps): ReactNode {
-  const { startTimeLabel, courseLabel } = useEventLabels(event);
+  const { dayCount, startTimeLabel, courseLabel } = useEventLabels(event);
   return (
     <View style={styles.summary}>
       <Text variant="overline" color="onSurfaceTertiary">
@@ -34,8 +35,12 @@ export function EventSummary({ event, caption }: EventSummaryProps): ReactNode {
           {courseLabel}
         </Text>
       )}
+      {dayCount >= 0 && <RsvpPill event={event} style={styles.answer} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ summary: { flex: 1, gap: SPACING.xxs } });
+const styles = StyleSheet.create({
+  summary: { flex: 1, gap: SPACING.xxs },
+  answer: { marginTop: SPACING.xs },
+});

@@ -17,7 +17,9 @@ import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
+import { findNextRace } from './calendarRows.ts';
 import { EventSummary } from './EventSummary.tsx';
+import { HomeEventCard } from './HomeEventCard.tsx';
 import { useCanEditEvents } from './useCanEditEvents.ts';
 import { useEventLabels } from './useEventLabels.ts';
 
@@ -26,16 +28,12 @@ const COUNTDOWN_SIZE = 84;
 function RaceCountdown({ race }: { race: TeamEvent }): ReactNode {
   const { t } = useTranslation('calendar', { keyPrefix: 'nextRace' });
   const styles = useStyles();
-  const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { dayCount } = useEventLabels(race);
   const isToday = dayCount === 0;
 
   return (
-    <Card
-      style={styles.row}
-      onPress={() => navigation.navigate('EventDetail', { eventId: race.id })}
-    >
+    <HomeEventCard event={race}>
       <View style={styles.countdown}>
         {isToday ? (
           <Icon name="flag" size="xl" color="onPrimary" style={styles.flag} />
@@ -49,7 +47,7 @@ function RaceCountdown({ race }: { race: TeamEvent }): ReactNode {
         </Text>
       </View>
       <EventSummary event={race} caption={formatDate(race.date, 'weekdayDayMonth')} />
-    </Card>
+    </HomeEventCard>
   );
 }
 
@@ -75,7 +73,7 @@ export function NextRaceCard(): ReactNode {
   const navigation = useNavigation();
   const today = useTodayDate();
   const { events, query } = useEventList();
-  const race = events.find(({ kind, date }) => kind === 'race' && date >= today);
+  const race = findNextRace(events, today);
 
   return (
     <View style={styles.section}>
@@ -94,7 +92,6 @@ export function NextRaceCard(): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   section: { gap: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   countdown: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -33,3 +33,8 @@ export function createCalendarRows(
   }
   return rows;
 }
+
+/** `events` must be sorted earliest first. */
+export function findNextRace(events: LocalEvent[], today: string): LocalEvent | undefined {
+  return events.find(({ kind, date }) => kind === 'race' && date >= today);
+}

@@ -20,7 +20,11 @@ export function joinLabels(...labels: (string | null)[]): string {
   return labels.filter(Boolean).join(' · ');
 }
 
-export function useEventLabels({ date, startTime, route }: TeamEvent): EventLabels {
+export function useEventLabels({
+  date,
+  startTime,
+  route,
+}: Pick<TeamEvent, 'date' | 'startTime' | 'route'>): EventLabels {
   const { t } = useTranslation('calendar');
   const { formatDistance, formatElevation, formatTime } = useFormatters();
   const dayCount = countDaysBetween(useTodayDate(), date);

@@ -3,6 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createRideCard } from '@bunchline/core/contract/messageCards.ts';
+import { ShareCardSheet } from '#mobile/components/chat/cards/ShareCardSheet.tsx';
 import { ActionSheet } from '#mobile/components/ui/ActionSheet.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
@@ -15,7 +17,7 @@ import { useRideLabels } from './useRideLabels.ts';
 
 /** The header button of a saved ride, and its actions. */
 export function RideMenu({ ride }: { ride: LocalRide }): ReactNode {
-  const { t } = useTranslation(['rides', 'common']);
+  const { t } = useTranslation(['rides', 'chat', 'common']);
   const navigation = useNavigation();
   const { rides, files } = useAccount();
   const { showToast } = useToast();
@@ -23,6 +25,8 @@ export function RideMenu({ ride }: { ride: LocalRide }): ReactNode {
   const showError = useErrorToast();
   const { defaultTitle } = useRideLabels(ride);
   const [isOpen, setIsOpen] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
+  const isSynced = ride.syncState === 'synced';
 
   const exporting = useMutation({
     mutationFn: () =>
@@ -37,7 +41,7 @@ export function RideMenu({ ride }: { ride: LocalRide }): ReactNode {
     if (ride.outline.length === 0) {
       return t('detail.exportNeedsTrack');
     }
-    return ride.syncState === 'synced' ? undefined : t('detail.exportNeedsSync');
+    return isSynced ? undefined : t('detail.exportNeedsSync');
   }
 
   function confirmDeletion(): void {
@@ -68,6 +72,13 @@ export function RideMenu({ ride }: { ride: LocalRide }): ReactNode {
         onClose={() => setIsOpen(false)}
         actions={[
           {
+            label: t('chat:share.title'),
+            icon: 'chatbubble-outline',
+            description: isSynced ? undefined : t('detail.exportNeedsSync'),
+            isDisabled: !isSynced,
+            onPress: () => setIsSharing(true),
+          },
+          {
             label: t('detail.exportGpx'),
             icon: 'share-outline',
             description: getExportUnavailableReason(),
@@ -81,6 +92,11 @@ export function RideMenu({ ride }: { ride: LocalRide }): ReactNode {
             onPress: confirmDeletion,
           },
         ]}
+      />
+      <ShareCardSheet
+        card={createRideCard(ride)}
+        isVisible={isSharing}
+        onClose={() => setIsSharing(false)}
       />
     </>
   );

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createRouteCard } from '@bunchline/core/contract/messageCards.ts';
 import type { RouteSummary } from '@bunchline/core/contract/routes.ts';
+import { ShareCardSheet } from '#mobile/components/chat/cards/ShareCardSheet.tsx';
 import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
@@ -10,12 +12,19 @@ import { StravaRouteSheet } from './StravaRouteSheet.tsx';
 import { useGpxExport } from './useGpxExport.ts';
 
 export function RouteExports({ route }: { route: RouteSummary }): ReactNode {
-  const { t } = useTranslation('routes');
+  const { t } = useTranslation(['routes', 'chat']);
   const exporting = useGpxExport(route, useErrorToast());
   const [isStravaSheetOpen, setIsStravaSheetOpen] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
   return (
     <>
       <ListGroup>
+        <ListRow
+          icon="chatbubble-outline"
+          title={t('chat:share.title')}
+          subtitle={t('chat:share.hints.route')}
+          onPress={() => setIsSharing(true)}
+        />
         <ListRow
           icon="share-outline"
           title={t('detail.exportGpx')}
@@ -30,6 +39,11 @@ export function RouteExports({ route }: { route: RouteSummary }): ReactNode {
           onPress={() => setIsStravaSheetOpen(true)}
         />
       </ListGroup>
+      <ShareCardSheet
+        card={createRouteCard(route)}
+        isVisible={isSharing}
+        onClose={() => setIsSharing(false)}
+      />
       <StravaRouteSheet
         route={route}
         isVisible={isStravaSheetOpen}

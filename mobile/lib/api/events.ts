@@ -4,6 +4,7 @@ import {
   type EventChanges,
   type EventFields,
   type EventPage,
+  type RsvpStatus,
   type TeamEvent,
 } from '@bunchline/core/contract/events.ts';
 
@@ -35,4 +36,11 @@ export function updateEvent(
 
 export function deleteEvent(api: ApiClient, eventId: string): Promise<void> {
   return api.sendRequest(`/events/${eventId}`, { method: 'DELETE' });
+}
+
+export function setRsvp(api: ApiClient, eventId: string, status: RsvpStatus): Promise<TeamEvent> {
+  return api.requestJson(`/events/${eventId}/rsvp`, eventSchema, {
+    method: 'PUT',
+    data: { status },
+  });
 }

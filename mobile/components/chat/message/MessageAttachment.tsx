@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { CardContent } from '#mobile/components/chat/cards/CardContent.tsx';
 import { ImageContent } from '#mobile/components/media/ImageContent.tsx';
 import { VoiceContent } from '#mobile/components/media/VoiceContent.tsx';
 
 import type { MessageContentProps } from './MessageText.tsx';
 
-/** The recording or photo of a message, if it has one. */
+/** The recording, photo or card of a message, if it has one. */
 export function MessageAttachment({ message, isOwn, onLongPress }: MessageContentProps): ReactNode {
-  const { kind, mediaPath, durationS, waveform, widthPx, heightPx } = message;
+  const { kind, card, mediaPath, durationS, waveform, widthPx, heightPx } = message;
+  if (card) {
+    return <CardContent card={card} onLongPress={onLongPress} />;
+  }
   if (mediaPath === null) {
     return null;
   }

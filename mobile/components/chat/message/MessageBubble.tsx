@@ -33,7 +33,7 @@ export function MessageBubble({
   const { t } = useTranslation('chat');
   const theme = useTheme();
   const styles = useStyles();
-  const { quote } = message;
+  const { quote, card } = message;
   const isOwn = status !== undefined;
   const contentProps = { message, isOwn, onLongPress: onOpenActions };
   const bubbleStyle = isOwn
@@ -71,7 +71,11 @@ export function MessageBubble({
       feedback="fade"
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={onOpenActions}
-      style={[bubbleStyle, message.kind === 'image' && styles.photoBubble]}
+      style={[
+        bubbleStyle,
+        (message.kind === 'image' || card) && styles.fixedWidth,
+        card && message.body === '' && styles.timestampSpace,
+      ]}
     >
       {senderLabel}
       {quote && (
@@ -118,7 +122,8 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
   senderAboveText: { marginBottom: -SPACING.sm },
   quote: { margin: SPACING.xs, marginBottom: SPACING.xxs },
   quoteBelowSender: { marginTop: 0 },
-  // A long caption wraps at the photo's width.
-  photoBubble: { width: MAX_PHOTO_WIDTH + 2 * SPACING.xs },
+  // A long caption wraps at the width of the photo or card.
+  fixedWidth: { width: MAX_PHOTO_WIDTH + 2 * SPACING.xs },
+  timestampSpace: { paddingBottom: SPACING.xl + SPACING.xs },
   text: TEXT_PADDING,
 }));

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { EditablePlan, ScheduledWorkout, Workout } from '@bunchline/core/contract/plans.ts';
 import {
   getWorkoutStatus,
+  summarizeDays,
   type WeekDay,
   type WorkoutStatus,
 } from '@bunchline/core/plans/completion.ts';
@@ -14,6 +15,7 @@ import { replaceWeekWorkouts } from '@bunchline/core/plans/riderWeek.ts';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { useSaveDraft } from '#mobile/lib/hooks/useCoaching.ts';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
+import { useAgenda } from '#mobile/lib/hooks/useEvents.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 
 import { PlanTotalsCard } from './PlanTotalsCard.tsx';
@@ -32,6 +34,7 @@ export function PlanEditor({ plan }: { plan: EditablePlan }): ReactNode {
   const [selectedWorkoutId, setSelectedWorkoutId] = useState<string>();
   const workouts = getLatestWorkouts(plan);
   const week = replaceWeekWorkouts(plan.week, workouts);
+  const agenda = useAgenda(plan.riderId, summarizeDays(week, plan.form.date));
 
   function getStatus(workout: ScheduledWorkout): WorkoutStatus {
     // The rider cannot have missed a workout that they have not seen.
@@ -48,6 +51,8 @@ export function PlanEditor({ plan }: { plan: EditablePlan }): ReactNode {
       <PlanTotalsCard plan={plan} week={week} />
       <WeekDayList
         week={week}
+        agenda={agenda}
+        showsConflicts
         getStatus={getStatus}
         onPressWorkout={({ id }) => setSelectedWorkoutId(id)}
         renderDayAction={(weekDay) => (

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GridRow } from '@bunchline/core/contract/plans.ts';
+import { createAgenda, listAttendedEvents } from '@bunchline/core/plans/agenda.ts';
 import { getSum } from '@bunchline/core/statistics.ts';
 import { Notice } from '#mobile/components/ui/Notice.tsx';
 import { StatusPill } from '#mobile/components/ui/StatusPill.tsx';
 import { GUTTER, SPACING } from '#mobile/constants/tokens.ts';
 import { useChangePlans } from '#mobile/lib/hooks/useCoaching.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
+import { useEventList } from '#mobile/lib/hooks/useEvents.ts';
+import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
 import { formatRiderNames } from './formatRiderNames.ts';
 import { UnsentChangeNotices } from '../UnsentChangeNotices.tsx';
@@ -53,6 +56,11 @@ function DraftsNotice({ weekStart, rows }: GridSummaryProps): ReactNode {
 /** The team's totals for the week, and whatever has not reached the riders yet. */
 export function GridSummary({ weekStart, rows }: GridSummaryProps): ReactNode {
   const { t } = useTranslation('plans', { keyPrefix: 'grid' });
+  const { events } = useEventList();
+  const today = useTodayDate();
+  const conflictCount = rows
+    .flatMap(({ riderId, days }) => createAgenda(days, listAttendedEvents(events, riderId), today))
+    .filter((day) => day.conflictingRace).length;
   const publishedCount = rows.filter(({ isPublished }) => isPublished).length;
   const missedCount = getSum(rows.map((row) => row.missedCount));
   const fatiguedCount = rows.filter(({ hasHighFatigue }) => hasHighFatigue).length;
@@ -66,6 +74,9 @@ export function GridSummary({ weekStart, rows }: GridSummaryProps): ReactNode {
         {missedCount > 0 && <StatusPill tone="error" label={t('missedCount', { missedCount })} />}
         {fatiguedCount > 0 && (
           <StatusPill tone="error" label={t('fatiguedCount', { fatiguedCount })} />
+        )}
+        {conflictCount > 0 && (
+          <StatusPill tone="warning" label={t('conflictCount', { count: conflictCount })} />
         )}
       </View>
       <UnsentChangeNotices />

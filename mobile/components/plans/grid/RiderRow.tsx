@@ -11,12 +11,14 @@ import { Text } from '#mobile/components/ui/Text.tsx';
 import { Touchable } from '#mobile/components/ui/Touchable.tsx';
 import { GUTTER, MAX_FONT_SCALE, RADII, SIZES, SPACING } from '#mobile/constants/tokens.ts';
 import { useOpenDirectChat } from '#mobile/lib/hooks/useChats.ts';
+import { useAgenda } from '#mobile/lib/hooks/useEvents.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 
 import { usePlanLabels } from '../usePlanLabels.ts';
 import { DayCells, useDaysDescription } from '../week/DayCells.tsx';
+import { RaceConflictWarning } from '../week/RaceConflictWarning.tsx';
 
 const FORM_BUTTON_WIDTH = 56;
 
@@ -54,7 +56,8 @@ export function RiderRow({ row, weekStart }: { row: GridRow; weekStart: string }
   const styles = useStyles();
   const openDirectChat = useOpenDirectChat();
   const { formatHours } = usePlanLabels();
-  const { riderId, status, missedCount, days } = row;
+  const { riderId, status, missedCount } = row;
+  const days = useAgenda(riderId, row.days);
   const isOwnRow = riderId === useMembership().userId;
   const daysDescription = useDaysDescription(days);
 
@@ -69,12 +72,16 @@ export function RiderRow({ row, weekStart }: { row: GridRow; weekStart: string }
   ]
     .filter(Boolean)
     .join(' · ');
+  const conflictingRaces = days.flatMap((day) => day.conflictingRace ?? []);
+  const warnings = conflictingRaces.map((race) => t('raceConflict', { name: race.name }));
 
   // The buttons lie over the row instead of inside it, where a screen reader would not reach them.
   return (
     <View>
       <Touchable
-        aria-label={[t('grid.editPlan', { name }), summary, daysDescription].join('. ')}
+        aria-label={[t('grid.editPlan', { name }), summary, ...warnings, daysDescription].join(
+          '. ',
+        )}
         feedback="highlight"
         onPress={() => navigation.navigate('PlanEditor', { riderId, weekStart })}
         style={styles.row}
@@ -87,7 +94,10 @@ export function RiderRow({ row, weekStart }: { row: GridRow; weekStart: string }
             {summary}
           </Text>
         </View>
-        <DayCells days={days} />
+        <DayCells days={days} showsConflicts />
+        {conflictingRaces.map((race) => (
+          <RaceConflictWarning key={race.id} race={race} />
+        ))}
       </Touchable>
       <View style={styles.buttons}>
         {!isOwnRow && (

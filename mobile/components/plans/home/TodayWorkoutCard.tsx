@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ScheduledWorkout } from '@bunchline/core/contract/plans.ts';
 import { getWeekStart } from '@bunchline/core/localDate.ts';
+import { listAttendedEvents } from '@bunchline/core/plans/agenda.ts';
 import { getWorkoutStatus } from '@bunchline/core/plans/completion.ts';
+import { KIND_STYLES } from '#mobile/components/calendar/kindStyles.ts';
 import { IconAvatar } from '#mobile/components/ui/Avatar.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
@@ -14,6 +16,8 @@ import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { Touchable } from '#mobile/components/ui/Touchable.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
+import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useEventList } from '#mobile/lib/hooks/useEvents.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useCurrentWeek } from '#mobile/lib/hooks/usePlans.ts';
 import { usePrepareRide } from '#mobile/lib/hooks/usePrepareRide.ts';
@@ -87,6 +91,8 @@ export function TodayWorkoutCard(): ReactNode {
   const { t } = useTranslation('plans');
   const { formatDate } = useFormatters();
   const today = useTodayDate();
+  const { userId } = useAccount();
+  const { events } = useEventList();
   const query = useCurrentWeek();
   if (!query.data) {
     return (
@@ -105,6 +111,16 @@ export function TodayWorkoutCard(): ReactNode {
   const todaysWorkouts = workouts.filter(({ date }) => date === today);
   if (todaysWorkouts.length > 0) {
     return todaysWorkouts.map((workout) => <WorkoutCard key={workout.id} workout={workout} />);
+  }
+  const event = listAttendedEvents(events, userId).find(({ date }) => date === today);
+  if (event) {
+    return (
+      <MessageCard
+        icon={KIND_STYLES[event.kind].icon}
+        title={t('home.noWorkout')}
+        message={t('home.eventMessage', { name: event.name })}
+      />
+    );
   }
   const nextWorkout = workouts.find(({ date, ride }) => date > today && !ride);
   const message = nextWorkout

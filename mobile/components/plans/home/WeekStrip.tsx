@@ -8,24 +8,34 @@ import { getWeekTotals, summarizeDays } from '@bunchline/core/plans/completion.t
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { Icon } from '#mobile/components/ui/Icon.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
+import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useAgenda } from '#mobile/lib/hooks/useEvents.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useCurrentWeek } from '#mobile/lib/hooks/usePlans.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
 import { DayCells, useDaysDescription, WeekdayLabels } from '../week/DayCells.tsx';
 
-function PublishedWeekCard({ week }: { week: RiderWeek }): ReactNode {
+function WeekCard({ week }: { week: RiderWeek }): ReactNode {
   const { t } = useTranslation('plans');
   const navigation = useNavigation();
   const { formatDuration } = useFormatters();
-  const days = summarizeDays(week, useTodayDate());
+  const { userId } = useAccount();
+  const days = useAgenda(userId, summarizeDays(week, useTodayDate()));
   const daysDescription = useDaysDescription(days);
+  const eventCount = days.flatMap((day) => day.events).length;
+  if (!week.isPublished && eventCount === 0) {
+    return null;
+  }
+
   const { riddenDurationS, plannedDurationS } = getWeekTotals(days);
   const title = t('week.names.current');
-  const progress = t('home.progress', {
-    ridden: formatDuration(riddenDurationS),
-    planned: formatDuration(plannedDurationS),
-  });
+  const progress = week.isPublished
+    ? t('home.progress', {
+        ridden: formatDuration(riddenDurationS),
+        planned: formatDuration(plannedDurationS),
+      })
+    : t('home.eventCount', { count: eventCount });
   return (
     <Card
       accessibilityLabel={[title, progress, daysDescription].join('. ')}
@@ -46,10 +56,10 @@ function PublishedWeekCard({ week }: { week: RiderWeek }): ReactNode {
   );
 }
 
-/** Home's overview of the published week. It renders nothing without one. */
+/** Home's overview of the week. It renders nothing without a published plan or an event. */
 export function WeekStrip(): ReactNode {
   const week = useCurrentWeek().data;
-  return week?.isPublished && <PublishedWeekCard week={week} />;
+  return week && <WeekCard week={week} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,10 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { DaySummary } from '@bunchline/core/contract/plans.ts';
+import type { EventKind } from '@bunchline/core/contract/events.ts';
+import type { AgendaDay } from '@bunchline/core/plans/agenda.ts';
 import { listWeekDates } from '@bunchline/core/plans/completion.ts';
-import { Icon } from '#mobile/components/ui/Icon.tsx';
+import { KIND_STYLES } from '#mobile/components/calendar/kindStyles.ts';
+import { Icon, type IconName } from '#mobile/components/ui/Icon.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
+import type { Tone } from '#mobile/constants/theme.ts';
 import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from '#mobile/constants/tokens.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
@@ -21,6 +24,8 @@ const COMPACT_TEXT_PROPS = {
   adjustsFontSizeToFit: true,
   maxFontSizeMultiplier: MAX_FONT_SCALE.compact,
 } as const;
+
+const CONFLICT_APPEARANCE = { tone: 'warning', icon: 'warning' } as const;
 
 /** The column headings of `DayCells`. */
 export function WeekdayLabels({ weekStart }: { weekStart: string }): ReactNode {
@@ -43,49 +48,90 @@ export function WeekdayLabels({ weekStart }: { weekStart: string }): ReactNode {
   );
 }
 
-function DayCell({ day }: { day: DaySummary }): ReactNode {
-  const { formatHours } = usePlanLabels();
-  const { tone, icon } = STATUS_APPEARANCE[day.status];
+function FilledCell({ tone, icon, text }: { tone: Tone; icon: IconName; text: string }): ReactNode {
   const { container, content } = useTheme().tones[tone];
-  if (day.status === 'rest') {
-    return (
-      <View style={styles.cell}>
-        <Icon name={icon} size="xs" color="fieldOutline" />
-      </View>
-    );
-  }
-  const isOutstanding = day.status === 'planned' || day.status === 'missed';
   return (
     <View style={[styles.cell, { backgroundColor: container }]}>
       <Icon name={icon} size="xs" style={{ color: content }} />
       <Text {...COMPACT_TEXT_PROPS} style={{ color: content }}>
-        {formatHours(isOutstanding ? day.plannedDurationS : day.riddenDurationS)}
+        {text}
       </Text>
     </View>
   );
 }
 
-/** What `DayCells` shows, as text for screen readers. */
-export function useDaysDescription(days: DaySummary[]): string {
-  const { t } = useTranslation('plans');
-  const { formatDate, formatDuration } = useFormatters();
-  const descriptions = days.map(({ date, status, plannedDurationS, riddenDurationS }) =>
-    t(status === 'rest' ? 'daySummary' : 'daySummaryWithTimes', {
-      day: formatDate(date, 'weekday'),
-      status: t(`statuses.${status}`),
-      ridden: formatDuration(riddenDurationS),
-      planned: formatDuration(plannedDurationS),
-    }),
+function EventBadge({ kind }: { kind: EventKind }): ReactNode {
+  const { icon, tone } = KIND_STYLES[kind];
+  const { content } = useTheme().tones[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: content }]}>
+      <Icon name={icon} size="xs" color="onPrimary" />
+    </View>
   );
-  return descriptions.join('. ');
 }
 
-/** Each day's status, with its ridden time or, until then, its planned time. */
-export function DayCells({ days }: { days: DaySummary[] }): ReactNode {
+function DayCell({ day, hasConflict }: { day: AgendaDay; hasConflict: boolean }): ReactNode {
+  const { t } = useTranslation('plans');
+  const { formatHours } = usePlanLabels();
+  const event = day.events.find(({ kind }) => kind === 'race') ?? day.events[0];
+  if (day.status === 'rest') {
+    return event ? (
+      <FilledCell {...KIND_STYLES[event.kind]} text={t(`eventCells.${event.kind}`)} />
+    ) : (
+      <View style={styles.cell}>
+        <Icon name={STATUS_APPEARANCE.rest.icon} size="xs" color="fieldOutline" />
+      </View>
+    );
+  }
+  const isOutstanding = day.status === 'planned' || day.status === 'missed';
+  return (
+    <>
+      <FilledCell
+        {...(hasConflict ? CONFLICT_APPEARANCE : STATUS_APPEARANCE[day.status])}
+        text={formatHours(isOutstanding ? day.plannedDurationS : day.riddenDurationS)}
+      />
+      {event && <EventBadge kind={event.kind} />}
+    </>
+  );
+}
+
+/** What `DayCells` shows, as text for screen readers. */
+export function useDaysDescription(days: AgendaDay[]): string {
+  const { t } = useTranslation('plans');
+  const { formatDate, formatDuration } = useFormatters();
+
+  function describeDay({ date, status, events, ...durations }: AgendaDay): string[] {
+    const day = formatDate(date, 'weekday');
+    const eventDescriptions = events.map(({ name }) => t('dayEvent', { day, name }));
+    if (status === 'rest' && events.length > 0) {
+      return eventDescriptions;
+    }
+    const summary = t(status === 'rest' ? 'daySummary' : 'daySummaryWithTimes', {
+      day,
+      status: t(`statuses.${status}`),
+      ridden: formatDuration(durations.riddenDurationS),
+      planned: formatDuration(durations.plannedDurationS),
+    });
+    return [summary, ...eventDescriptions];
+  }
+
+  return days.flatMap(describeDay).join('. ');
+}
+
+interface DayCellsProps {
+  days: AgendaDay[];
+  /** Marks a hard day before a race. */
+  showsConflicts?: boolean;
+}
+
+/** Each day's status and event, with its ridden time or, until then, its planned time. */
+export function DayCells({ days, showsConflicts = false }: DayCellsProps): ReactNode {
   return (
     <View aria-hidden style={styles.row}>
       {days.map((day) => (
-        <DayCell key={day.date} day={day} />
+        <View key={day.date} style={styles.column}>
+          <DayCell day={day} hasConflict={showsConflicts && day.conflictingRace !== undefined} />
+        </View>
       ))}
     </View>
   );
@@ -94,8 +140,16 @@ export function DayCells({ days }: { days: DaySummary[] }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs },
   label: { flex: 1, paddingVertical: SPACING.xxs, borderRadius: RADII.full },
+  column: { flex: 1 },
+  badge: {
+    position: 'absolute',
+    top: -SPACING.xs - SPACING.xxs,
+    right: -SPACING.xs,
+    padding: SPACING.xxs,
+    borderRadius: RADII.full,
+  },
   cell: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xxs,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RiderWeek, ScheduledWorkout } from '@bunchline/core/contract/plans.ts';
+import type { AgendaDay } from '@bunchline/core/plans/agenda.ts';
 import {
   listWeekDays,
   type WeekDay,
@@ -17,6 +18,8 @@ import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
 import { CompletionMark } from './CompletionMark.tsx';
+import { EventTile } from './EventTile.tsx';
+import { RaceConflictWarning } from './RaceConflictWarning.tsx';
 import { usePlanLabels } from '../usePlanLabels.ts';
 import { WorkoutProfile } from '../WorkoutProfile.tsx';
 
@@ -29,6 +32,9 @@ interface WorkoutHandlers {
 
 interface WeekDayListProps extends WorkoutHandlers {
   week: RiderWeek;
+  agenda: AgendaDay[];
+  /** Warns of a hard day before a race. */
+  showsConflicts?: boolean;
   /** A button at the end of each day. */
   renderDayAction?: (weekDay: WeekDay) => ReactNode;
 }
@@ -81,29 +87,43 @@ function WorkoutTile({
   );
 }
 
-/** The seven days of a week, each with its workouts and its other rides. */
-export function WeekDayList({ week, renderDayAction, ...handlers }: WeekDayListProps): ReactNode {
+/** The seven days of a week, each with its events, its workouts and its other rides. */
+export function WeekDayList({
+  week,
+  agenda,
+  showsConflicts,
+  renderDayAction,
+  ...handlers
+}: WeekDayListProps): ReactNode {
   const { t } = useTranslation('plans');
   const styles = useStyles();
-  return (
-    <Card isPadded={false}>
-      {listWeekDays(week).map((weekDay) => (
-        <View key={weekDay.date} style={[styles.day, weekDay.day > 0 && styles.separator]}>
-          <DateBadge date={weekDay.date} />
-          <View style={styles.entries}>
-            {weekDay.workouts.length === 0 && <Text color="onSurfaceTertiary">{t('restDay')}</Text>}
-            {weekDay.workouts.map((workout) => (
-              <WorkoutTile key={workout.id} workout={workout} {...handlers} />
-            ))}
-            {weekDay.unmatchedRides.map((ride) => (
-              <CompletionMark key={ride.id} status="unplanned" ride={ride} />
-            ))}
-          </View>
-          {renderDayAction?.(weekDay)}
+
+  function renderDay(weekDay: WeekDay): ReactNode {
+    const { events = [], conflictingRace } = agenda[weekDay.day] ?? {};
+    return (
+      <View key={weekDay.date} style={[styles.day, weekDay.day > 0 && styles.separator]}>
+        <DateBadge date={weekDay.date} />
+        <View style={styles.entries}>
+          {weekDay.workouts.length === 0 && events.length === 0 && (
+            <Text color="onSurfaceTertiary">{t(week.isPublished ? 'restDay' : 'emptyDay')}</Text>
+          )}
+          {events.map((event) => (
+            <EventTile key={event.id} event={event} />
+          ))}
+          {weekDay.workouts.map((workout) => (
+            <WorkoutTile key={workout.id} workout={workout} {...handlers} />
+          ))}
+          {showsConflicts && conflictingRace && <RaceConflictWarning race={conflictingRace} />}
+          {weekDay.unmatchedRides.map((ride) => (
+            <CompletionMark key={ride.id} status="unplanned" ride={ride} />
+          ))}
         </View>
-      ))}
-    </Card>
-  );
+        {renderDayAction?.(weekDay)}
+      </View>
+    );
+  }
+
+  return <Card isPadded={false}>{listWeekDays(week).map(renderDay)}</Card>;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -49,7 +49,7 @@ export function createChatWrites(
     isTeamScoped: true,
     maxAttemptCount: MAX_SEND_ATTEMPT_COUNT,
     expiresAfterMs: MESSAGE_EXPIRY_MS,
-    async send({ replyTo, mediaDraft, ...request }) {
+    async send({ replyTo, mediaDraft, card, ...request }) {
       if (mediaDraft) {
         await media.uploadDraft(request.chatId, mediaDraft);
       }
@@ -57,7 +57,8 @@ export function createChatWrites(
       if (sendQueue.listEntries().some((entry) => entry.id === request.clientId)) {
         const message = await emitMessage(socket, {
           ...request,
-          kind: mediaDraft?.kind ?? 'text',
+          kind: mediaDraft?.kind ?? card?.kind ?? 'text',
+          cardId: card?.id,
           mediaId: mediaDraft?.mediaId,
           waveform: mediaDraft?.kind === 'voice' ? mediaDraft.waveform : null,
           replyToId: replyTo?.id,

@@ -1,4 +1,5 @@
 import { getMediaPath } from '@bunchline/core/contract/media.ts';
+import type { ShareableCard } from '@bunchline/core/contract/messageCards.ts';
 import type {
   EditMessageRequest,
   Message,
@@ -19,6 +20,8 @@ export interface OutgoingMessage extends Pick<
 > {
   replyTo?: (Quote & { id: string }) | null;
   mediaDraft?: MediaDraft;
+  /** Shown until the message is sent. The server receives only its id. */
+  card?: ShareableCard;
 }
 
 export type MessageChange = { chatId: string; messageId: string } & (
@@ -43,6 +46,7 @@ const EMPTY_CONTENT = {
   waveform: null,
   widthPx: null,
   heightPx: null,
+  card: null,
   reactions: [],
   editedAt: null,
 } satisfies Partial<Message>;
@@ -68,7 +72,7 @@ export function createUnsentMessage(
     ...EMPTY_CONTENT,
     ...request,
     id: entry.id,
-    kind: 'text',
+    kind: request.card?.kind ?? 'text',
     ...mediaDraft,
     mediaPath: mediaDraft ? getMediaPath(request.chatId, mediaDraft.mediaId) : null,
     senderId,

@@ -1,9 +1,10 @@
 import {
   eventFieldsSchema,
   type EventChanges,
+  type RsvpStatus,
   type TeamEvent,
 } from '@bunchline/core/contract/events.ts';
-import { createEvent, deleteEvent, updateEvent } from '#mobile/lib/api/events.ts';
+import { createEvent, deleteEvent, setRsvp, updateEvent } from '#mobile/lib/api/events.ts';
 import { getErrorCode } from '#mobile/lib/errors.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import type { OperationQueue } from '#mobile/lib/services/outbox/outbox.ts';
@@ -22,9 +23,22 @@ export interface EventSave {
   changes: EventChanges;
 }
 
+export interface RsvpChange {
+  eventId: string;
+  status: RsvpStatus;
+}
+
 export interface EventQueues {
   saveQueue: OperationQueue<EventSave>;
   deletionQueue: OperationQueue<Pick<TeamEvent, 'id'>>;
+  rsvpQueue: OperationQueue<RsvpChange>;
+}
+
+function ignoreMissingEvent(error: unknown): null {
+  if (!MISSING_EVENT_CODES.includes(getErrorCode(error))) {
+    throw error;
+  }
+  return null;
 }
 
 export function registerEventQueues({ api, outbox, queryClient }: AccountContext): EventQueues {
@@ -48,16 +62,19 @@ export function registerEventQueues({ api, outbox, queryClient }: AccountContext
     name: 'deleteEvent',
     isTeamScoped: true,
     async send({ id }) {
-      try {
-        await deleteEvent(api, id);
-      } catch (error) {
-        if (!MISSING_EVENT_CODES.includes(getErrorCode(error))) {
-          throw error;
-        }
-      }
+      await deleteEvent(api, id).catch(ignoreMissingEvent);
       replaceCachedEvent(queryClient, id, null);
     },
   });
 
-  return { saveQueue, deletionQueue };
+  const rsvpQueue: EventQueues['rsvpQueue'] = outbox.registerOperation({
+    name: 'setRsvp',
+    isTeamScoped: true,
+    async send({ eventId, status }) {
+      const event = await setRsvp(api, eventId, status).catch(ignoreMissingEvent);
+      replaceCachedEvent(queryClient, eventId, event);
+    },
+  });
+
+  return { saveQueue, deletionQueue, rsvpQueue };
 }

@@ -2,52 +2,76 @@ import { randomUUID } from 'expo-crypto';
 
 import { getEventChanges, type TeamEvent } from '@bunchline/core/contract/events.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
+import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
 import type { OperationQueue } from '#mobile/lib/services/outbox/outbox.ts';
 
-import { registerEventQueues, type EventQueues } from './eventQueues.ts';
+import { registerEventQueues, type EventQueues, type RsvpChange } from './eventQueues.ts';
 
-/** A coach's changes to the calendar. Each resolves once it is stored on the phone, also offline. */
+/** The user's changes to the calendar. Each resolves once it is stored on the phone, also offline. */
 export interface EventService extends EventQueues {
   /** `initialEvent` is the event when editing began, or null for a new one. */
   saveEvent: (event: TeamEvent, initialEvent: TeamEvent | null) => Promise<void>;
   deleteEvent: (eventId: string) => Promise<void>;
+  setRsvp: (change: RsvpChange) => Promise<void>;
+}
+
+/** An event's writes share a queue, so that an answer cannot overtake the event's creation. */
+function getQueueKey(eventId: string): string {
+  return `event:${eventId}`;
 }
 
 export function createEventService(context: AccountContext): EventService {
   const { outbox } = context;
-  const { saveQueue, deletionQueue } = registerEventQueues(context);
+  const queues = registerEventQueues(context);
+  const { saveQueue, deletionQueue, rsvpQueue } = queues;
 
-  /** Leaves one entry for the event, so that several offline edits notify the team once. */
-  async function replaceEntries<Payload>(
-    eventId: string,
+  function listEntries<Payload>(
     queue: OperationQueue<Payload>,
-    payload: Payload,
-  ): Promise<void> {
-    const queueKey = `event:${eventId}`;
-    const { entries } = outbox.store.getState();
-    await queue.enqueue({ id: randomUUID(), queueKey, payload });
-    for (const { id } of entries.filter((entry) => entry.queueKey === queueKey)) {
+    eventId: string,
+  ): OutboxEntry<Payload>[] {
+    return queue.listEntries().filter(({ queueKey }) => queueKey === getQueueKey(eventId));
+  }
+
+  async function discardEntries(entries: OutboxEntry[]): Promise<void> {
+    for (const { id } of entries) {
       await outbox.discardEntry(id);
     }
   }
 
-  function saveEvent(event: TeamEvent, initialEvent: TeamEvent | null): Promise<void> {
-    const unsentSave = saveQueue
-      .listEntries()
-      .filter(({ payload }) => payload.event.id === event.id)
-      .at(-1)?.payload;
+  /** Leaves one entry for the event in `queue`, so that several offline edits notify the team once. */
+  async function replaceEntries<Payload>(
+    queue: OperationQueue<Payload>,
+    eventId: string,
+    payload: Payload,
+  ): Promise<void> {
+    const replacedEntries = listEntries(queue, eventId);
+    await queue.enqueue({ id: randomUUID(), queueKey: getQueueKey(eventId), payload });
+    await discardEntries(replacedEntries);
+  }
+
+  function setRsvp(change: RsvpChange): Promise<void> {
+    return replaceEntries(rsvpQueue, change.eventId, change);
+  }
+
+  async function saveEvent(event: TeamEvent, initialEvent: TeamEvent | null): Promise<void> {
+    const unsentSave = listEntries(saveQueue, event.id).at(-1)?.payload;
+    const unsentRsvp = listEntries(rsvpQueue, event.id).at(-1)?.payload;
     const changes = initialEvent ? getEventChanges(initialEvent, event) : {};
-    return replaceEntries(event.id, saveQueue, {
+    await replaceEntries(saveQueue, event.id, {
       event,
       isNew: unsentSave?.isNew ?? initialEvent === null,
       changes: { ...unsentSave?.changes, ...changes },
     });
+    // Moves the answer behind the new entry, which may be the one that creates the event.
+    if (unsentRsvp) {
+      await setRsvp(unsentRsvp);
+    }
   }
 
-  return {
-    saveQueue,
-    deletionQueue,
-    saveEvent,
-    deleteEvent: (id) => replaceEntries(id, deletionQueue, { id }),
-  };
+  async function deleteEvent(id: string): Promise<void> {
+    await replaceEntries(deletionQueue, id, { id });
+    await discardEntries([...listEntries(saveQueue, id), ...listEntries(rsvpQueue, id)]);
+  }
+
+  return { ...queues, saveEvent, deleteEvent, setRsvp };
 }

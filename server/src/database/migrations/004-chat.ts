@@ -48,6 +48,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       waveform smallint[],
       width_px integer,
       height_px integer,
+      card jsonb,
       reactions jsonb not null,
       created_at timestamptz not null,
       edited_at timestamptz,
@@ -58,6 +59,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on messages (chat_id, change_sequence_number);
     create index on messages (reply_to_id) where reply_to_id is not null;
     create unique index on messages (media_id) where media_id is not null;
+    create unique index on messages ((card ->> 'id')) where kind = 'event';
 
     create table message_views (
       message_id uuid references messages on delete cascade,
@@ -124,7 +126,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       end if;
       insert into messages values (message.*);
 
-      if message.mentions <> '{}' or not chat.member_ids <@ (chat.muted_ids || message.sender_id) then
+      -- An event has a notification of its own.
+      if message.kind <> 'event'
+        and (message.mentions <> '{}' or not chat.member_ids <@ (chat.muted_ids || message.sender_id))
+      then
         perform graphile_worker.add_job(job_name, json_build_object('messageId', message.id));
       end if;
 

@@ -1,6 +1,7 @@
 import type { Generated, JSONColumnType } from 'kysely';
 
 import type { MediaKind } from '@bunchline/core/contract/media.ts';
+import type { MessageCard } from '@bunchline/core/contract/messageCards.ts';
 import type { MessageKind, Quote, Reaction } from '@bunchline/core/contract/messages.ts';
 import type { ReportReason } from '@bunchline/core/contract/moderation.ts';
 
@@ -49,6 +50,7 @@ export interface ChatTables {
     waveform: number[] | null;
     widthPx: number | null;
     heightPx: number | null;
+    card: MessageCard | null;
     reactions: JSONColumnType<Reaction[]>;
     createdAt: Date;
     editedAt: Date | null;

@@ -4,20 +4,12 @@ import {
   type EventFields,
   type TeamEvent,
 } from '@bunchline/core/contract/events.ts';
-import { getLocalDate } from '@bunchline/core/localDate.ts';
 import type { TeamCaller } from '#server/access/authorization.ts';
 import type { ServerContext } from '#server/context.ts';
-import type { Database } from '#server/database/database.ts';
-import { enqueueNotification } from '#server/features/notifications/jobs.ts';
+import type { MessageBroadcast } from '#server/features/chat/messages/eventCards.ts';
 import { emitTeamDataChanged } from '#server/features/teams/broadcast.ts';
-import { getTeam, listMemberIds } from '#server/features/teams/queries.ts';
 
-import {
-  describeCreation,
-  describeDeletion,
-  describeUpdate,
-  type EventNotification,
-} from './notifications.ts';
+import { announceCreation, announceDeletion, announceUpdate } from './announcements.ts';
 import {
   deleteEventRow,
   getEvent,
@@ -30,31 +22,15 @@ import {
 
 type Dependencies = Pick<ServerContext, 'database' | 'broadcaster' | 'clock'>;
 
-interface NotificationCause {
-  caller: TeamCaller;
-  /** The event's dates before and after the change. */
-  dates: string[];
-  nowMs: number;
-}
-
-/** Notifies the caller's teammates, unless all of `dates` are past in the team's time zone. */
-async function notifyTeammates(
-  transaction: Database,
-  notification: EventNotification,
-  { caller, dates, nowMs }: NotificationCause,
+async function emitEventChange(
+  dependencies: Dependencies,
+  teamId: string,
+  broadcasts: MessageBroadcast[],
 ): Promise<void> {
-  const team = await getTeam(transaction, caller);
-  const today = getLocalDate(nowMs, team.timeZone);
-  if (dates.every((date) => date < today)) {
-    return;
+  for (const { userIds, name, message } of broadcasts) {
+    dependencies.broadcaster.emitToUsers(userIds, name, message);
   }
-  const memberIds = await listMemberIds(transaction, team.id);
-  await enqueueNotification(transaction, {
-    ...notification,
-    kind: 'event',
-    teamId: team.id,
-    userIds: memberIds.filter((userId) => userId !== caller.userId),
-  });
+  await emitTeamDataChanged(dependencies, teamId, ['events']);
 }
 
 /** Returns the stored event, which a repeated request leaves unchanged. */
@@ -66,10 +42,10 @@ export async function createEvent(
 ): Promise<TeamEvent> {
   const key = { id: eventId, teamId: caller.teamId };
   const nowMs = dependencies.clock.getTimeMs();
-  const storedEvent = await dependencies.database.transaction().execute(async (transaction) => {
+  const result = await dependencies.database.transaction().execute(async (transaction) => {
     const isNew = await reserveEventId(transaction, key);
     if (!isNew) {
-      return getEvent(transaction, key);
+      return { event: await getEvent(transaction, key), broadcasts: [] };
     }
     if (fields.routeId) {
       await lockCourse(transaction, caller.teamId, fields.routeId);
@@ -77,12 +53,10 @@ export async function createEvent(
     await insertEventRow(transaction, { ...fields, ...key });
 
     const event = await getEvent(transaction, key);
-    const dates = [event.date];
-    await notifyTeammates(transaction, describeCreation(event), { caller, dates, nowMs });
-    return event;
+    return { event, broadcasts: await announceCreation({ transaction, caller, nowMs }, event) };
   });
-  await emitTeamDataChanged(dependencies, caller.teamId, ['events']);
-  return storedEvent;
+  await emitEventChange(dependencies, caller.teamId, result.broadcasts);
+  return result.event;
 }
 
 /** A request that changes no value notifies nobody. */
@@ -94,11 +68,11 @@ export async function updateEvent(
 ): Promise<TeamEvent> {
   const key = { id: eventId, teamId: caller.teamId };
   const nowMs = dependencies.clock.getTimeMs();
-  const storedEvent = await dependencies.database.transaction().execute(async (transaction) => {
+  const result = await dependencies.database.transaction().execute(async (transaction) => {
     const previousEvent = await lockEvent(transaction, key);
     const changes = getEventChanges(previousEvent, { ...previousEvent, ...requestedChanges });
     if (Object.keys(changes).length === 0) {
-      return previousEvent;
+      return { event: previousEvent, broadcasts: [] };
     }
     if (changes.routeId) {
       await lockCourse(transaction, caller.teamId, changes.routeId);
@@ -106,12 +80,11 @@ export async function updateEvent(
     await updateEventRow(transaction, eventId, changes);
 
     const event = await getEvent(transaction, key);
-    const dates = [previousEvent.date, event.date];
-    await notifyTeammates(transaction, describeUpdate(event, changes), { caller, dates, nowMs });
-    return event;
+    const cause = { transaction, caller, nowMs };
+    return { event, broadcasts: await announceUpdate(cause, previousEvent, event, changes) };
   });
-  await emitTeamDataChanged(dependencies, caller.teamId, ['events']);
-  return storedEvent;
+  await emitEventChange(dependencies, caller.teamId, result.broadcasts);
+  return result.event;
 }
 
 export async function deleteEvent(
@@ -120,12 +93,10 @@ export async function deleteEvent(
   eventId: string,
 ): Promise<void> {
   const nowMs = dependencies.clock.getTimeMs();
-  await dependencies.database.transaction().execute(async (transaction) => {
+  const broadcasts = await dependencies.database.transaction().execute(async (transaction) => {
     const event = await lockEvent(transaction, { id: eventId, teamId: caller.teamId });
     await deleteEventRow(transaction, eventId);
-
-    const dates = [event.date];
-    await notifyTeammates(transaction, describeDeletion(event), { caller, dates, nowMs });
+    return announceDeletion({ transaction, caller, nowMs }, event);
   });
-  await emitTeamDataChanged(dependencies, caller.teamId, ['events']);
+  await emitEventChange(dependencies, caller.teamId, broadcasts);
 }

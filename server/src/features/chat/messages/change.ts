@@ -35,6 +35,7 @@ const TOMBSTONE: MessageChanges = {
   waveform: null,
   widthPx: null,
   heightPx: null,
+  card: null,
   reactions: '[]',
   editedAt: null,
 };

@@ -40,6 +40,7 @@ export function toMessage(row: MessageRow): Message {
     waveform: row.waveform,
     widthPx: row.widthPx,
     heightPx: row.heightPx,
+    card: row.card,
     reactions: row.reactions,
     createdAt: row.createdAt.toISOString(),
     editedAt: row.editedAt?.toISOString() ?? null,
@@ -47,9 +48,17 @@ export function toMessage(row: MessageRow): Message {
   };
 }
 
-export function toQuote({ sequenceNumber, senderId, kind, body, deleted }: MessageRow): Quote {
+export function toQuote({
+  sequenceNumber,
+  senderId,
+  kind,
+  body,
+  card,
+  deleted,
+}: MessageRow): Quote {
+  const text = body || (card?.title ?? '');
   // Cutting by code point never splits a surrogate pair, which jsonb would reject.
-  const excerpt = [...body].slice(0, MAX_QUOTE_LENGTH).join('');
+  const excerpt = [...text].slice(0, MAX_QUOTE_LENGTH).join('');
   return { sequenceNumber, senderId, kind, body: excerpt, deleted };
 }
 

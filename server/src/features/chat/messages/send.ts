@@ -3,6 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { idSchema } from '@bunchline/core/contract/common.ts';
+import {
+  createRideCard,
+  createRouteCard,
+  type ShareableCard,
+} from '@bunchline/core/contract/messageCards.ts';
 import type { Message, SendMessageRequest } from '@bunchline/core/contract/messages.ts';
 import type { ServerContext } from '#server/context.ts';
 import { isUniqueViolation, type Database } from '#server/database/database.ts';
@@ -10,6 +15,8 @@ import { NotFoundError, RequestError } from '#server/errors.ts';
 import { lockUnusedMedia } from '#server/features/chat/media/queries.ts';
 import { notifyOfMessageJob } from '#server/features/chat/notifications/jobs.ts';
 import { lockChat, requireChatMember } from '#server/features/chat/queries.ts';
+import { getRide } from '#server/features/rides/queries.ts';
+import { getRoute } from '#server/features/routes/queries.ts';
 import { requireActiveSession } from '#server/realtime/socketRequests.ts';
 
 import { findVisibleMessage, toMessage, toQuote, type MessageRow } from './queries.ts';
@@ -38,7 +45,11 @@ interface AppendedMessage {
   memberIds: string[];
 }
 
-function createDraft(senderId: string, request: SendMessageRequest, createdAt: Date): Draft {
+export function createDraft(
+  senderId: string,
+  request: Omit<SendMessageRequest, 'kind'> & Pick<Message, 'kind'>,
+  createdAt: Date,
+): Draft {
   return {
     id: randomUUID(),
     clientId: request.clientId,
@@ -55,6 +66,7 @@ function createDraft(senderId: string, request: SendMessageRequest, createdAt: D
     waveform: request.waveform ?? null,
     widthPx: null,
     heightPx: null,
+    card: null,
     reactions: [],
     createdAt,
     editedAt: null,
@@ -62,7 +74,7 @@ function createDraft(senderId: string, request: SendMessageRequest, createdAt: D
   };
 }
 
-async function appendMessage(
+export async function appendMessage(
   database: Database,
   { sessionId }: Sender,
   draft: Draft,
@@ -82,6 +94,7 @@ async function appendMessage(
     waveform: draft.waveform,
     width_px: draft.widthPx,
     height_px: draft.heightPx,
+    card: draft.card,
     reactions: draft.reactions,
     created_at: draft.createdAt,
     deleted: draft.deleted,
@@ -97,10 +110,25 @@ async function appendMessage(
   return { row: { sequenceNumber, changeSequenceNumber, ...draft, mentions }, memberIds };
 }
 
+async function createSharedCard(
+  database: Database,
+  { kind, senderId }: Draft,
+  teamId: string,
+  id: string,
+): Promise<ShareableCard> {
+  return kind === 'ride'
+    ? createRideCard(await getRide(database, { id, userId: senderId }))
+    : createRouteCard(await getRoute(database, { id, teamId }));
+}
+
 /** Copies the quote and the media's dimensions under the chat's lock, so neither can be outdated. */
-async function resolveReferences(transaction: Database, draft: Draft): Promise<Draft> {
+async function resolveReferences(
+  transaction: Database,
+  draft: Draft,
+  cardId: string | null,
+): Promise<Draft> {
   const { chatId, senderId, replyToId, mediaId, kind } = draft;
-  requireChatMember(await lockChat(transaction, chatId), senderId);
+  const { teamId } = requireChatMember(await lockChat(transaction, chatId), senderId);
   const resolvedDraft = { ...draft };
 
   if (replyToId) {
@@ -121,17 +149,26 @@ async function resolveReferences(transaction: Database, draft: Draft): Promise<D
     resolvedDraft.widthPx = media.widthPx;
     resolvedDraft.heightPx = media.heightPx;
   }
+
+  if (cardId) {
+    resolvedDraft.card = await createSharedCard(transaction, draft, teamId, cardId);
+  }
   return resolvedDraft;
 }
 
-function storeDraft(database: Database, sender: Sender, draft: Draft): Promise<AppendedMessage> {
-  if (!draft.replyToId && !draft.mediaId) {
+function storeDraft(
+  database: Database,
+  sender: Sender,
+  draft: Draft,
+  cardId: string | null,
+): Promise<AppendedMessage> {
+  if (!draft.replyToId && !draft.mediaId && !cardId) {
     return appendMessage(database, sender, draft);
   }
   return database
     .transaction()
     .execute(async (transaction) =>
-      appendMessage(transaction, sender, await resolveReferences(transaction, draft)),
+      appendMessage(transaction, sender, await resolveReferences(transaction, draft, cardId)),
     );
 }
 
@@ -165,7 +202,7 @@ export async function sendMessage(
 ): Promise<Message> {
   const draft = createDraft(sender.userId, request, new Date(clock.getTimeMs()));
   try {
-    const { row, memberIds } = await storeDraft(database, sender, draft);
+    const { row, memberIds } = await storeDraft(database, sender, draft, request.cardId ?? null);
     const message = toMessage(row);
     broadcaster.emitToUsers(memberIds, 'message:new', message);
     return message;

@@ -1,10 +1,18 @@
 import { APP_URL_PREFIX } from '@bunchline/core/contract/links.ts';
+import type { MessageKind } from '@bunchline/core/contract/messages.ts';
 import { getChatPath, type NotificationContent } from '@bunchline/core/contract/notifications.ts';
 import type { Mail } from '#server/integrations/mailer.ts';
 
 import type { NotifiableMessage } from './queries.ts';
 
-const KIND_LABELS = { text: '', voice: 'Voice message', image: 'Photo' };
+const KIND_LABELS: Record<MessageKind, string> = {
+  text: '',
+  voice: 'Voice message',
+  image: 'Photo',
+  event: 'Event',
+  ride: 'Ride',
+  route: 'Route',
+};
 
 export function createMessageNotification(
   message: NotifiableMessage,
@@ -15,7 +23,9 @@ export function createMessageNotification(
   const subject = kind === 'mention' ? `${senderName} mentioned you` : senderName;
   return {
     title: chatName ? `${subject} in ${chatName}` : subject,
-    body: [KIND_LABELS[message.kind], message.body].filter(Boolean).join(': '),
+    body: [KIND_LABELS[message.kind], message.body || message.card?.title]
+      .filter(Boolean)
+      .join(': '),
     data: { kind, sourceId: id, teamId, path: getChatPath(chatId, id) },
   };
 }

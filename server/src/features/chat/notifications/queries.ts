@@ -5,7 +5,7 @@ import type { MessageRow } from '#server/features/chat/messages/queries.ts';
 
 export interface NotifiableMessage extends Pick<
   MessageRow,
-  'id' | 'chatId' | 'sequenceNumber' | 'kind' | 'body' | 'mentions'
+  'id' | 'chatId' | 'sequenceNumber' | 'kind' | 'body' | 'card' | 'mentions'
 > {
   teamId: string;
   /** Empty for a two-person chat. */
@@ -28,6 +28,7 @@ export async function findNotifiableMessage(
       messages.sequence_number,
       messages.kind,
       messages.body,
+      messages.card,
       messages.mentions,
       chats.team_id,
       chats.name as chat_name,
