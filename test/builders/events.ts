@@ -22,6 +22,11 @@ export function buildEventFields(overrides: Partial<EventFields> = {}): EventFie
   };
 }
 
+export function buildEvent(overrides: Partial<TeamEvent> = {}): TeamEvent {
+  const ids = { id: randomUUID(), teamId: randomUUID() };
+  return { ...buildEventFields(), ...ids, route: null, rsvps: [], ...overrides };
+}
+
 export function createEvent(
   coach: HttpClient,
   overrides: Partial<EventFields> = {},

@@ -15,7 +15,7 @@ const eventCardSchema = eventSchema
   });
 export type EventMessageCard = z.infer<typeof eventCardSchema>;
 
-/** Has no position, no heart rate and nothing from which the rider's FTP follows. */
+/** Has no position, heart rate or training load. */
 const rideCardSchema = rideSchema
   .pick({
     id: true,

@@ -11,6 +11,7 @@ import { listMentionedIds, type NamedUser } from '@bunchline/core/chat/mentions.
 import { chatSchema } from '@bunchline/core/contract/chats.ts';
 import { mediaSchema, type MediaKind } from '@bunchline/core/contract/media.ts';
 import type { Message, SendMessageRequest } from '@bunchline/core/contract/messages.ts';
+import { ridePageSchema } from '@bunchline/core/contract/rides.ts';
 import { connectChatUser, getTeamChatId, type ChatUser } from '@bunchline/test/builders/chat.ts';
 import { requireSuccess } from '@bunchline/test/support/httpClient.ts';
 
@@ -24,6 +25,7 @@ import {
   type ScriptedMessage,
 } from './chatScripts.ts';
 import type { SeedContext, SeedMember, SeedTeam } from './context.ts';
+import { getRouteId } from './routes.ts';
 
 const MESSAGE_INTERVAL_MS = 170_000;
 const VIEW_INTERVAL_MS = 140_000;
@@ -60,7 +62,13 @@ async function uploadAttachment(
   return { ...fields, kind, mediaId: mediaSchema.parse(await requireSuccess(upload)).id };
 }
 
+async function getLatestRideId(sender: Member, nowMs: number): Promise<string | undefined> {
+  const { items } = ridePageSchema.parse(await requireSuccess(sender.get('/rides')));
+  return items.find(({ startedAt }) => Date.parse(startedAt) < nowMs)?.id;
+}
+
 async function sendScriptedMessage(
+  { clock }: SeedContext,
   { chatId, members }: ScriptedChat,
   { body = '', kind, reactions = {}, ...scripted }: ScriptedMessage,
   replyToId: string | undefined,
@@ -71,6 +79,14 @@ async function sendScriptedMessage(
     mentions: listMentionedIds(body, members),
     replyToId,
     ...(kind && (await uploadAttachment(sender, chatId, kind))),
+    ...(scripted.routeName && {
+      kind: 'route',
+      cardId: await getRouteId(sender, scripted.routeName),
+    }),
+    ...(scripted.sharesRide && {
+      kind: 'ride',
+      cardId: await getLatestRideId(sender, clock.getTimeMs()),
+    }),
   });
 
   const path = `/messages/${message.id}`;
@@ -95,14 +111,15 @@ function getStartTime({ ageDays, startHour }: Conversation): Date {
   return min([setHours(subDays(startOfToday(), ageDays), startHour), subHours(Date.now(), 1)]);
 }
 
-async function sendConversations({ clock }: SeedContext, chat: ScriptedChat): Promise<Message[]> {
+async function sendConversations(context: SeedContext, chat: ScriptedChat): Promise<Message[]> {
+  const { clock } = context;
   const messages: Message[] = [];
   for (const conversation of chat.script.conversations) {
     clock.setTimeMs(getStartTime(conversation).getTime());
     for (const scripted of conversation.messages) {
       clock.advanceTime(MESSAGE_INTERVAL_MS);
       const original = scripted.replyOffset ? messages.at(-scripted.replyOffset) : undefined;
-      messages.push(await sendScriptedMessage(chat, scripted, original?.id));
+      messages.push(await sendScriptedMessage(context, chat, scripted, original?.id));
     }
   }
   return messages;

@@ -6,6 +6,10 @@ export interface ScriptedMessage {
   sender: string;
   body?: string;
   kind?: MediaKind;
+  /** Shares the route with this name as a card. */
+  routeName?: string;
+  /** Shares the sender's latest ride as a card. */
+  sharesRide?: boolean;
   /** How many messages earlier in the chat the quoted one is. */
   replyOffset?: number;
   reactions?: Record<string, string>;
@@ -66,6 +70,7 @@ export const TEAM_CHANNEL_SCRIPT: ChatScript = {
       ageDays: 2,
       startHour: 19,
       messages: [
+        { sender: 'Jonas', sharesRide: true, reactions: { Luca: '💪', Sam: '🔥' } },
         { sender: 'Tomás', body: 'Great chaingang tonight. Smoothest we have been all year.' },
         {
           sender: 'Tomás',
@@ -180,6 +185,11 @@ export const GROUP_SCRIPTS: (ChatScript & { name: string; members: [string, ...s
             body: 'On day one, yes. By day four you will want a 34 at the back.',
             replyOffset: 1,
           },
+          {
+            sender: 'Priya',
+            routeName: 'Three cols and a café',
+            body: 'A dress rehearsal, closer to home',
+          },
           { sender: 'Elin', body: 'Deposit sent' },
         ],
       },
@@ -220,6 +230,7 @@ export const DIRECT_CHAT_SCRIPT: ChatScript = {
       ageDays: 1,
       startHour: 18,
       messages: [
+        { sender: 'Maya', sharesRide: true },
         { sender: 'Tomás', body: 'How did the legs feel on the last interval?' },
         { sender: 'Maya', body: 'Heavy, but I held the power. Slept badly all week.' },
         {

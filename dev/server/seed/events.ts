@@ -1,22 +1,30 @@
-import { createListSchema } from '@bunchline/core/contract/common.ts';
-import type { EventFields } from '@bunchline/core/contract/events.ts';
-import { routeSummarySchema } from '@bunchline/core/contract/routes.ts';
+import { subDays } from 'date-fns/subDays';
+
+import {
+  RSVP_STATUSES,
+  type EventFields,
+  type RsvpStatus,
+} from '@bunchline/core/contract/events.ts';
 import {
   addDaysToDate,
   DAYS_PER_WEEK,
   getLocalDate,
   getWeekStart,
 } from '@bunchline/core/localDate.ts';
-import { createEvent } from '@bunchline/test/builders/events.ts';
-import { requireSuccess } from '@bunchline/test/support/httpClient.ts';
+import { createEvent, setRsvp } from '@bunchline/test/builders/events.ts';
 
 import type { SeedContext, SeedTeam } from './context.ts';
+import { getRouteId } from './routes.ts';
 
 const SATURDAY = 5;
 const SUNDAY = 6;
 
 interface SeedEvent extends Partial<EventFields> {
   routeName?: string;
+  /** How long ago the event was added, which dates its card in the team channel. */
+  ageDays?: number;
+  /** The first names of the members who gave each answer. */
+  rsvps?: Partial<Record<RsvpStatus, string[]>>;
 }
 
 function listSeedEvents(today: string): SeedEvent[] {
@@ -43,16 +51,8 @@ function listSeedEvents(today: string): SeedEvent[] {
       date: getDate(-2, SATURDAY),
       startTime: '14:00',
       location: 'Lay-by on the old Bath road',
+      rsvps: { going: ['Maya', 'Jonas', 'Sam', 'Owen'], no: ['Hana'] },
       routeName: 'Ten-mile time trial',
-    },
-    {
-      kind: 'group_ride',
-      name: 'Club run',
-      date: today,
-      startTime: '17:30',
-      location: 'Market Square',
-      notes: 'Steady pace, and nobody gets dropped. Bring lights and two tubes.',
-      routeName: 'Saturday club run',
     },
     {
       name: 'Ridgeway Road Race',
@@ -62,6 +62,12 @@ function listSeedEvents(today: string): SeedEvent[] {
       notes:
         'Sign-on closes at 08:45, so bring your licence. The van leaves the clubhouse at 07:15.\nEntries: https://races.example.com/ridgeway',
       routeName: 'Spring road race, 8 laps',
+      ageDays: 16,
+      rsvps: {
+        going: ['Maya', 'Jonas', 'Chloé', 'Luca', 'Sam'],
+        maybe: ['Elin'],
+        no: ['Priya', 'Owen', 'Hana'],
+      },
     },
     {
       name: 'Airfield Criterium, round 2',
@@ -69,6 +75,8 @@ function listSeedEvents(today: string): SeedEvent[] {
       startTime: '13:15',
       location: 'Wroughton airfield',
       notes: '45 minutes plus five laps.',
+      ageDays: 13,
+      rsvps: { going: ['Jonas', 'Chloé'], maybe: ['Maya', 'Sam'] },
     },
     {
       kind: 'group_ride',
@@ -77,25 +85,54 @@ function listSeedEvents(today: string): SeedEvent[] {
       startTime: '08:00',
       location: 'Clubhouse',
       routeName: 'Three cols and a café',
+      ageDays: 10,
+      rsvps: { going: ['Tomás', 'Priya', 'Maya', 'Elin', 'Hana', 'Maximiliane'], maybe: ['Owen'] },
     },
     {
       name: 'Regional Time Trial Championships',
       date: getDate(9, SUNDAY),
       notes: 'Start times are published the week before.',
+      ageDays: 8,
+      rsvps: { going: ['Sam'] },
       routeName: 'Ten-mile time trial',
     },
   ];
 }
 
-export async function seedEvents({ clock }: SeedContext, team: SeedTeam): Promise<void> {
-  const { client } = team.coach;
-  const today = getLocalDate(clock.getTimeMs(), team.timeZone);
-  const routes = createListSchema(routeSummarySchema).parse(
-    await requireSuccess(client.get('/routes')),
-  ).items;
-
-  for (const { routeName, ...fields } of listSeedEvents(today)) {
-    const routeId = routes.find(({ name }) => name === routeName)?.id ?? null;
-    await createEvent(client, { ...fields, routeId });
+async function seedEvent(team: SeedTeam, seed: SeedEvent): Promise<void> {
+  const { routeName, ageDays, rsvps = {}, ...fields } = seed;
+  const routeId = routeName ? await getRouteId(team.coach.client, routeName) : null;
+  const event = await createEvent(team.coach.client, { ...fields, routeId });
+  for (const { user, client } of team.members) {
+    const firstName = user.displayName?.split(' ')[0] ?? '';
+    const status = RSVP_STATUSES.find((candidate) => rsvps[candidate]?.includes(firstName));
+    if (status) {
+      await setRsvp(client, event.id, status);
+    }
   }
+}
+
+export async function seedEvents({ clock }: SeedContext, team: SeedTeam): Promise<void> {
+  const nowMs = clock.getTimeMs();
+  for (const event of listSeedEvents(getLocalDate(nowMs, team.timeZone))) {
+    clock.setTimeMs(subDays(nowMs, event.ageDays ?? 0).getTime());
+    await seedEvent(team, event);
+  }
+}
+
+export function seedTodaysGroupRide({ clock }: SeedContext, team: SeedTeam): Promise<void> {
+  return seedEvent(team, {
+    kind: 'group_ride',
+    name: 'Club run',
+    date: getLocalDate(clock.getTimeMs(), team.timeZone),
+    startTime: '17:30',
+    location: 'Market Square',
+    notes: 'Steady pace, and nobody gets dropped. Bring lights and two tubes.',
+    routeName: 'Saturday club run',
+    rsvps: {
+      going: ['Maya', 'Tomás', 'Priya', 'Jonas', 'Chloé', 'Sam', 'Elin', 'Luca'],
+      maybe: ['Noor', 'Hana'],
+      no: ['Owen'],
+    },
+  });
 }

@@ -1,6 +1,6 @@
 import { seedChat } from './chat.ts';
 import type { SeedContext, SeedTeam } from './context.ts';
-import { seedEvents } from './events.ts';
+import { seedEvents, seedTodaysGroupRide } from './events.ts';
 import { seedPlans } from './plans.ts';
 import { seedRides } from './rides.ts';
 import { seedRoutes } from './routes.ts';
@@ -10,9 +10,11 @@ import { seedTeam } from './team.ts';
 
 const seedSteps: ((context: SeedContext, team: SeedTeam) => Promise<void>)[] = [
   seedRides,
-  seedChat,
   seedRoutes,
+  // These three post in the team channel, oldest messages first.
   seedEvents,
+  seedChat,
+  seedTodaysGroupRide,
   seedPlans,
   seedSuggestions,
   seedStrava,

@@ -102,7 +102,10 @@ function createWorkouts(library: Workout[], titlesByDay: (string | null)[]): Pla
   );
 }
 
-/** Publishes last week and this week for everyone, except that one teammate's week is a draft. */
+/**
+ * Publishes last week and this week for everyone, except that one teammate has drafts of this week
+ * and the next. The second draft has a hard day before the seeded road race.
+ */
 export async function seedPlans(context: SeedContext, team: SeedTeam): Promise<void> {
   const today = getLocalDate(context.clock.getTimeMs(), team.timeZone);
   const currentWeekStart = getWeekStart(today);
@@ -115,7 +118,8 @@ export async function seedPlans(context: SeedContext, team: SeedTeam): Promise<v
     const canMissWorkouts = isTestLogin || index % MISSED_WORKOUT_INTERVAL === 1;
     const rideDates = await listRideDates(context, member);
 
-    for (const weekStart of [addDaysToDate(currentWeekStart, -DAYS_PER_WEEK), currentWeekStart]) {
+    for (const weekOffset of member === draftRider ? [-1, 0, 1] : [-1, 0]) {
+      const weekStart = addDaysToDate(currentWeekStart, weekOffset * DAYS_PER_WEEK);
       const titles = WEEK_TITLES.map((title, day) => {
         const date = addDaysToDate(weekStart, day);
         if (isTestLogin && date === today) {
@@ -123,7 +127,7 @@ export async function seedPlans(context: SeedContext, team: SeedTeam): Promise<v
         }
         return canMissWorkouts || date >= today || rideDates.includes(date) ? title : null;
       });
-      const isDraft = member === draftRider && weekStart === currentWeekStart;
+      const isDraft = member === draftRider && weekOffset >= 0;
       const workouts = createWorkouts(library, titles);
       await requireSuccess(
         team.coach.client.put(`/plan-changes/${randomUUID()}`, {

@@ -1,7 +1,11 @@
+import assert from 'node:assert';
+
 import { subDays } from 'date-fns/subDays';
 
 import type { Role } from '@bunchline/core/contract/teams.ts';
+import { routePageSchema } from '@bunchline/core/contract/routes.ts';
 import { importRoute } from '@bunchline/test/builders/routes.ts';
+import { requireSuccess, type HttpClient } from '@bunchline/test/support/httpClient.ts';
 import { COURSE_STEP_M, generateCourse, type CoursePoint } from '#dev/simulation/generateCourse.ts';
 
 import type { SeedContext, SeedTeam } from './context.ts';
@@ -98,4 +102,11 @@ export async function seedRoutes({ clock }: SeedContext, team: SeedTeam): Promis
     clock.setTimeMs(subDays(nowMs, ageDays).getTime());
     await importRoute(team[owner].client, { name, segments: [points] });
   }
+}
+
+export async function getRouteId(client: HttpClient, name: string): Promise<string> {
+  const { items } = routePageSchema.parse(await requireSuccess(client.get('/routes')));
+  const route = items.find((candidate) => candidate.name === name);
+  assert(route, `No route has the name ${name}`);
+  return route.id;
 }

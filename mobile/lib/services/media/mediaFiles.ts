@@ -126,7 +126,7 @@ export function createMediaFiles({ native, files, userId }: MediaFilesContext): 
     sharePhoto: (mediaPath) =>
       native.files.shareFile(getPath('cache', parseMediaKey('image', mediaPath)), 'image/jpeg'),
     async eraseMedia({ kind, mediaPath }) {
-      if (kind !== 'text' && mediaPath !== null) {
+      if ((kind === 'voice' || kind === 'image') && mediaPath !== null) {
         await deleteCopies(parseMediaKey(kind, mediaPath));
       }
     },
