@@ -24,7 +24,7 @@ import {
   type MessageRow,
 } from './queries.ts';
 
-const TOMBSTONE: MessageChanges = {
+export const TOMBSTONE: MessageChanges = {
   deleted: true,
   body: '',
   mentions: [],
