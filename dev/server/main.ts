@@ -5,10 +5,12 @@ import { TEST_LOGINS } from '#dev/testLogins.ts';
 import { startApiServer } from './apiServer.ts';
 import { startMetro } from './metro.ts';
 import { parseOptions } from './options.ts';
+import { startSimulatedTeammates } from './simulatedTeammates.ts';
 
 async function runDevServers(): Promise<number> {
   const options = parseOptions();
   const apiServer = await startApiServer(options);
+  const stopTeammates = await startSimulatedTeammates(`http://127.0.0.1:${options.apiPort}`);
   const metro = await startMetro(options);
   for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) {
     process.on(event, () => metro.kill());
@@ -25,6 +27,7 @@ printed here. Ctrl-C stops everything.
 `);
 
   await once(metro, 'exit');
+  stopTeammates();
   await apiServer.close();
   return metro.exitCode ?? 0;
 }

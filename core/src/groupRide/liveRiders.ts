@@ -5,7 +5,7 @@ import {
 } from '#core/contract/livePositions.ts';
 
 /** Sending and fetching each add up to one interval, and one lost request is no lost signal. */
-const SIGNAL_TIMEOUT_MS = 20_000;
+const SIGNAL_TIMEOUT_MS = 25_000;
 /** Above GPS drift, and below the speed on the steepest climb. */
 const MIN_MOVING_SPEED_MS = 1;
 const UNPLANNED_GROUP_ID = 'unplanned';
@@ -45,7 +45,7 @@ export function advanceAges(riders: readonly LiveRider[], elapsedMs: number): Li
 }
 
 /** Extrapolates to the present, because riders side by side send their positions seconds apart. */
-function estimateRouteDistanceM(position: LivePosition): number | null {
+export function estimateRouteDistanceM(position: LivePosition): number | null {
   const { routeDistanceM, speedMs, ageMs } = position;
   return routeDistanceM !== null && hasSignal(position)
     ? routeDistanceM + ((speedMs ?? 0) * ageMs) / 1000

@@ -16,6 +16,7 @@ export function MapSurface(props: PlainPanelProps): ReactNode {
     automaticCamera,
     isCameraManual,
     isInteractive,
+    onPress,
     onCameraGesture,
   } = props;
   const { TileMap } = useServices().native.map;
@@ -35,6 +36,7 @@ export function MapSurface(props: PlainPanelProps): ReactNode {
           // Android never reports loaded tiles while the camera keeps moving.
           camera={hasTiles && !isCameraManual ? automaticCamera : null}
           mapStyle={MAP_STYLES[scheme]}
+          onPress={onPress}
           onTilesLoaded={() => setHasTiles(true)}
           onCameraGesture={onCameraGesture}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Position } from '@bunchline/core/geo/haversine.ts';
-import { Avatar } from '#mobile/components/ui/Avatar.tsx';
+import { Avatar, IconAvatar } from '#mobile/components/ui/Avatar.tsx';
 import { MARKER_COLORS } from '#mobile/constants/mapStyle.ts';
 import { applyOpacity } from '#mobile/constants/theme.ts';
 import { RADII } from '#mobile/constants/tokens.ts';
@@ -12,7 +12,8 @@ import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 export const MARKER_SIZE = 40;
 
 export type MapMarker = { id: string; position: Position } & (
-  { kind: 'start' | 'finish' | 'rider' | 'cursor' } | { kind: 'teammate'; name: string }
+  | { kind: 'start' | 'finish' | 'rider' | 'cursor' }
+  | { kind: 'teammate'; name: string; hasSignal: boolean }
 );
 
 export function MarkerSymbol({ marker }: { marker: MapMarker }): ReactNode {
@@ -24,7 +25,12 @@ export function MarkerSymbol({ marker }: { marker: MapMarker }): ReactNode {
       style={[styles.frame, marker.kind === 'rider' && styles.halo]}
     >
       <View style={[styles.circle, styles[marker.kind]]}>
-        {marker.kind === 'teammate' && <Avatar name={marker.name} size="xs" />}
+        {marker.kind === 'teammate' &&
+          (marker.hasSignal ? (
+            <Avatar name={marker.name} size="xs" />
+          ) : (
+            <IconAvatar icon="cloud-offline-outline" tone="neutral" size="xs" />
+          ))}
         {marker.kind === 'finish' && (
           <>
             <View style={[styles.quadrant, styles.topLeft]} />

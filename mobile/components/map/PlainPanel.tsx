@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Path } from 'react-native-svg';
 
 import type { Position } from '@bunchline/core/geo/haversine.ts';
@@ -16,6 +16,7 @@ import {
   getMetresPerPoint,
   getViewportCenter,
   projectPosition,
+  unprojectPoint,
   type Point,
   type Viewport,
 } from './projection.ts';
@@ -64,22 +65,26 @@ function PanelLine({
 
 /** The map without tiles. A grid square is as wide as the scale bar. */
 export function PlainPanel(props: PlainPanelProps): ReactNode {
-  const { lines, markers, width, height, padding, origin } = props;
+  const { lines, markers, width, height, padding, origin, onPress } = props;
   const { units } = useCurrentUser();
   const { colors } = useTheme();
   const styles = useStyles();
   const { camera, gesture } = usePanelCamera(props);
   const scale = getMapScale(getMetresPerPoint(camera), units);
+  const center = getViewportCenter(props);
+  const tap = Gesture.Tap()
+    .enabled(onPress !== undefined)
+    .runOnJS(true)
+    .onStart(({ x, y }) => onPress?.(unprojectPoint({ x: x - center.x, y: y - center.y }, camera)));
 
   function getScreenPoint(position: Position): Point {
-    const center = getViewportCenter(props);
     const offset = projectPosition(position, camera);
     return { x: center.x + offset.x, y: center.y + offset.y };
   }
   const originPoint = getScreenPoint(origin);
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={Gesture.Race(gesture, tap)}>
       <View testID="plain-panel" style={styles.panel}>
         <Svg width={width} height={height}>
           <Path

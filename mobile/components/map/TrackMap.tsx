@@ -27,6 +27,8 @@ interface TrackMapProps {
   label: string;
   track?: Segments;
   route?: Segments;
+  /** A closed line around an area. */
+  outline?: readonly Position[];
   /** The camera follows this position. Without it, the camera fits the lines and markers. */
   riderPosition?: Position | null;
   /** Marks a point on a line, without moving the camera. */
@@ -39,10 +41,17 @@ interface TrackMapProps {
   isInteractive?: boolean;
   /** Shown while there is nothing to draw. */
   emptyMessage?: string;
+  /** Makes the camera fit these positions instead of everything. */
+  focusPositions?: readonly Position[];
+  /** Needs `isInteractive`. */
+  onPress?: (position: Position) => void;
   style?: StyleProp<ViewStyle>;
 }
 
-function fitContent(positions: Position[], { width, height, padding }: Viewport): MapCamera | null {
+function fitContent(
+  positions: readonly Position[],
+  { width, height, padding }: Viewport,
+): MapCamera | null {
   const camera = fitCamera(
     positions,
     width - padding.left - padding.right - 2 * FIT_MARGIN,
@@ -56,12 +65,15 @@ export function TrackMap({
   label,
   track = EMPTY_LIST,
   route = EMPTY_LIST,
+  outline = EMPTY_LIST,
   riderPosition = null,
   cursorPosition = null,
   markers = EMPTY_LIST,
   padding: partialPadding,
   isInteractive = false,
   emptyMessage,
+  focusPositions,
+  onPress,
   style,
 }: TrackMapProps): ReactNode {
   const { t } = useTranslation('map');
@@ -73,9 +85,10 @@ export function TrackMap({
   const { top = 0, right = 0, bottom = 0, left = 0 } = partialPadding ?? {};
   const padding = { top, right, bottom, left };
   const viewport = { width, height, padding };
+  const markerPositions = markers.map(({ position }) => position);
   const camera = riderPosition
     ? { center: riderPosition, zoom: FOLLOW_ZOOM }
-    : fitContent([...route, ...track, markers.map(({ position }) => position)].flat(), viewport);
+    : fitContent(focusPositions ?? [...route, ...track, outline, markerPositions].flat(), viewport);
   const cursorMarkers: MapMarker[] = cursorPosition
     ? [{ id: 'cursor', kind: 'cursor', position: cursorPosition }]
     : [];
@@ -96,7 +109,7 @@ export function TrackMap({
           {width > 0 && (
             <MapSurface
               {...viewport}
-              lines={createLineOverlays(route, track, colors)}
+              lines={createLineOverlays(route, track, outline, colors)}
               markers={createMarkerOverlays(route, track, riderPosition, [
                 ...markers,
                 ...cursorMarkers,
@@ -105,6 +118,7 @@ export function TrackMap({
               automaticCamera={camera}
               isCameraManual={isCameraManual}
               isInteractive={isInteractive}
+              onPress={onPress}
               onCameraGesture={() => setIsCameraManual(true)}
             />
           )}

@@ -14,6 +14,7 @@ const MAX_LOOP_GAP_M = 100;
 export function createLineOverlays(
   route: Segments,
   track: Segments,
+  outline: readonly Position[],
   colors: Colors,
 ): LineOverlay[] {
   const casingColor = colors.surfaceContainer;
@@ -23,7 +24,8 @@ export function createLineOverlays(
     { id: 'route-casing', segments: route, color: casingColor, width: CASING_WIDTH + extraWidth },
     { id: 'route', segments: route, color: colors.info, width: LINE_WIDTH + extraWidth },
     { id: 'track', segments: track, color: colors.primary, width: LINE_WIDTH },
-  ].filter(({ segments }) => segments.length > 0);
+    { id: 'outline', segments: [outline], color: colors.primary, width: LINE_WIDTH },
+  ].filter(({ segments }) => segments.some((segment) => segment.length > 0));
 }
 
 /** The start and finish of the route, or else of the track, which has no finish while it grows. */

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TeamBar } from '#mobile/components/groupRide/TeamBar.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { useBottomInset } from '#mobile/components/layout/useBottomInset.ts';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { GUTTER, SIZES, SPACING } from '#mobile/constants/tokens.ts';
+import { useGroupRide } from '#mobile/lib/hooks/useGroupRide.ts';
 import { useRecording, useRecordingSettings } from '#mobile/lib/hooks/useRecording.ts';
 
 import { MapPage, TilesPage } from './LivePages.tsx';
@@ -18,6 +20,7 @@ import { RideControls } from './RideControls.tsx';
 
 const HEADER_HEIGHT = SPACING.xs + SIZES.touchTarget + SPACING.sm;
 const CONTROLS_HEIGHT = SIZES.rideControl + 2 * SPACING.md;
+const TEAM_BAR_HEIGHT = SIZES.rideControl + SPACING.sm;
 /** A narrower window gives half of its gutters to the tiles. */
 const MIN_WIDTH_FOR_GUTTERS = 360;
 
@@ -36,8 +39,11 @@ export function LiveRide(): ReactNode {
   const isFocused = useIsFocused();
   const { keepsScreenAwake } = useRecordingSettings();
   const isIndoor = useRecording((state) => state.details?.isIndoor);
+  const isGroupRide = useGroupRide(({ event, shareId }) => event !== null || shareId !== null);
+  const showsTeamBar = isGroupRide && !isIndoor;
   const [isMapEnlarged, setIsMapEnlarged] = useState(false);
-  const pageHeight = height - topInset - bottomInset - HEADER_HEIGHT - CONTROLS_HEIGHT;
+  const barsHeight = HEADER_HEIGHT + (showsTeamBar ? TEAM_BAR_HEIGHT : 0) + CONTROLS_HEIGHT;
+  const pageHeight = height - topInset - bottomInset - barsHeight;
 
   return (
     <Screen
@@ -55,6 +61,7 @@ export function LiveRide(): ReactNode {
           />
         )}
       </LiveRideHeader>
+      {showsTeamBar && <TeamBar />}
       <LiveRideWarning />
       {isMapEnlarged ? <MapPage height={pageHeight} /> : <TilesPage height={pageHeight} />}
     </Screen>

@@ -3,14 +3,17 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '#mobile/components/layout/Screen.tsx';
+import { useBottomInset } from '#mobile/components/layout/useBottomInset.ts';
 import { GUTTER, RADII, SIZES, SPACING } from '#mobile/constants/tokens.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 
-const MAP_HEIGHT_SHARE = 0.32;
+const DEFAULT_MAP_HEIGHT_SHARE = 0.32;
 
 interface PanelOverMapProps {
   /** Reaches the top edge of the window. */
   map: ReactNode;
+  /** The map's part of the window's height. */
+  mapHeightShare?: number;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -21,17 +24,27 @@ export function useMapPadding(): { top: number; bottom: number } {
 }
 
 /** A screen whose scrolling panel overlaps the lower edge of a map. */
-export function PanelOverMap({ map, footer, children }: PanelOverMapProps): ReactNode {
+export function PanelOverMap({
+  map,
+  mapHeightShare = DEFAULT_MAP_HEIGHT_SHARE,
+  footer,
+  children,
+}: PanelOverMapProps): ReactNode {
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const bottomInset = useBottomInset();
   return (
     <Screen
-      header={<View style={{ height: height * MAP_HEIGHT_SHARE }}>{map}</View>}
+      header={<View style={{ height: height * mapHeightShare }}>{map}</View>}
       footer={footer}
       isScrollable={false}
       contentStyle={styles.panel}
     >
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollView
+        contentContainerStyle={[styles.content, !footer && { paddingBottom: GUTTER + bottomInset }]}
+      >
+        {children}
+      </ScrollView>
     </Screen>
   );
 }

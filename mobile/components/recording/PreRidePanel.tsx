@@ -2,10 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { SharingCard } from '#mobile/components/groupRide/SharingCard.tsx';
 import { SensorStatusCard } from '#mobile/components/sensors/SensorStatusCard.tsx';
 import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
 import { SegmentedControl } from '#mobile/components/ui/SegmentedControl.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useGroupRide } from '#mobile/lib/hooks/useGroupRide.ts';
 import { useRecordingSettings } from '#mobile/lib/hooks/useRecording.ts';
 
 import { SelectionPickers } from './guide/SelectionPickers.tsx';
@@ -24,12 +26,14 @@ export function PreRidePanel(): ReactNode {
   const { settings, selection } = useAccount().recording;
   const { isIndoor } = useRecordingSettings();
   const { route, workout } = useStore(selection);
+  const hasEvent = useGroupRide((state) => state.event !== null);
   const [pickerKind, setPickerKind] = useState<SelectionKind | null>(null);
   return (
     <PanelOverMap
       map={isIndoor ? <IndoorBanner /> : <PreRideMap route={route} />}
       footer={<StartButton />}
     >
+      {!isIndoor && hasEvent && <SharingCard />}
       <SegmentedControl
         label={t('mode.label')}
         options={MODES.map((mode) => ({ value: mode, label: t(`mode.${mode}`) }))}
@@ -47,6 +51,7 @@ export function PreRidePanel(): ReactNode {
         />
       </ListGroup>
       <SensorStatusCard />
+      {!isIndoor && !hasEvent && <SharingCard />}
       <ListGroup title={t('options.title')}>
         <RideOptions />
       </ListGroup>

@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { getCourseSegments } from '@bunchline/core/geo/course.ts';
 import type { Position } from '@bunchline/core/geo/haversine.ts';
+import { createTeammateMarker } from '#mobile/components/groupRide/createTeammateMarker.ts';
 import { TrackMap } from '#mobile/components/map/TrackMap.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useIsScreenVisible } from '#mobile/lib/hooks/useIsScreenVisible.ts';
+import { useLiveRiders } from '#mobile/lib/hooks/useLiveRiders.ts';
 import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
 import type { RecordingService } from '#mobile/lib/services/recording/recordingService.ts';
 
@@ -45,10 +47,12 @@ export function LiveRideMap({ isInteractive }: { isInteractive: boolean }): Reac
   const { t } = useTranslation('recording');
   const content = useMapContent();
   const route = useRecording((state) => state.route);
+  const { teammates } = useLiveRiders();
   return (
     <TrackMap
       {...content}
       route={route ? getCourseSegments(route) : undefined}
+      markers={teammates.map(createTeammateMarker)}
       label={t('map.rideLabel')}
       emptyMessage={t('map.noPosition')}
       isInteractive={isInteractive}

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SharingRows } from '#mobile/components/groupRide/SharingRows.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { Sheet } from '#mobile/components/ui/Sheet.tsx';
 import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
@@ -43,6 +44,7 @@ export function RideOptionsButton(): ReactNode {
           isIndoor={isIndoor}
           onOpenPicker={openPicker}
         />
+        {!isIndoor && <SharingRows onNavigate={() => setSheetState('closing')} />}
         <RideOptions />
       </Sheet>
       <SelectionPickers

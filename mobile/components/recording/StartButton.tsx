@@ -6,7 +6,9 @@ import { Button } from '#mobile/components/ui/Button.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
+import { useIsSharing } from '#mobile/lib/hooks/useGroupRide.ts';
 import { useLocationRequests } from '#mobile/lib/hooks/useLocationRequests.ts';
+import { useRecordingSettings } from '#mobile/lib/hooks/useRecording.ts';
 
 /** Asks for location first, and starts the ride whatever the answer. */
 export function StartButton(): ReactNode {
@@ -14,9 +16,11 @@ export function StartButton(): ReactNode {
   const { recording, reportError } = useAccount();
   const { requestMissingAccess } = useLocationRequests();
   const { showToast } = useToast();
+  const { isIndoor } = useRecordingSettings();
+  const isSharing = useIsSharing();
 
   async function startRide(): Promise<void> {
-    if (!recording.settings.getState().isIndoor) {
+    if (!isIndoor) {
       const previousAccess = recording.locationAccess.getState();
       await requestMissingAccess().catch(reportError);
       // On later rides the panel has shown this warning before Start.
@@ -35,7 +39,7 @@ export function StartButton(): ReactNode {
 
   return (
     <Button
-      label={t('controls.start')}
+      label={t(isSharing && !isIndoor ? 'controls.startAndShare' : 'controls.start')}
       icon="play"
       size="ride"
       isLoading={start.isPending}

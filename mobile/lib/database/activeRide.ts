@@ -1,3 +1,4 @@
+import type { Position } from '@bunchline/core/geo/haversine.ts';
 import type { Observation } from '@bunchline/core/recorder/observation.ts';
 import type { GuideProgress, RideSelection } from '@bunchline/core/recorder/rideGuide.ts';
 import type { Timeline } from '@bunchline/core/recorder/timeline.ts';
@@ -16,6 +17,8 @@ export interface StoredRide {
   /** A `saving` ride may be in the outbox already, where further samples would never reach it. */
   phase: 'running' | 'interrupted' | 'stopped' | 'saving';
   isInterruptionNotified: boolean;
+  /** The first accurate fix. */
+  startPosition: Position | null;
   timeline: Timeline;
   observations: Observation[];
   selection: RideSelection;

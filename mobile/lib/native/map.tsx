@@ -42,6 +42,7 @@ export interface MapScene {
   markers: MarkerOverlay[];
   padding: EdgeInsets;
   isInteractive: boolean;
+  onPress?: (position: Position) => void;
 }
 
 export interface TileMapProps extends MapScene {
@@ -113,6 +114,7 @@ function GoogleMap({
   initialCamera,
   camera,
   mapStyle,
+  onPress,
   onTilesLoaded,
   onCameraGesture,
 }: TileMapProps): ReactNode {
@@ -140,6 +142,9 @@ function GoogleMap({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
+      onPress={({ nativeEvent: { coordinate } }) =>
+        onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
+      }
       onMapLoaded={onTilesLoaded}
       onRegionChangeStart={(_region, { isGesture }) => {
         if (isGesture) {

@@ -3,6 +3,10 @@ import type { Credentials } from '#mobile/lib/api/client.ts';
 import { loadChatService, type ChatService } from '#mobile/lib/services/chat/chatService.ts';
 import type { DeviceContext } from '#mobile/lib/services/deviceContext.ts';
 import { createEventService, type EventService } from '#mobile/lib/services/events/eventService.ts';
+import {
+  loadGroupRideService,
+  type GroupRideService,
+} from '#mobile/lib/services/groupRide/groupRideService.ts';
 import { createMediaService, type MediaService } from '#mobile/lib/services/media/mediaService.ts';
 import {
   loadNotificationService,
@@ -41,6 +45,7 @@ export interface Account extends AccountContext {
   events: EventService;
   routes: RouteService;
   rideImports: RideImportService;
+  groupRide: GroupRideService;
 }
 
 /** Makes no network request. `initialUser` is required the first time that a user signs in here. */
@@ -64,6 +69,7 @@ export async function openAccount(
   const plans = createPlanService(context);
   const events = createEventService(context);
   const rideImports = await loadRideImportService(context);
+  const groupRide = await loadGroupRideService(context, { profile, recording });
   return {
     ...context,
     profile,
@@ -77,6 +83,7 @@ export async function openAccount(
     events,
     routes,
     rideImports,
+    groupRide,
   };
 }
 

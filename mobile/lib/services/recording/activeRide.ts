@@ -15,7 +15,7 @@ export type SeekDirection = 'back' | 'skip';
 /** A ride between Start and Save or Discard. */
 export interface ActiveRide extends Pick<
   StoredRide,
-  'details' | 'phase' | 'isInterruptionNotified'
+  'details' | 'phase' | 'isInterruptionNotified' | 'startPosition'
 > {
   recorder: Recorder;
   guide: RideGuide;
@@ -35,6 +35,7 @@ export function createActiveRide(
     details,
     phase: 'running',
     isInterruptionNotified: false,
+    startPosition: null,
     recorder: new Recorder(createTimeline(startedAtMs), details.isIndoor),
     guide: new RideGuide(selection),
     storedSelection: null,
@@ -73,6 +74,7 @@ export function addFixes(ride: ActiveRide, fixes: Fix[]): void {
     ride.recorder.addFix(fix);
     const latestTimeMs = ride.latestFix?.timeMs ?? ride.recorder.getTimeline().startedAtMs;
     if (isAccurateFix(fix) && fix.timeMs >= latestTimeMs) {
+      ride.startPosition ??= { lat: fix.lat, lon: fix.lon };
       ride.latestFix = fix;
       ride.guide.addFix(fix);
     }

@@ -42,7 +42,7 @@ export function createActiveRideStore(
     if (!ride) {
       return;
     }
-    const { recorder, guide, details, phase, isInterruptionNotified } = ride;
+    const { recorder, guide, details, phase, isInterruptionNotified, startPosition } = ride;
     const hadStorageError = store.getState().hasStorageError;
     const observations = recorder.getUnstoredObservations();
     const selection = guide.getSelection();
@@ -51,6 +51,7 @@ export function createActiveRideStore(
         details,
         phase,
         isInterruptionNotified,
+        startPosition,
         timeline: recorder.getTimeline(),
         observations,
         selection: selection === ride.storedSelection ? null : selection,

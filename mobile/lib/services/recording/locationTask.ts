@@ -8,6 +8,10 @@ export function defineLocationTask(
 ): void {
   native.location.defineTask(async (fixes) => {
     const account = await session.getAccount();
+    // In a process without screens, nothing else reads the token that sharing needs.
+    if (account?.groupRide.needsSession() && session.store.getState().status === 'restoring') {
+      await session.restoreSession();
+    }
     await (account ? account.recording.handleFixes(fixes) : native.location.stopUpdates());
   });
 }

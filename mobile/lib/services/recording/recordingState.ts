@@ -1,4 +1,5 @@
 import type { RideSample } from '@bunchline/core/contract/rides.ts';
+import type { Position } from '@bunchline/core/geo/haversine.ts';
 import type { Fix } from '@bunchline/core/recorder/fix.ts';
 import { EMPTY_SELECTION, type GuideState } from '@bunchline/core/recorder/rideGuide.ts';
 import { getUnpausedMs, isPaused } from '@bunchline/core/recorder/timeline.ts';
@@ -29,6 +30,7 @@ interface RideState extends GuideState {
   speedMs: number | null;
   /** The mean of the last 3 s, which is steady enough to compare with a target. */
   recentPowerW: number | null;
+  startPosition: Position | null;
   /** The most recent accurate fix, also during a pause. */
   latestFix: Fix | null;
   /** Set while `status` is `stopped`. */
@@ -55,6 +57,7 @@ export const IDLE_STATE: RecordingState = {
   distanceM: 0,
   speedMs: null,
   recentPowerW: null,
+  startPosition: null,
   latestFix: null,
   stoppedRide: null,
   canResume: false,
@@ -84,7 +87,7 @@ export function getStoppedRide({ details, guide, recorder }: ActiveRide): Stoppe
 }
 
 export function getRideState(ride: ActiveRide): RideState {
-  const { recorder, guide, details, latestFix } = ride;
+  const { recorder, guide, details, startPosition, latestFix } = ride;
   const status = getStatus(ride);
   const timeline = recorder.getTimeline();
   const { durationS, distanceM } = recorder.getTotals();
@@ -99,6 +102,7 @@ export function getRideState(ride: ActiveRide): RideState {
     distanceM,
     speedMs: recorder.getLiveSample().speedMs ?? null,
     recentPowerW: recorder.getRecentPowerW(),
+    startPosition,
     latestFix,
     stoppedRide: status === 'stopped' ? getStoppedRide(ride) : null,
     canResume: canResume(ride),
