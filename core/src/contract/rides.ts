@@ -58,6 +58,7 @@ export const saveRideRequestSchema = z.object({
   timeZone: timeZoneSchema,
   title: rideTitleSchema.nullish(),
   workoutId: idSchema.nullish(),
+  uploadToStrava: z.boolean().optional().describe("The default is the user's autoUpload"),
   samples: z
     .array(rawSampleSchema)
     .min(1)
@@ -116,8 +117,20 @@ export type RideAnalysis = z.infer<typeof rideAnalysisSchema>;
 
 const lineSchema = z.array(z.object({ lat: z.number(), lon: z.number() }));
 
+/** Overlapping recordings of one ride share these values. */
+const rideUploadSchema = z.object({
+  uploadState: z.enum(['none', 'pending', 'done', 'failed']).describe('Of the upload to Strava'),
+  uploadErrorCode: z.string().nullable().describe('Why the upload failed'),
+  stravaActivityId: z
+    .string()
+    .nullable()
+    .describe('Also null for a duplicate that Strava did not identify'),
+});
+export type RideUploadFields = z.infer<typeof rideUploadSchema>;
+
 /** For the ride's owner only, since `outline` holds positions. */
 export const rideSchema = rideAnalysisSchema.extend({
+  ...rideUploadSchema.shape,
   id: idSchema,
   userId: idSchema,
   status: z.literal('saved'),

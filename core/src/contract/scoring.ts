@@ -38,7 +38,9 @@ export const rideAchievementsSchema = z.object({
 });
 export type RideAchievements = z.infer<typeof rideAchievementsSchema>;
 
-const monthSchema = z.string().regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/, 'Expected a month as YYYY-MM');
+export const monthSchema = z
+  .string()
+  .regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/, 'Expected a month as YYYY-MM');
 
 export const leaderboardQuerySchema = z.object({
   month: monthSchema

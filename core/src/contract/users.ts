@@ -50,6 +50,7 @@ export const userSchema = profileSchema.extend({
   displayName: z.string().nullable().describe('Null until profile setup'),
   timeZone: z.string(),
   createdAt: instantSchema,
+  stravaConnected: z.boolean(),
   points: z.int(),
   level: z.int(),
   membership: membershipSchema.nullable(),

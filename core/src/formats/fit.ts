@@ -9,12 +9,14 @@ export const FIT_CYCLING_SPORT = 2;
 
 const INTEGER_TYPES = {
   enum: { baseType: FitBaseType.Enum, size: 1 },
+  uint8: { baseType: FitBaseType.Uint8, size: 1 },
   uint16: { baseType: FitBaseType.Uint16, size: 2 },
+  sint32: { baseType: FitBaseType.Sint32, size: 4 },
   uint32: { baseType: FitBaseType.Uint32, size: 4 },
   uint32z: { baseType: FitBaseType.Uint32z, size: 4 },
 };
 
-/** `number` is the field's number in the FIT profile, and `value` is already scaled. */
+/** `number` is the field's number in the FIT profile, and `value` is already scaled. NaN omits the field. */
 type FitField =
   | { number: number; type: keyof typeof INTEGER_TYPES; value: number }
   | { number: number; type: 'string'; value: string };
@@ -35,7 +37,7 @@ interface FitFileIdentity {
 
 function encodeField({ number, type, value }: FitField): FitEncoderField {
   if (type !== 'string') {
-    return { number, value, ...INTEGER_TYPES[type] };
+    return { number, value: Math.round(value), ...INTEGER_TYPES[type] };
   }
   const bytes = FitEncoder.string([...value].slice(0, MAX_STRING_CODE_POINT_COUNT).join(''));
   return { number, value: bytes, baseType: FitBaseType.String, size: bytes.length };
@@ -61,7 +63,8 @@ function createFileIdMessage({ fileType, id, createdAtMs }: FitFileIdentity): Fi
 export function writeFitFile(identity: FitFileIdentity, messages: FitMessage[]): Uint8Array {
   const encoder = new FitEncoder();
   for (const { number, fields } of [createFileIdMessage(identity), ...messages]) {
-    encoder.writeMessage(number, Object.values(fields).map(encodeField));
+    const presentFields = Object.values(fields).filter(({ value }) => !Number.isNaN(value));
+    encoder.writeMessage(number, presentFields.map(encodeField));
   }
   return encoder.close();
 }

@@ -1,5 +1,8 @@
-import type { RideAnalysis } from '#core/contract/rides.ts';
+import type { RideAnalysis, TrainingSettings } from '#core/contract/rides.ts';
+import type { StravaRide } from '#core/contract/strava.ts';
 import { getSum } from '#core/statistics.ts';
+
+import { getHrZoneTimesS } from './zones.ts';
 
 const MIN_POWER_COVERAGE_PCT = 80;
 const HR_ZONE_TSS_PER_HOUR = [30, 55, 70, 90, 120];
@@ -41,4 +44,22 @@ export function getTrainingStress({
     return { tss: getPowerTss(powerDurationS, intensityFactor), tssMethod: 'partial_power' };
   }
   return { tss: null, tssMethod: null };
+}
+
+/** For a ride without samples. All of its moving time counts in the zone of its mean heart rate. */
+export function estimateTssFromAverages(
+  ride: Pick<StravaRide, 'movingS' | 'weightedPowerW' | 'avgPowerW' | 'avgHr'>,
+  { ftpW, maxHr, restHr }: TrainingSettings,
+): number | null {
+  const { movingS, avgHr } = ride;
+  const powerW = ride.weightedPowerW ?? ride.avgPowerW;
+  return getTrainingStress({
+    durationS: movingS,
+    powerDurationS: movingS,
+    intensityFactor: powerW !== null && ftpW !== null ? powerW / ftpW : null,
+    hrZoneTimesS:
+      avgHr !== null && restHr !== null && maxHr !== null
+        ? getHrZoneTimesS([avgHr], restHr, maxHr).map((count) => count * movingS)
+        : null,
+  }).tss;
 }

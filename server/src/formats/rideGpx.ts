@@ -18,7 +18,10 @@ function writeTrackPoint(sample: RideSample & Position, startMs: number): string
     'gpxtpx:TrackPointExtension',
     writeOptionalElement('gpxtpx:hr', sample.hr) + writeOptionalElement('gpxtpx:cad', sample.cad),
   );
-  const extensions = writeOptionalElement('power', sample.powerW) + garminExtension;
+  const extensions =
+    writeOptionalElement('power', sample.powerW) +
+    writeOptionalElement('speed', sample.speedMs) +
+    garminExtension;
   return (
     // Without toFixed, a coordinate near 0 would be written with an exponent.
     `<trkpt lat="${sample.lat.toFixed(7)}" lon="${sample.lon.toFixed(7)}">` +
@@ -46,7 +49,7 @@ export function writeRideGpx(
 <gpx version="1.1" creator="Bunchline" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v1">
 <metadata><time>${startedAt}</time></metadata>
 <trk>
-<name>${escapeXmlText(name)}</name>
+${writeOptionalElement('name', escapeXmlText(name))}
 <type>cycling</type>
 ${segments.join('\n')}
 </trk>

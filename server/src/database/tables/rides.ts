@@ -1,9 +1,12 @@
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
-import type { Ride, RidePowerBest } from '@bunchline/core/contract/rides.ts';
+import type { Ride, RidePowerBest, RideUploadFields } from '@bunchline/core/contract/rides.ts';
 import type { TimerInterval } from '@bunchline/core/rides/timerIntervals.ts';
 
-type RideColumns = Omit<Ride, 'status' | 'startedAt' | 'powerBests' | 'outline'> & {
+type RideColumns = Omit<
+  Ride,
+  'status' | 'startedAt' | 'powerBests' | 'outline' | keyof RideUploadFields
+> & {
   startedAt: Date;
   powerBests: JSONColumnType<RidePowerBest[]>;
   /** The settings have changed, and the figures that depend on them are not yet recomputed. */

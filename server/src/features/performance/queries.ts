@@ -1,19 +1,13 @@
 import type { Selectable } from 'kysely';
 
 import type { RideStatistics, WeekLoad } from '@bunchline/core/contract/performance.ts';
-import {
-  addDaysToDate,
-  DAYS_PER_WEEK,
-  getLocalDate,
-  getWeekStart,
-} from '@bunchline/core/localDate.ts';
-import { getSum } from '@bunchline/core/statistics.ts';
+import { getLocalDate } from '@bunchline/core/localDate.ts';
+import { getWeekLoads, getWeekLoadsStartDate } from '@bunchline/core/training/weekLoads.ts';
 import type { ServerContext } from '#server/context.ts';
 import type { Database } from '#server/database/database.ts';
 import type { Tables } from '#server/database/tables/index.ts';
 import { NotFoundError } from '#server/errors.ts';
 
-const WEEK_COUNT = 12;
 const RECENT_RIDE_COUNT = 10;
 
 /** Today's date in the user's time zone. */
@@ -35,29 +29,14 @@ export async function listWeekLoads(
   userId: string,
   today: string,
 ): Promise<WeekLoad[]> {
-  const startDate = addDaysToDate(getWeekStart(today), (1 - WEEK_COUNT) * DAYS_PER_WEEK);
   const rides = await database
     .selectFrom('countedRides')
     .select(['localDate', 'tss', 'durationS', 'distanceM'])
     .where('userId', '=', userId)
-    .where('localDate', '>=', startDate)
+    .where('localDate', '>=', getWeekLoadsStartDate(today))
     .where('localDate', '<=', today)
     .execute();
-
-  return Array.from({ length: WEEK_COUNT }, (_, weekIndex) => {
-    const weekStart = addDaysToDate(startDate, weekIndex * DAYS_PER_WEEK);
-    const nextWeekStart = addDaysToDate(weekStart, DAYS_PER_WEEK);
-    const weekRides = rides.filter(
-      ({ localDate }) => localDate >= weekStart && localDate < nextWeekStart,
-    );
-    return {
-      weekStart,
-      rideCount: weekRides.length,
-      tss: getSum(weekRides.map((ride) => ride.tss ?? 0)),
-      durationS: getSum(weekRides.map((ride) => ride.durationS)),
-      distanceM: getSum(weekRides.map((ride) => ride.distanceM)),
-    };
-  });
+  return getWeekLoads(rides, today);
 }
 
 function convertRow(row: Selectable<Tables['countedRides']>): RideStatistics {

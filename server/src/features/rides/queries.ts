@@ -4,6 +4,7 @@ import type {
   Ride,
   RideListQuery,
   RidePage,
+  RideUploadFields,
   TrainingSettings,
 } from '@bunchline/core/contract/rides.ts';
 import type { Database } from '#server/database/database.ts';
@@ -17,9 +18,27 @@ import type { PreparedRide } from './prepareRide.ts';
 /** Names a ride together with its owner, so that no query reaches another user's ride. */
 export type RideKey = Pick<Ride, 'id' | 'userId'>;
 
-type RideRow = Selectable<Tables['rides']> & Pick<Ride, 'outline'>;
+type RideRow = Selectable<Tables['rides']> &
+  Pick<Ride, 'outline'> & { upload: RideUploadFields | null };
 
 export const SETTING_NAMES = ['ftpW', 'maxHr', 'restHr'] as const;
+
+const NO_UPLOAD: RideUploadFields = {
+  uploadState: 'none',
+  uploadErrorCode: null,
+  stravaActivityId: null,
+};
+
+/** The most advanced Strava upload among the recordings of the row in `rides`. */
+const rideUpload = sql<RideUploadFields | null>`(
+  select json_build_object(
+    'uploadState', state, 'uploadErrorCode', error_code, 'stravaActivityId', activity_id
+  )
+  from rides as recordings join strava_uploads on strava_uploads.ride_id = recordings.id
+  where coalesce(rides.duplicate_of_id, rides.id) in (recordings.id, recordings.duplicate_of_id)
+  order by array_position(array['done', 'pending', 'failed'], state), activity_id
+  limit 1
+)`;
 
 function selectRides(
   database: Database,
@@ -29,13 +48,14 @@ function selectRides(
     .selectFrom('rides')
     .innerJoin('rideStreams', 'rideStreams.rideId', 'rides.id')
     .selectAll('rides')
-    .select('outline')
+    .select(['outline', rideUpload.as('upload')])
     .where('userId', '=', userId);
 }
 
-function convertRow(row: RideRow): Ride {
+function convertRow({ upload, ...row }: RideRow): Ride {
   return {
     ...row,
+    ...(upload ?? NO_UPLOAD),
     status: 'saved',
     startedAt: row.startedAt.toISOString(),
     points: row.isScored ? row.points : 0,
@@ -76,7 +96,7 @@ export async function insertRide(
   if (!newId) {
     return false;
   }
-  const { status, outline, ...columns } = ride;
+  const { status, outline, uploadState, uploadErrorCode, stravaActivityId, ...columns } = ride;
   const startedAt = new Date(ride.startedAt);
   await transaction
     .insertInto('rides')

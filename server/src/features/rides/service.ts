@@ -6,6 +6,7 @@ import type {
 } from '@bunchline/core/contract/rides.ts';
 import type { ServerContext } from '#server/context.ts';
 import { RequestError } from '#server/errors.ts';
+import { queueAutomaticUpload } from '#server/features/strava/uploadService.ts';
 
 import { emitRidesChanged } from './broadcast.ts';
 import {
@@ -48,11 +49,11 @@ export function recalculateRides(
 
 /** Returns the stored ride, which a repeated request leaves unchanged. */
 export async function saveRide(
-  dependencies: Dependencies & Pick<ServerContext, 'clock'>,
+  dependencies: Dependencies & Pick<ServerContext, 'clock' | 'config'>,
   key: RideKey,
   body: Uint8Array,
 ): Promise<Ride> {
-  const { database, workerPool, clock } = dependencies;
+  const { database, workerPool, clock, config } = dependencies;
   const preparedRide = await workerPool.runTask('processRideUpload', {
     ...key,
     body,
@@ -60,9 +61,13 @@ export async function saveRide(
     nowMs: clock.getTimeMs(),
   });
 
-  const isNew = await runWithRideLock(database, key.userId, (transaction) =>
-    insertRide(transaction, preparedRide),
-  );
+  const isNew = await runWithRideLock(database, key.userId, async (transaction) => {
+    const isInserted = await insertRide(transaction, preparedRide);
+    if (isInserted) {
+      await queueAutomaticUpload(transaction, config, key, preparedRide.uploadToStrava);
+    }
+    return isInserted;
+  });
   if (isNew) {
     // A phone that comes back online sends its profile update and its ride at the same time.
     await fillInRideSettings(dependencies, key.userId);

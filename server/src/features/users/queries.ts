@@ -19,6 +19,18 @@ export async function getUser(database: Database, userId: string): Promise<User>
   const user = await database
     .selectFrom('users')
     .selectAll()
+    .select((builder) =>
+      builder
+        .exists(
+          builder
+            .selectFrom('stravaConnections')
+            .select('userId')
+            .where('userId', '=', userId)
+            .where('encryptedTokens', 'is not', null),
+        )
+        .$castTo<boolean>()
+        .as('stravaConnected'),
+    )
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(() => new NotFoundError('User'));
   const membership = await findMembership(database, userId);
