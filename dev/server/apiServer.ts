@@ -12,12 +12,14 @@ import { createSmtpMailer } from '@bunchline/server/integrations/mailer.ts';
 import { createStorage } from '@bunchline/server/integrations/storage.ts';
 import { createLogger } from '@bunchline/server/logger.ts';
 import { createFakeClock } from '@bunchline/test/fakes/clock.ts';
+import { startFakeStrava } from '@bunchline/test/fakes/strava/index.ts';
 
 import { createEmptyDatabase, dropDatabase, getDatabaseUrl, hasDatabase } from './databaseAdmin.ts';
 import { allowOrigin, registerDevEndpoints } from './devEndpoints.ts';
 import { startMailCatcher } from './mailCatcher.ts';
 import type { DevOptions } from './options.ts';
 import { seedDatabase } from './seed/index.ts';
+import { restoreStravaAthletes } from './stravaAthletes.ts';
 
 const databaseName = decodeURIComponent(new URL(getDatabaseUrl()).pathname.slice(1));
 const mediaDirectory = path.join(import.meta.dirname, '../.data', databaseName);
@@ -32,11 +34,16 @@ async function prepareDatabase(shouldReset: boolean): Promise<void> {
   }
 }
 
-/** Starts the real server with a mail catcher and test logins, and seeds a database without users. */
+/** Starts the real server with stand-ins for mail and Strava, and seeds a database without users. */
 export async function startApiServer(options: DevOptions): Promise<HttpServer> {
   await prepareDatabase(options.shouldReset);
   const mailCatcher = await startMailCatcher();
+  // The seed sets this clock back to create a history. Afterwards it follows the system clock.
+  const clock = createFakeClock();
+  // On the API's address, so that with --lan a phone reaches the consent page.
+  const strava = await startFakeStrava(clock, new URL(options.apiUrl).hostname);
   const config = parseConfig({
+    ...strava.environment,
     DATABASE_URL: getDatabaseUrl(),
     MEDIA_DIRECTORY: process.env.MEDIA_DIRECTORY ?? mediaDirectory,
     SMTP_URL: mailCatcher.url,
@@ -45,8 +52,6 @@ export async function startApiServer(options: DevOptions): Promise<HttpServer> {
     SECRET_KEY: 'development-secret-key-of-32-characters',
   });
 
-  // The seed sets this clock back to create a history. Afterwards it follows the system clock.
-  const clock = createFakeClock();
   const logger = createLogger(process.env.LOG_LEVEL ?? 'warn');
   const server = await buildServer({
     config,
@@ -65,7 +70,8 @@ export async function startApiServer(options: DevOptions): Promise<HttpServer> {
 
   if (!(await database.selectFrom('users').select('id').limit(1).executeTakeFirst())) {
     console.log('Seeding the database…');
-    await seedDatabase({ apiUrl: `http://127.0.0.1:${options.apiPort}`, database, clock });
+    await seedDatabase({ apiUrl: `http://127.0.0.1:${options.apiPort}`, config, database, clock });
   }
+  await restoreStravaAthletes(strava, database, config.SECRET_KEY);
   return server;
 }

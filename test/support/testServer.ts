@@ -9,6 +9,7 @@ import { createLogger } from '@bunchline/server/logger.ts';
 import { createFakeClock } from '#test/fakes/clock.ts';
 import { FakeMailer } from '#test/fakes/mailer.ts';
 import { FakePushSender } from '#test/fakes/pushSender.ts';
+import { startFakeStrava } from '#test/fakes/strava/index.ts';
 import { FakeSuggestionProvider } from '#test/fakes/suggestionProvider.ts';
 
 import { createTestEnvironment } from './testEnvironment.ts';
@@ -21,7 +22,13 @@ interface TestServerOptions {
 /** Starts the real server on a loopback port, with in-memory fakes and a temporary database. */
 export async function startTestServer({ environment, dependencies }: TestServerOptions = {}) {
   const testEnvironment = await createTestEnvironment();
-  const config = parseConfig({ ...testEnvironment.variables, ...environment });
+  const clock = createFakeClock();
+  const strava = await startFakeStrava(clock);
+  const config = parseConfig({
+    ...testEnvironment.variables,
+    ...strava.environment,
+    ...environment,
+  });
 
   const logLines: string[] = [];
   const logger = createLogger(config.LOG_LEVEL, {
@@ -34,7 +41,7 @@ export async function startTestServer({ environment, dependencies }: TestServerO
   });
 
   const fakes = {
-    clock: createFakeClock(),
+    clock,
     mailer: new FakeMailer(),
     suggestionProvider: new FakeSuggestionProvider(),
   };
@@ -54,6 +61,7 @@ export async function startTestServer({ environment, dependencies }: TestServerO
   return {
     ...fakes,
     pushSender,
+    strava,
     url,
     config,
     storage,
@@ -61,6 +69,7 @@ export async function startTestServer({ environment, dependencies }: TestServerO
     logLines,
     getSignInCode: (email: string) => fakes.mailer.getSignInCode(email),
     async stop() {
+      strava.stop();
       const closed = httpServer.close();
       httpServer.server.closeAllConnections();
       await closed;

@@ -6,7 +6,7 @@ import type { FakeActivity, FakeAthlete, FakeState } from './state.ts';
 
 const DEFAULT_PAGE_SIZE = 30;
 
-export type RideSummary = Pick<
+type RideSummary = Pick<
   Ride,
   | 'title'
   | 'startedAt'

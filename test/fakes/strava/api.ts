@@ -58,11 +58,12 @@ export async function handleApiRequest(
   athlete: FakeAthlete | undefined,
   request: Request,
 ): Promise<Response> {
-  const { readLimits } = state.behaviour;
+  const { readLimits, rateLimitedAthleteId } = state.behaviour;
   const overallLimits = readLimits.map((limit) => limit * 2);
   const readUsage = countUsage(state, ['GET']);
   const overallUsage = countUsage(state, ['GET', 'POST']);
   const isLimited =
+    athlete?.id === rateLimitedAthleteId ||
     exceedsLimits(overallUsage, overallLimits) ||
     (request.method === 'GET' && exceedsLimits(readUsage, readLimits));
 

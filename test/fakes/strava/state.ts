@@ -39,6 +39,8 @@ export interface FakeBehaviour {
   maxPageSize: number;
   /** Per 15 minutes and per day. The overall limits are twice these. */
   readLimits: [number, number];
+  /** This athlete's requests get a 429 whatever the usage. */
+  rateLimitedAthleteId: bigint | null;
   /** Keeps every upload in the processing state. */
   isProcessingPaused: boolean;
   processingError: string | null;
@@ -52,6 +54,7 @@ export const DEFAULT_BEHAVIOUR: FakeBehaviour = {
   replyDelayMs: 0,
   maxPageSize: 200,
   readLimits: [1000, 10_000],
+  rateLimitedAthleteId: null,
   isProcessingPaused: false,
   processingError: null,
   duplicateWording: 'text',
