@@ -50,6 +50,9 @@ export async function startApiServer(options: DevOptions): Promise<HttpServer> {
     MAIL_FROM: 'Bunchline <bunchline@example.test>',
     PUBLIC_URL: options.apiUrl,
     SECRET_KEY: 'development-secret-key-of-32-characters',
+    PRIVACY_POLICY_URL: 'https://example.com/privacy',
+    TERMS_URL: 'https://example.com/terms',
+    CONTACT_EMAIL: 'help@example.test',
   });
 
   const logger = createLogger(process.env.LOG_LEVEL ?? 'warn');

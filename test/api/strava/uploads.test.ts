@@ -1,4 +1,6 @@
+import { addHours } from 'date-fns/addHours';
 import { milliseconds } from 'date-fns/milliseconds';
+import { startOfHour } from 'date-fns/startOfHour';
 import { afterEach, expect, test } from 'vitest';
 
 import { rideAnalysisSchema } from '@bunchline/core/contract/rides.ts';
@@ -10,8 +12,9 @@ import { saveRide } from '#test/builders/rides.ts';
 import { buildSamples, moveNorth } from '#test/builders/samples.ts';
 import { buildActivity, connectStrava } from '#test/builders/strava.ts';
 import { signInUser } from '#test/builders/users.ts';
+import { runDelayedJobs } from '#test/support/delayedJobs.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
-import { runDelayedJobs, waitForJobs } from '#test/support/jobs.ts';
+import { waitForJobs } from '#test/support/jobs.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
 const SETTINGS = { ftpW: 250, maxHr: 190, restHr: 50 };
@@ -100,7 +103,9 @@ test.each([
   { kind: 'a ride without sensors', dataType: 'fit.gz', samples: buildSamples({ durationS: 60 }) },
 ])('the $dataType file of $kind imports with the same totals', async ({ dataType, samples }) => {
   const { rider, athlete } = await createRider();
-  const ride = await runUpload(rider, await saveRide(rider, { samples }));
+  // An import that is older than its account would earn no points.
+  const startedAt = startOfHour(addHours(Date.now(), 2)).toISOString();
+  const ride = await runUpload(rider, await saveRide(rider, { startedAt, samples }));
   const [upload] = athlete.uploads;
 
   const importedRide = await importRide(await signInUser(server, SETTINGS), upload.content);
@@ -108,7 +113,7 @@ test.each([
   expect(upload.dataType).toBe(dataType);
   expect(importedRide).toMatchObject({
     ...rideAnalysisSchema.parse(ride),
-    startedAt: ride.startedAt,
+    startedAt,
     // FIT stores centimetres of distance and metres of ascent.
     distanceM: expect.closeTo(ride.distanceM, 1),
     ascentM: expect.closeTo(ride.ascentM, 0),
@@ -166,7 +171,7 @@ test.each([
   { outage: 'unreachable', uploadErrorCode: 'strava_unavailable' },
   { outage: 'maintenance', uploadErrorCode: 'strava_unavailable' },
   { outage: 'inactive', uploadErrorCode: 'strava_application_refused' },
-])('the outage "$outage" fails the upload at once', async ({ outage, uploadErrorCode }) => {
+])('the outage $outage fails the upload at once', async ({ outage, uploadErrorCode }) => {
   const { rider } = await createRider();
   server.strava.setBehaviour({ outage });
 

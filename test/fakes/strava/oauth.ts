@@ -34,7 +34,7 @@ export async function handleAuthorize(state: FakeState, request: Request): Promi
   redirectUrl.searchParams.set('state', query.get('state') ?? '');
   if (form.get('decision') !== 'authorize') {
     redirectUrl.searchParams.set('error', 'access_denied');
-    return Response.redirect(redirectUrl);
+    return Response.redirect(redirectUrl, 302);
   }
 
   const name = form.get('athlete') ?? '';
@@ -47,7 +47,7 @@ export async function handleAuthorize(state: FakeState, request: Request): Promi
   state.consentsByCode.set(code, { athlete, scopes });
   redirectUrl.searchParams.set('code', code);
   redirectUrl.searchParams.set('scope', scopes.join(','));
-  return Response.redirect(redirectUrl);
+  return Response.redirect(redirectUrl, 302);
 }
 
 /** Invalidates the athlete's earlier tokens. */
