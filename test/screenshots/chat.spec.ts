@@ -8,6 +8,7 @@ import {
   openTab,
   test,
 } from '#test/support/browser/fixtures.ts';
+import { blockMessageViews } from '#test/support/browser/messageViews.ts';
 
 const HOUR_MS = 3_600_000;
 
@@ -20,13 +21,7 @@ async function closeSheet(page: Page) {
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
-// The server gets no views, so the seed has the same unread messages for every project.
-test.beforeEach(({ page }) =>
-  page.routeWebSocket(/socket\.io/, (client) => {
-    const server = client.connectToServer();
-    client.onMessage((frame) => frame.includes('"view:add"') || server.send(frame));
-  }),
-);
+test.beforeEach(({ page }) => blockMessageViews(page));
 
 test('Chat list and thread', async ({ page, context }) => {
   await openPreviewAs(page, 'rider');

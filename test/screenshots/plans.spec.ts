@@ -18,7 +18,9 @@ test("A rider's plan", async ({ page }) => {
   await captureScreen(page, 'plans-export-week');
   await closeSheet(page);
   await getButton(page, 'Next week').click();
+  await getButton(page, 'Next week').click();
   await captureScreen(page, 'plans-week-empty');
+  await getButton(page, 'Previous week').click();
   await getButton(page, 'Previous week').click();
 
   await getButton(page, TODAY_WORKOUT).click();
