@@ -48,7 +48,21 @@ test('the card of a deleted event says so and takes no answer', async () => {
   expect(screen.queryByLabelText('Going, 0 riders')).not.toBeOnTheScreen();
 });
 
-test('the last answer given offline is listed at once and sent after a restart', async () => {
+test('the list of answers groups the team by answer', async () => {
+  await setRsvp(team.admin, (await createEvent(team.admin)).id, 'maybe');
+  await launchSignedIn(server, rider);
+  await pressButton('Spring Classic');
+
+  await pressButton('See answers');
+
+  await screen.findByText('Maybe · 1');
+  const texts = screen
+    .getAllByText(/ · 1$|^Ada Admin$|^Rae Rider$/)
+    .map(({ props }) => props.children);
+  expect(texts).toEqual(['Maybe · 1', 'Ada Admin', 'No answer · 1', 'Rae Rider']);
+});
+
+test('the last answer given offline counts at once and is sent after a restart', async () => {
   const { id } = await createEvent(team.admin);
   const phone = await launchSignedIn(server, rider);
   await pressButton('Spring Classic');
@@ -57,8 +71,7 @@ test('the last answer given offline is listed at once and sent after a restart',
   await pressControl('radio', 'Going, 0 riders');
   await screen.findByLabelText('Going, 1 rider');
   await pressControl('radio', 'Maybe, 0 riders');
-  await pressButton('See answers');
-  await screen.findByText('Maybe · 1');
+  await screen.findByLabelText('Maybe, 1 rider');
   phone.restartApp();
   act(() => phone.setOnline(true));
 
@@ -84,7 +97,7 @@ test('a group ride that a rider is going to is on Home and in a week without a p
 test('the editor and the grid flag a hard Sunday before a Monday race', async () => {
   const warning = 'Hard workout the day before Spring Classic';
   await setRsvp(rider, (await createEvent(team.admin, { date: getWeekStartAt(1) })).id);
-  await launchSignedIn(server, await team.addMember({ role: 'coach' }));
+  await launchSignedIn(server, await team.addMember({ role: 'coach', displayName: 'Cy Coach' }));
   await openPlanEditor('Rae Rider');
 
   await addLibraryWorkout('Sunday', 'VO2 max 5 × 4');
@@ -104,7 +117,7 @@ test('a ride that is shared offline shows as a card and is sent on reconnecting'
   await chooseTeamChannel();
   act(() => phone.setOnline(false));
 
-  await pressButton('Send');
+  await pressButton('Send to Hill Club');
   await findDeliveryStatus('Sending');
   expect(screen.getByLabelText('Avg power: 200 W')).toBeOnTheScreen();
   act(() => phone.setOnline(true));
@@ -117,7 +130,7 @@ test("a shared route's card opens the route", async () => {
   openLink(await launchSignedIn(server, rider), `routes/${id}`);
   await chooseTeamChannel();
   await fillField('Add a caption', 'This one on Sunday?');
-  await pressButton('Send');
+  await pressButton('Send to Hill Club');
   await screen.findByText(/^This one on Sunday\?/);
 
   await pressButton('Hill loop');

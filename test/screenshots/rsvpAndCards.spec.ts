@@ -63,7 +63,7 @@ test('Cards in chat', async ({ page, context }) => {
 
   // Offline, so that the seeded chat stays as it is.
   await context.setOffline(true);
-  await getButton(page, 'Send').click();
+  await getButton(page, 'Send to Tomás Ferreira').click();
   await page.getByLabel(/, Sending$/).waitFor();
   await captureScreen(page, 'cards-unsent');
 });

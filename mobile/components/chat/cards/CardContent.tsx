@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MessageCard } from '@bunchline/core/contract/messageCards.ts';
 import { Touchable } from '#mobile/components/ui/Touchable.tsx';
@@ -50,6 +50,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     gap: SPACING.md,
     padding: SPACING.md,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outline,
     borderRadius: RADII.card - SPACING.xs,
     borderCurve: 'continuous',
     backgroundColor: colors.surfaceContainer,

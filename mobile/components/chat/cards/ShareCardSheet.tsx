@@ -56,6 +56,17 @@ function ChatOption({ chat, isSelected, onPress }: ChatOptionProps): ReactNode {
   );
 }
 
+interface SendButtonProps {
+  chat: StoredChat;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+function SendButton({ chat, ...buttonProps }: SendButtonProps): ReactNode {
+  const { t } = useTranslation('chat');
+  return <Button {...buttonProps} label={t('share.send', { name: useChatName(chat) })} />;
+}
+
 interface ShareCardSheetProps {
   card: ShareableCard;
   isVisible: boolean;
@@ -89,7 +100,8 @@ export function ShareCardSheet({ card, isVisible, onClose }: ShareCardSheetProps
     }
   }
 
-  const footer = (
+  const selectedChat = chats.find(({ id }) => id === chatId);
+  const footer = selectedChat && (
     <>
       <FormTextField
         control={form.control}
@@ -97,7 +109,7 @@ export function ShareCardSheet({ card, isVisible, onClose }: ShareCardSheetProps
         label={t('composer.caption')}
         invalidMessage={t('share.captionInvalid', { maxLength: MAX_MESSAGE_LENGTH })}
       />
-      <Button label={t('composer.send')} isLoading={isSubmitting} onPress={submitForm} />
+      <SendButton chat={selectedChat} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );
   return (
@@ -105,7 +117,7 @@ export function ShareCardSheet({ card, isVisible, onClose }: ShareCardSheetProps
       isVisible={isVisible}
       title={t('share.title')}
       subtitle={t(`share.hints.${card.kind}`)}
-      footer={chatId !== undefined && footer}
+      footer={footer}
       onClose={onClose}
       onDismissed={openSentChat}
     >

@@ -143,8 +143,8 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   badge: {
     position: 'absolute',
-    top: -SPACING.xs - SPACING.xxs,
-    right: -SPACING.xs,
+    top: -SPACING.sm,
+    right: -SPACING.xs - SPACING.xxs,
     padding: SPACING.xxs,
     borderRadius: RADII.full,
   },
