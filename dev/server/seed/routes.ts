@@ -2,8 +2,8 @@ import assert from 'node:assert';
 
 import { subDays } from 'date-fns/subDays';
 
-import type { Role } from '@bunchline/core/contract/teams.ts';
 import { routePageSchema } from '@bunchline/core/contract/routes.ts';
+import type { Role } from '@bunchline/core/contract/teams.ts';
 import { importRoute } from '@bunchline/test/builders/routes.ts';
 import { requireSuccess, type HttpClient } from '@bunchline/test/support/httpClient.ts';
 import { COURSE_STEP_M, generateCourse, type CoursePoint } from '#dev/simulation/generateCourse.ts';
