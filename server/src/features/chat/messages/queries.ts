@@ -71,10 +71,13 @@ export function findVisibleMessage(
   return database
     .selectFrom('messages')
     .selectAll()
-    .where(({ and }) => and(key))
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('chats').whereRef('chats.id', '=', 'messages.chatId').where(hasMember(userId)),
+    .where((builder) => builder.and(key))
+    .where((builder) =>
+      builder.exists(
+        builder
+          .selectFrom('chats')
+          .whereRef('chats.id', '=', 'messages.chatId')
+          .where(hasMember(userId)),
       ),
     )
     .executeTakeFirst();

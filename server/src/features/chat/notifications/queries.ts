@@ -57,10 +57,11 @@ export async function findUnreadMentionEmail(
     .select('email')
     .where('id', '=', userId)
     .where('mentionEmails', '=', true)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('readPositions')
+    .where((builder) =>
+      builder.not(
+        builder.exists(
+          builder
+            .selectFrom('readPositions')
             .where('chatId', '=', message.chatId)
             .where('userId', '=', userId)
             .where('readSequenceNumber', '>=', message.sequenceNumber),
