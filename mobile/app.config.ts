@@ -22,11 +22,13 @@ const PERMISSION_TEXTS = {
   photos: 'Bunchline opens your photo library so that you can send a photo to your team.',
 };
 
+/** Repeats the dependencies' categories: Apple does not read every static library's manifest. */
 const ACCESSED_API_REASONS = {
-  UserDefaults: 'CA92.1',
-  FileTimestamp: 'C617.1',
-  SystemBootTime: '35F9.1',
-  DiskSpace: 'E174.1',
+  UserDefaults: ['CA92.1'],
+  // The app's own files, and those that the user picks.
+  FileTimestamp: ['C617.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  DiskSpace: ['E174.1'],
 };
 
 const COLLECTED_DATA_TYPES = [
@@ -41,7 +43,10 @@ const COLLECTED_DATA_TYPES = [
   'PhotosorVideos',
   'AudioData',
   'OtherUserContent',
+  // Message views.
+  'ProductInteraction',
   'CrashData',
+  'OtherDiagnosticData',
 ];
 
 /** The types that other apps can open with Bunchline. iOS itself declares only the archives. */
@@ -112,10 +117,12 @@ const config: ExpoConfig = {
     },
     privacyManifests: {
       NSPrivacyTracking: false,
-      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reason]) => ({
-        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
-        NSPrivacyAccessedAPITypeReasons: [reason],
-      })),
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(
+        ([category, reasons]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: reasons,
+        }),
+      ),
       NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
         NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
         NSPrivacyCollectedDataTypeLinked: true,

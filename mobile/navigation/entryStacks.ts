@@ -7,6 +7,8 @@ import { CreateTeamScreen } from '#mobile/app/onboarding/CreateTeamScreen.tsx';
 import { JoinTeamScreen } from '#mobile/app/onboarding/JoinTeamScreen.tsx';
 import { ProfileSetupScreen } from '#mobile/app/onboarding/ProfileSetupScreen.tsx';
 import { TeamChoiceScreen } from '#mobile/app/onboarding/TeamChoiceScreen.tsx';
+import { AccountScreen } from '#mobile/app/settings/AccountScreen.tsx';
+import { DeleteAccountScreen } from '#mobile/app/settings/DeleteAccountScreen.tsx';
 
 const screenOptions = { headerShown: false };
 
@@ -21,6 +23,8 @@ export const teamSetupStack = createNativeStackNavigator({
     TeamChoice: TeamChoiceScreen,
     JoinTeam: { screen: JoinTeamScreen, linking: getInvitePath(':inviteCode') },
     CreateTeam: CreateTeamScreen,
+    Account: AccountScreen,
+    DeleteAccount: DeleteAccountScreen,
   },
 });
 

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const EMPTY_KEYS = {
@@ -83,6 +84,42 @@ describe('Info.plist', () => {
 
   it('holds the Google Maps key', () => {
     expect(infoPlist.GMSApiKey).toBe('ios-maps-key');
+  });
+});
+
+describe('iOS privacy manifest', () => {
+  function listDependencyApiCategories() {
+    const pattern = path.join(__dirname, '../../node_modules/{expo,react-native}*/**/*.xcprivacy');
+    const manifests = globSync(pattern).map((filePath) => readFileSync(filePath, 'utf8'));
+    return manifests.join().match(/NSPrivacyAccessedAPICategory\w+/g);
+  }
+
+  it("declares the required-reason APIs of the dependencies' own manifests", () => {
+    const categories = config.ios.privacyManifests.NSPrivacyAccessedAPITypes.map(
+      (entry) => entry.NSPrivacyAccessedAPIType,
+    );
+
+    expect(new Set(categories)).toEqual(new Set(listDependencyApiCategories()));
+  });
+
+  it.each([
+    'EmailAddress',
+    'PreciseLocation',
+    'Health',
+    'PhotosorVideos',
+    'AudioData',
+    'CrashData',
+  ])('declares %s as linked to the user', (dataType) => {
+    expect(config.ios.privacyManifests.NSPrivacyCollectedDataTypes).toContainEqual(
+      expect.objectContaining({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+      }),
+    );
+  });
+
+  it('declares no tracking', () => {
+    expect(config.ios.privacyManifests.NSPrivacyTracking).toBe(false);
   });
 });
 

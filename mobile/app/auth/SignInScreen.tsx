@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { createCodeRequestSchema } from '@bunchline/core/contract/auth.ts';
+import { OperatorLinkRow } from '#mobile/components/account/OperatorLinks.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { BrandBanner } from '#mobile/components/onboarding/BrandBanner.tsx';
 import { StepTitle } from '#mobile/components/onboarding/StepTitle.tsx';
@@ -62,6 +63,7 @@ export function SignInScreen(): ReactNode {
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
+      <OperatorLinkRow />
     </Screen>
   );
 }

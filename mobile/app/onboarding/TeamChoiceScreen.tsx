@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { BrandBanner } from '#mobile/components/onboarding/BrandBanner.tsx';
@@ -13,7 +13,7 @@ import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useSignOut } from '#mobile/lib/hooks/useSignOut.ts';
 
 export function TeamChoiceScreen(): ReactNode {
-  const { t } = useTranslation(['onboarding', 'auth']);
+  const { t } = useTranslation(['onboarding', 'auth', 'account']);
   const navigation = useNavigation();
   const { email } = useCurrentUser();
   const { confirmSignOut } = useSignOut();
@@ -37,8 +37,19 @@ export function TeamChoiceScreen(): ReactNode {
         <Text variant="caption" color="onSurfaceTertiary" align="center">
           {t('choice.signedInAs', { email })}
         </Text>
-        <Button label={t('auth:signOut.action')} variant="text" onPress={confirmSignOut} />
+        <View style={styles.actions}>
+          <Button
+            label={t('account:manage')}
+            variant="text"
+            onPress={() => navigation.navigate('Account')}
+          />
+          <Button label={t('auth:signOut.action')} variant="text" onPress={confirmSignOut} />
+        </View>
       </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

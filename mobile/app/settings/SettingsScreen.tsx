@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountSettings } from '#mobile/components/account/AccountSettings.tsx';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { ThemeControl, UnitsControl } from '#mobile/components/profile/PreferenceControls.tsx';
@@ -10,16 +11,12 @@ import { Card } from '#mobile/components/ui/Card.tsx';
 import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
-import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useServices } from '#mobile/lib/hooks/useServices.ts';
-import { useSignOut } from '#mobile/lib/hooks/useSignOut.ts';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation(['settings', 'auth', 'notifications']);
+  const { t } = useTranslation(['settings', 'notifications']);
   const navigation = useNavigation();
   const { appVersion } = useServices();
-  const { email } = useCurrentUser();
-  const { confirmSignOut, confirmSignOutOtherDevices } = useSignOut();
 
   return (
     <Screen header={<Header title={t('title')} />}>
@@ -40,21 +37,7 @@ export function SettingsScreen(): ReactNode {
         <UnitsControl />
         <ThemeControl />
       </Card>
-      <ListGroup title={t('account.title')}>
-        <ListRow icon="mail-outline" title={t('account.email')} subtitle={email} />
-        <ListRow
-          icon="phone-portrait-outline"
-          title={t('auth:signOutOthers.action')}
-          accessory="none"
-          onPress={confirmSignOutOtherDevices}
-        />
-        <ListRow
-          icon="log-out-outline"
-          title={t('auth:signOut.action')}
-          isDestructive
-          onPress={confirmSignOut}
-        />
-      </ListGroup>
+      <AccountSettings />
       <Text variant="caption" color="onSurfaceTertiary" align="center">
         {t('version', { version: appVersion })}
       </Text>

@@ -1,3 +1,4 @@
+import { DeleteAccountScreen } from './DeleteAccountScreen.tsx';
 import { EditProfileScreen } from './EditProfileScreen.tsx';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen.tsx';
 import { SettingsScreen } from './SettingsScreen.tsx';
@@ -6,4 +7,5 @@ export const settingsScreens = {
   Settings: { screen: SettingsScreen, linking: 'settings' },
   EditProfile: { screen: EditProfileScreen, linking: 'settings/profile' },
   NotificationSettings: { screen: NotificationSettingsScreen, linking: 'settings/notifications' },
+  DeleteAccount: DeleteAccountScreen,
 };

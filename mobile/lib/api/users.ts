@@ -9,3 +9,7 @@ export function fetchCurrentUser(api: ApiClient): Promise<User> {
 export function updateCurrentUser(api: ApiClient, data: ProfileUpdate): Promise<User> {
   return api.requestJson('/me', userSchema, { method: 'PATCH', data });
 }
+
+export function deleteCurrentUser(api: ApiClient): Promise<void> {
+  return api.sendRequest('/me', { method: 'DELETE' });
+}

@@ -14,6 +14,8 @@ export interface LocalDatabase extends SqlExecutor {
     action: (transaction: SqlExecutor) => Promise<Result>,
   ) => Promise<Result>;
   close: () => Promise<void>;
+  /** Call it after `close`. */
+  deleteFile: () => Promise<void>;
 }
 
 function createExecutor(connection: SqliteConnection): SqlExecutor {
@@ -91,5 +93,6 @@ export function createLocalDatabase(
     runTransaction: (action) =>
       runExclusively((connection) => runInTransaction(connection, action)),
     close: () => mutex.runExclusive(() => openConnection?.closeAsync()),
+    deleteFile: () => sqlite.deleteDatabase(fileName),
   };
 }

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 export type SqlValue = string | number | null | Uint8Array;
 
@@ -12,8 +12,11 @@ export interface SqliteConnection {
 
 export interface SqliteAdapter {
   openConnection: (fileName: string) => Promise<SqliteConnection>;
+  /** The database must be closed. */
+  deleteDatabase: (fileName: string) => Promise<void>;
 }
 
 export const sqliteAdapter: SqliteAdapter = {
   openConnection: (fileName) => openDatabaseAsync(fileName),
+  deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
 };

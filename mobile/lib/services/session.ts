@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Session } from '@bunchline/core/contract/auth.ts';
 import type { Credentials } from '#mobile/lib/api/client.ts';
+import { deleteCurrentUser } from '#mobile/lib/api/users.ts';
 
 import { closeAccount, openAccount, type Account } from './account/account.ts';
 import type { DeviceContext } from './deviceContext.ts';
@@ -22,6 +23,8 @@ export interface SessionService {
   restoreSession: () => Promise<void>;
   signIn: (session: Session) => Promise<void>;
   signOut: () => Promise<void>;
+  /** Deletes the account on the server, and only then its database and files on this phone. */
+  deleteAccount: () => Promise<void>;
   /** Returns the last user's account for background work, even if its session has expired. */
   getAccount: () => Promise<Account | null>;
 }
@@ -115,11 +118,24 @@ export function createSessionService(device: DeviceContext): SessionService {
     await closeAccount(closingAccount);
   }
 
+  async function deleteAccount(): Promise<void> {
+    if (!account) {
+      return;
+    }
+    const { api, userId, database, files } = account;
+    await deleteCurrentUser(api);
+    // Without a token, signing out queues no revocation.
+    await deleteToken(userId);
+    await signOut();
+    await Promise.all([database.deleteFile(), files.deleteAllFiles()]);
+  }
+
   return {
     store,
     restoreSession: () => mutex.runExclusive(restoreSession),
     signIn: (session) => mutex.runExclusive(() => signIn(session)),
     signOut: () => mutex.runExclusive(signOut),
+    deleteAccount: () => mutex.runExclusive(deleteAccount),
     getAccount: () => mutex.runExclusive(getAccount),
   };
 }

@@ -43,6 +43,10 @@ export function createInMemorySqlite() {
 
   return {
     openConnection,
+    async deleteDatabase(fileName: string) {
+      databases.delete(fileName);
+    },
+    listFileNames: () => [...databases.keys()],
     /** Makes every write fail. */
     setDiskFull(value: boolean) {
       isDiskFull = value;

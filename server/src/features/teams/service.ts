@@ -37,7 +37,7 @@ import {
 const JOIN_FAILURE_LIMIT: RateLimit = { name: 'failed invite codes', maxCount: 10, windowS: 3600 };
 
 /** The resources that change when a member joins or leaves. */
-const MEMBER_LIST_TOPICS: Topic[] = ['team', 'chats', 'leaderboards', 'plans', 'events'];
+export const MEMBER_LIST_TOPICS: Topic[] = ['team', 'chats', 'leaderboards', 'plans', 'events'];
 
 type Dependencies = Pick<ServerContext, 'database' | 'clock' | 'broadcaster' | 'rateLimiter'>;
 
@@ -147,7 +147,23 @@ export async function changeRole(
   return changedMember;
 }
 
-/** Members may remove themselves and admins may remove anyone. An empty team is deleted. */
+/** Requires that an admin remains. The team is deleted with its last member. */
+export async function endMembership(
+  transaction: Database,
+  caller: TeamCaller,
+  userId: string,
+): Promise<void> {
+  const { member, otherMembers } = await lockMembers(transaction, caller, userId);
+  if (otherMembers.length === 0) {
+    await deleteTeam(transaction, caller.teamId);
+    return;
+  }
+  requireRemainingAdmin(otherMembers);
+  await deleteMembership(transaction, userId);
+  await removeMemberFromChats(transaction, member);
+}
+
+/** Members may remove themselves and admins may remove anyone. */
 export async function removeMember(
   dependencies: Dependencies,
   caller: TeamCaller,
@@ -159,14 +175,7 @@ export async function removeMember(
   }
 
   await dependencies.database.transaction().execute(async (transaction) => {
-    const { member, otherMembers } = await lockMembers(transaction, caller, userId);
-    if (otherMembers.length === 0) {
-      await deleteTeam(transaction, caller.teamId);
-      return;
-    }
-    requireRemainingAdmin(otherMembers);
-    await deleteMembership(transaction, userId);
-    await removeMemberFromChats(transaction, member);
+    await endMembership(transaction, caller, userId);
     if (!isLeaving) {
       await updateInviteCode(transaction, caller.teamId, generateInviteCode());
     }
