@@ -42,5 +42,5 @@ test('the third suggestion of a day is the last', async () => {
   fireEvent.press(await screen.findByText('New suggestion'));
 
   await screen.findByText(/three suggestions for today/);
-  expect(screen.queryByText('New suggestion')).toBeNull();
+  expect(screen.queryByText('New suggestion')).not.toBeOnTheScreen();
 });

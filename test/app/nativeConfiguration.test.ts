@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { globSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const EMPTY_KEYS = {
@@ -89,8 +89,12 @@ describe('Info.plist', () => {
 
 describe('iOS privacy manifest', () => {
   function listDependencyApiCategories() {
-    const pattern = path.join(__dirname, '../../node_modules/{expo,react-native}*/**/*.xcprivacy');
-    const manifests = globSync(pattern).map((filePath) => readFileSync(filePath, 'utf8'));
+    const manifests = Object.keys(require('../../mobile/package.json').dependencies)
+      .filter((name) => /expo|react-native/.test(name))
+      .map((name) => path.join(__dirname, '../../node_modules', name))
+      .flatMap((directory) => readdirSync(directory, { recursive: true, withFileTypes: true }))
+      .filter(({ name }) => name.endsWith('.xcprivacy'))
+      .map(({ parentPath, name }) => readFileSync(path.join(parentPath, name), 'utf8'));
     return manifests.join().match(/NSPrivacyAccessedAPICategory\w+/g);
   }
 
