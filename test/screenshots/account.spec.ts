@@ -23,6 +23,11 @@ test('Sign-in and onboarding', async ({ page }, { project }) => {
   await getButton(page, /Join a team/).waitFor();
   await captureScreen(page, 'onboarding-team-choice');
 
+  await getButton(page, 'Manage account').click();
+  await getButton(page, /^Contact/).waitFor();
+  await captureScreen(page, 'onboarding-account');
+  await getButton(page, 'Back').click();
+
   await getButton(page, /Join a team/).click();
   await page.getByLabel('Invite code').fill('ABCD-2345');
   await getButton(page, 'Join team').click();
@@ -64,4 +69,17 @@ test('Profile, settings and team', async ({ page }) => {
   await page.getByLabel('FTP', { exact: true }).fill('900');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'account-edit-profile');
+});
+
+test('Export and deletion', async ({ page }) => {
+  await openPreviewAs(page, 'admin');
+  await openTab(page, 'Profile');
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Contact/).waitFor();
+  await page.getByText(/^Bunchline \d/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'account-settings-data');
+
+  await getButton(page, 'Delete account').click();
+  await getButton(page, 'Delete my account').waitFor();
+  await captureScreen(page, 'account-delete');
 });

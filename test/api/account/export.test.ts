@@ -1,0 +1,128 @@
+import path from 'node:path';
+
+import { describe, expect, test, vi } from 'vitest';
+
+import { getStorageKey } from '@bunchline/server/features/chat/media/queries.ts';
+import { createPopulatedAccount, fetchExport } from '#test/builders/accounts.ts';
+import { createChatTeam, getTeamChatId } from '#test/builders/chat.ts';
+import { buildWav } from '#test/builders/media.ts';
+import { insertMessageHistory } from '#test/builders/messageHistory.ts';
+import { buildWorkout, publishPlan, saveDraft } from '#test/builders/plans.ts';
+import { runImport } from '#test/builders/rideImports.ts';
+import { saveRide } from '#test/builders/rides.ts';
+import { importRoute, uploadRouteFile } from '#test/builders/routes.ts';
+import { buildSamples } from '#test/builders/samples.ts';
+import { createTeam } from '#test/builders/teams.ts';
+import { signInUser } from '#test/builders/users.ts';
+import { startServerForFile } from '#test/support/vitestServer.ts';
+
+const server = await startServerForFile();
+
+test('importing the archive gives another account the same outdoor and indoor rides', async () => {
+  const user = await signInUser(server, { ftpW: 250 });
+  const effort = { durationS: 300, powerW: 220, hr: 150, speedMs: 9 };
+  const rides = [
+    await saveRide(user),
+    await saveRide(user, {
+      startedAt: '2026-02-01T18:00:00.000Z',
+      samples: buildSamples(effort, { pauseS: 60 }, effort),
+    }),
+  ];
+  const otherUser = await signInUser(server, { ftpW: 250 });
+
+  await runImport(otherUser, (await fetchExport(user)).bytes);
+
+  expect((await otherUser.get('/rides')).body.items).toMatchObject(
+    rides.map(({ startedAt, durationS, elapsedS, tss, avgHr, distanceM }) => ({
+      startedAt,
+      durationS,
+      elapsedS,
+      tss,
+      avgHr,
+      distanceM: expect.closeTo(distanceM),
+    })),
+  );
+});
+
+test('an exported route imports as the same route', async () => {
+  const { admin } = await createTeam(server);
+  const { id, name, pointCount, distanceM, ascentM } = await importRoute(admin);
+
+  const { files } = await fetchExport(admin);
+
+  const { body } = await uploadRouteFile(admin, files[`routes/${id}.gpx`]);
+  expect(body).toMatchObject({ name, pointCount, distanceM, ascentM });
+});
+
+test('a long history has every message once, in order', async () => {
+  const { admin } = await createTeam(server);
+  await insertMessageHistory(server.database, await getTeamChatId(admin), 2001);
+
+  const messages = (await fetchExport(admin)).readJson('chat/messages.json');
+
+  expect(messages.map(({ body }) => Number(body.match(/\d+/)))).toEqual(
+    Array.from({ length: 2001 }, (_, index) => index + 1),
+  );
+});
+
+test('a sixth export in an hour is refused', async () => {
+  const user = await signInUser(server);
+  await Promise.all(Array.from({ length: 5 }, () => fetchExport(user)));
+
+  expect(await user.get('/me/export')).toMatchObject({
+    status: 429,
+    body: { code: 'rate_limited' },
+  });
+});
+
+describe('a voice message', () => {
+  const voice = buildWav(2, Math.sin);
+
+  async function sendVoiceMessage() {
+    const { sender, chatId } = await createChatTeam(server);
+    const { mediaPath } = await sender.sendMedia(chatId, 'voice', voice);
+    return { sender, mediaId: path.basename(mediaPath) };
+  }
+
+  test('is exported as its file', async () => {
+    const { sender, mediaId } = await sendVoiceMessage();
+
+    expect((await fetchExport(sender)).files[`chat/media/${mediaId}.wav`]).toEqual(voice);
+  });
+
+  test('whose file is lost does not prevent the export', async () => {
+    const { sender, mediaId } = await sendVoiceMessage();
+    await server.storage.delete(getStorageKey(mediaId));
+
+    expect((await fetchExport(sender)).readJson('chat/messages.json')).toMatchObject([{ mediaId }]);
+  });
+
+  test('fails the download while the storage is unreachable', async () => {
+    const { sender } = await sendVoiceMessage();
+    vi.spyOn(server.storage, 'getBytes').mockRejectedValueOnce(new Error('Connection refused'));
+
+    await expect(sender.get('/me/export')).rejects.toThrow('terminated');
+  });
+});
+
+describe('the archive omits', async () => {
+  const { user, admin, deviceToken } = await createPopulatedAccount(server);
+  const teammateRide = await saveRide(admin);
+  const teammateRoute = await importRoute(admin);
+  await saveDraft(admin, [user], '2026-03-02', [buildWorkout({ title: 'Unpublished' })]);
+  await publishPlan(user, [admin], '2026-03-09', [buildWorkout({ title: 'For Ada' })]);
+  const content = Object.entries((await fetchExport(user)).files).join();
+
+  test.each([
+    ['the session token', user.token],
+    ['the device token', deviceToken],
+    ["a teammate's email address", admin.email],
+    ["a teammate's ride", teammateRide.id],
+    ["a teammate's route", teammateRoute.id],
+    ["a teammate's quoted and reported message", 'Coffee stop?'],
+    ["a teammate's plan", 'For Ada'],
+    ["a coach's draft", 'Unpublished'],
+  ])('%s', (_name, text) => {
+    expect(content).not.toContain(text);
+  });
+});
