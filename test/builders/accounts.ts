@@ -73,7 +73,7 @@ export async function createPopulatedAccount(server: TestServer) {
   await requireSuccess(user.put(`/messages/${question.id}/report`, { reason: 'spam' }));
   await requireSuccess(user.put(`/direct-chats/${admin.id}`));
   await waitForJobs(server);
-  await requireSuccess(user.put(`/chats/${chatId}/mute`));
+  await requireSuccess(user.put(`/chats/${chatId}/mute`, { muted: true }));
   await requireSuccess(user.put(`/blocks/${admin.id}`));
   await requireSuccess(admin.put(`/blocks/${user.id}`));
 
