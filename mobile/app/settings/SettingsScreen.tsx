@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountSettings } from '#mobile/components/account/AccountSettings.tsx';
+import { PrivacyZoneRow } from '#mobile/components/groupRide/PrivacyZoneRow.tsx';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { ThemeControl, UnitsControl } from '#mobile/components/profile/PreferenceControls.tsx';
@@ -32,6 +33,7 @@ export function SettingsScreen(): ReactNode {
           title={t('notifications:title')}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
+        <PrivacyZoneRow />
       </ListGroup>
       <Card>
         <UnitsControl />

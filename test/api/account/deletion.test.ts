@@ -9,6 +9,7 @@ import { buildImage, buildWav } from '#test/builders/media.ts';
 import { fetchOwnWeek, publishPlan } from '#test/builders/plans.ts';
 import { saveRide } from '#test/builders/rides.ts';
 import { importRoute } from '#test/builders/routes.ts';
+import { connectStrava } from '#test/builders/strava.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { signInUser } from '#test/builders/users.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
@@ -46,6 +47,15 @@ describe('a user without a team', () => {
 
     expect((await newUser.get('/me')).body).toMatchObject({ displayName: null, points: 0 });
   });
+});
+
+test('deletion revokes the access at Strava', async () => {
+  const { admin } = await createTeam(server);
+  const athlete = await connectStrava(server, admin);
+
+  await deleteAccount(admin);
+
+  expect(athlete.grant).toBeNull();
 });
 
 describe('an admin', () => {
