@@ -8,7 +8,6 @@ import { loadUserBadges } from '#server/features/scoring/service.ts';
 import { exportStravaData } from '#server/features/strava/export.ts';
 import { getUser } from '#server/features/users/queries.ts';
 import type { ZipEntry } from '#server/formats/zip.ts';
-import { isMissingFileError } from '#server/integrations/storage.ts';
 
 import { formatJson, generateJsonRows } from './json.ts';
 import { getExportQueries } from './queries.ts';
@@ -73,14 +72,10 @@ async function* generateMediaEntries(
     .where('chatId', 'is not', null)
     .execute();
   for (const { id } of uploads) {
-    try {
+    if (await storage.exists(getStorageKey(id))) {
       const bytes = await storage.getBytes(getStorageKey(id));
       const extension = (await fileTypeFromBuffer(bytes))?.ext ?? 'bin';
       yield { path: `chat/media/${id}.${extension}`, content: Buffer.from(bytes) };
-    } catch (error) {
-      if (!isMissingFileError(error)) {
-        throw error;
-      }
     }
   }
 }
