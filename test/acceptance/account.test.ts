@@ -66,7 +66,7 @@ test('deletion from Settings erases the account, and its database and files on t
   const rider = await (await createTeam(server)).addMember();
   const phone = await launchSignedIn(server, rider);
   await openTab('Profile');
-  fireEvent.press(await screen.findByLabelText('Settings'));
+  await pressButton('Settings');
   await exportData(phone);
 
   await confirmDeletion(phone);
@@ -93,7 +93,7 @@ test('the only admin is told to hand over, and reaches the team from there', asy
   await team.addMember();
   await launchSignedIn(server, team.admin);
   await openTab('Profile');
-  fireEvent.press(await screen.findByLabelText('Settings'));
+  await pressButton('Settings');
 
   await pressButton('Delete account');
   fireEvent.press(await screen.findByText('Open team'));
