@@ -11,10 +11,17 @@ import {
 import { blockMessageViews } from '#test/support/browser/messageViews.ts';
 
 const HOUR_MS = 3_600_000;
+const SCROLL_END_DELAY_MS = 300;
 
-const longPress = (locator: Locator) => locator.click({ delay: 800 });
 const getMessage = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 const getComposer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+
+async function longPress(locator: Locator) {
+  // A scroll event would cancel the press.
+  await locator.scrollIntoViewIfNeeded();
+  await locator.page().waitForTimeout(SCROLL_END_DELAY_MS);
+  await locator.click({ delay: 800 });
+}
 
 async function closeSheet(page: Page) {
   await page.keyboard.press('Escape');
