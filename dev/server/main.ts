@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { TEST_LOGINS } from '#dev/testLogins.ts';
 
 import { startApiServer } from './apiServer.ts';
+import { getDatabaseUrl } from './databaseAdmin.ts';
 import { startMetro } from './metro.ts';
 import { parseOptions } from './options.ts';
 import { startSimulatedTeammates } from './simulatedTeammates.ts';
@@ -10,7 +11,10 @@ import { startSimulatedTeammates } from './simulatedTeammates.ts';
 async function runDevServers(): Promise<number> {
   const options = parseOptions();
   const apiServer = await startApiServer(options);
-  const stopTeammates = await startSimulatedTeammates(`http://127.0.0.1:${options.apiPort}`);
+  const stopTeammates = await startSimulatedTeammates(
+    `http://127.0.0.1:${options.apiPort}`,
+    getDatabaseUrl(),
+  );
   const metro = await startMetro(options);
   for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) {
     process.on(event, () => metro.kill());

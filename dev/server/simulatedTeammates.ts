@@ -23,8 +23,6 @@ import {
   type TeammateScript,
 } from '#dev/simulation/teammateScripts.ts';
 
-import { getDatabaseUrl } from './databaseAdmin.ts';
-
 const EVENT_NAME = 'Club run';
 const STEP_S = 2;
 const INITIAL_MOTION: Motion = { distanceM: 14_000, speedMs: 8 };
@@ -127,8 +125,11 @@ async function rideCourse(
 }
 
 /** Rides the seeded event through the API, unless it was deleted. Returns a function that stops. */
-export async function startSimulatedTeammates(apiUrl: string): Promise<() => void> {
-  const database = createDatabase(new pg.Pool({ connectionString: getDatabaseUrl(), max: 1 }));
+export async function startSimulatedTeammates(
+  apiUrl: string,
+  databaseUrl: string,
+): Promise<() => void> {
+  const database = createDatabase(new pg.Pool({ connectionString: databaseUrl, max: 1 }));
   const event = await rescheduleEvent(database);
   const teammates = event ? await signInTeammates(database, apiUrl, event.teamId) : [];
   await database.destroy();

@@ -37,9 +37,8 @@ test('watching and joining a group ride', async ({ page }) => {
 
   await page.getByText('Sharing', { exact: true }).click();
   await page.getByText('Stopped').waitFor({ timeout: PUNCTURE_TIMEOUT_MS });
-  await captureScreen(page, 'live-gaps');
   await page.getByText('Stopped').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'live-gaps-stopped');
+  await captureScreen(page, 'live-gaps');
 
   await getButton(page, 'Back').click();
   await holdStop(page);

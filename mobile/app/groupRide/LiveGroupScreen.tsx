@@ -22,6 +22,7 @@ import { Notice } from '#mobile/components/ui/Notice.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
+import { SPACING } from '#mobile/constants/tokens.ts';
 import { useIsOnline } from '#mobile/lib/hooks/useIsOnline.ts';
 import { useLiveRiders, useOwnRider } from '#mobile/lib/hooks/useLiveRiders.ts';
 import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
@@ -83,7 +84,8 @@ export function LiveGroupScreen(props: StaticScreenProps<{ groupId: string }>): 
         route={route && getCourseSegments(route)}
         markers={markers}
         focusPositions={riders}
-        padding={padding}
+        // The extra space keeps the riders clear of the back button.
+        padding={{ ...padding, top: padding.top + SPACING.xxl }}
         isInteractive
         style={StyleSheet.absoluteFill}
       />

@@ -12,7 +12,7 @@ import { SPACING } from '#mobile/constants/tokens.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
-import { getRiderName } from '#mobile/lib/services/groupRide/announcements.ts';
+import { getRiderName } from '#mobile/lib/services/groupRide/riderName.ts';
 
 /** Finer steps would show only GPS noise. */
 const GAP_STEP_M = 10;

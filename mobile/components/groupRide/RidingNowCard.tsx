@@ -14,7 +14,7 @@ import { StatusPill } from '#mobile/components/ui/StatusPill.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useLiveRiders } from '#mobile/lib/hooks/useLiveRiders.ts';
-import { getRiderName } from '#mobile/lib/services/groupRide/announcements.ts';
+import { getRiderName } from '#mobile/lib/services/groupRide/riderName.ts';
 
 import { useGroupDetails } from './useGroupDetails.ts';
 

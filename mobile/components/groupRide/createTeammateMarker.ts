@@ -1,7 +1,7 @@
 import type { LiveRider } from '@bunchline/core/contract/livePositions.ts';
 import { hasSignal } from '@bunchline/core/groupRide/liveRiders.ts';
 import type { MapMarker } from '#mobile/components/map/MarkerSymbol.tsx';
-import { getRiderName } from '#mobile/lib/services/groupRide/announcements.ts';
+import { getRiderName } from '#mobile/lib/services/groupRide/riderName.ts';
 
 export function createTeammateMarker(rider: LiveRider): MapMarker {
   return {

@@ -1,4 +1,3 @@
-import type { LiveRider } from '@bunchline/core/contract/livePositions.ts';
 import type { Units } from '@bunchline/core/contract/users.ts';
 import { type DropAlert, DROPPED_GAP_M } from '@bunchline/core/groupRide/droppedRiders.ts';
 import { getGroupId } from '@bunchline/core/groupRide/liveRiders.ts';
@@ -8,13 +7,11 @@ import type { LocalNotification } from '#mobile/lib/native/notifications.ts';
 import type { DeviceContext } from '#mobile/lib/services/deviceContext.ts';
 import { RIDE_TAB_PATH } from '#mobile/lib/services/recording/rideNotifications.ts';
 
+import { getRiderName } from './riderName.ts';
+
 const t = i18n.getFixedT(null, 'groupRide');
 
 type Context = Pick<DeviceContext, 'native' | 'reportError'>;
-
-export function getRiderName({ displayName }: LiveRider): string {
-  return displayName ?? t('unnamedRider');
-}
 
 function createDropNotification({ rider, reason }: DropAlert, units: Units): LocalNotification {
   const { formatDistance, formatElevation } = createMeasurementFormatters(units);

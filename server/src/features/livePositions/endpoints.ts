@@ -13,6 +13,14 @@ import type { HttpServer } from '#server/http/httpServer.ts';
 import type { Share } from './queries.ts';
 import { endShare, listTeammates, updateShare } from './service.ts';
 
+/** Every rider fetches the list every few seconds, so its cost delays the other requests. */
+const RIDER_LIST_OPTIONS = {
+  // Each position was validated when it was stored.
+  serializerCompiler: () => JSON.stringify,
+  // Setting up a gzip stream costs more than compressing a team's list.
+  compress: { syncThreshold: 32 * 1024, zlibOptions: { level: 1 } },
+};
+
 function getShare(request: Pick<FastifyRequest, 'caller'>, shareId: string): Share {
   const { userId, teamId } = getTeamCaller(request);
   return { shareId, userId, teamId, sessionId: getCaller(request).sessionId };
@@ -27,6 +35,7 @@ export function registerLivePositionEndpoints(server: HttpServer, context: Serve
         description: 'The latest position of each teammate who is sharing, without the caller.',
         response: { 200: liveRiderListSchema },
       },
+      ...RIDER_LIST_OPTIONS,
     },
     async (request) => ({ items: await listTeammates(context, getTeamCaller(request)) }),
   );
@@ -42,6 +51,7 @@ export function registerLivePositionEndpoints(server: HttpServer, context: Serve
         body: shareUpdateSchema,
         response: { 200: liveRiderListSchema },
       },
+      ...RIDER_LIST_OPTIONS,
     },
     async (request) => {
       const share = getShare(request, request.params.shareId);

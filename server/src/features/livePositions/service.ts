@@ -25,9 +25,7 @@ export async function updateShare(
   position: LivePosition | null,
 ): Promise<LiveRider[]> {
   const { database, clock } = dependencies;
-  const nowMs = clock.getTimeMs();
-  const riders = await listLiveRiders(database, share.teamId, nowMs);
-  await upsertPosition(database, share, position, nowMs);
+  const riders = await upsertPosition(database, share, position, clock.getTimeMs());
 
   const wasVisible = riders.some((rider) => rider.userId === share.userId);
   if (wasVisible !== (position !== null)) {
