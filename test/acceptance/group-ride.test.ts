@@ -105,10 +105,15 @@ test('a rider who answers Going joins from Home and hears of a puncture with the
   await waitFor(async () => expect(await listLiveRiders(teammate)).toEqual([]));
 });
 
-test('a rider with a puncture tells the team channel where they are', async () => {
+test.each([
+  ['on the open road', null, 'Puncture. I’m at 1.2 km of the route.'],
+  ['in the privacy zone', buildLivePosition(1500), 'Puncture'],
+])('a rider tells the team channel of a puncture %s', async (_name, zoneCenter, expectedBody) => {
   await launchApp();
   await openTeamChannel();
   await joinAndShare();
+  const { groupRide } = await phone.getAccount();
+  await act(async () => groupRide.settings.setState({ zoneCenter }));
   await rideAndExchange(120);
 
   await pressButton('Tell team');
@@ -116,7 +121,7 @@ test('a rider with a puncture tells the team channel where they are', async () =
 
   await waitFor(async () => {
     const [channel] = (await requireSuccess(teammate.get('/chats'))).items;
-    expect(channel.lastMessage.body).toBe('Puncture. I’m at 1.2 km of the route.');
+    expect(channel.lastMessage.body).toBe(expectedBody);
   });
 });
 

@@ -13,8 +13,8 @@ import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
 
 import { IndoorBanner } from './IndoorBanner.tsx';
-import { UnsavedRideMap } from './RideMaps.tsx';
 import { PanelOverMap } from './PanelOverMap.tsx';
+import { UnsavedRideMap } from './RideMaps.tsx';
 import { useStopRide } from './useStopRide.ts';
 
 function UnsavedRideActions({ canResume }: { canResume: boolean }): ReactNode {

@@ -62,3 +62,12 @@ it('tells a gesture from a camera animation', () => {
 
   expect(onCameraGesture).toHaveBeenCalledTimes(1);
 });
+
+it('reports the position of a press', () => {
+  const onPress = jest.fn();
+  const coordinate = { latitude: 46, longitude: 7 };
+
+  fireEvent.press(renderMap({ onPress }), { nativeEvent: { coordinate } });
+
+  expect(onPress).toHaveBeenCalledWith({ lat: 46, lon: 7 });
+});
