@@ -31,6 +31,9 @@ export const BADGE_COLORS = {
 /** Gold, silver and bronze. They carry `onAccent` text. */
 export const PODIUM_COLORS = ['#FFD23F', '#CDD1D6', '#E5A56E'];
 
+/** The button that Strava's brand guidelines prescribe, in both schemes. */
+export const STRAVA_COLORS = { container: '#FC5200', content: '#FFFFFF' };
+
 /** Climb gradient bands in ascending order. Lower bounds are inclusive. They carry no text. */
 export const GRADIENT_BANDS = [
   { minGradePct: -Infinity, color: '#DCEEFF' },

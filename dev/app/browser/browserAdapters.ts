@@ -6,6 +6,7 @@ import { sqliteAdapter } from '@bunchline/mobile/lib/native/sqlite.ts';
 import type { HostAdapters } from '#dev/app/createDevRoot.tsx';
 
 import { browserAudio } from './audio.ts';
+import { browserAuthSession } from './authSession.ts';
 import { browserDateTimePicker } from './dateTimePicker.tsx';
 import { browserDialogs } from './dialogs.tsx';
 import { browserFiles } from './files.ts';
@@ -20,6 +21,7 @@ export function createBrowserAdapters(): HostAdapters {
   return {
     appState: appStateAdapter,
     audio: browserAudio,
+    authSession: browserAuthSession,
     connectivity: createConnectivityAdapter(),
     crashReporter: { reportError: console.error },
     cues: cueAdapter,

@@ -10,6 +10,7 @@ import {
 } from '#mobile/components/profile/ProfileFields.tsx';
 import { ProfileSaveFailure } from '#mobile/components/profile/ProfileSaveFailure.tsx';
 import { UnitsControl } from '#mobile/components/profile/PreferenceControls.tsx';
+import { StravaSettingsGroup } from '#mobile/components/strava/StravaSettingsGroup.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { useProfileForm } from '#mobile/lib/hooks/useProfileForm.ts';
 
@@ -34,6 +35,7 @@ export function ProfileSetupScreen(): ReactNode {
       <UnitsControl />
       <TrainingFields control={control} />
       <WeeklyHoursField control={control} />
+      <StravaSettingsGroup />
     </Screen>
   );
 }

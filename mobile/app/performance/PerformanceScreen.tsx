@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasRole } from '@bunchline/core/contract/teams.ts';
@@ -9,10 +9,12 @@ import { FtpOffer } from '#mobile/components/performance/FtpOffer.tsx';
 import { PerformanceCharts } from '#mobile/components/performance/PerformanceCharts.tsx';
 import { RiderRides } from '#mobile/components/performance/RiderRides.tsx';
 import { SettingPrompt } from '#mobile/components/performance/SettingPrompt.tsx';
+import { StravaPerformance } from '#mobile/components/strava/StravaPerformance.tsx';
 import { getMemberName } from '#mobile/components/team/memberName.ts';
 import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
+import { SegmentedControl } from '#mobile/components/ui/SegmentedControl.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
@@ -20,22 +22,20 @@ import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
 import { usePowerCurve } from '#mobile/lib/hooks/usePerformance.ts';
 import { useRefreshRider } from '#mobile/lib/hooks/useRiderQuery.ts';
+import { useRefreshStrava, useStravaStatus } from '#mobile/lib/hooks/useStrava.ts';
 import { useMembers } from '#mobile/lib/hooks/useTeam.ts';
 
 type PerformanceScreenProps = StaticScreenProps<{ userId: string } | undefined>;
 
-function OwnPerformance(): ReactNode {
+function SavedRidesPerformance(): ReactNode {
   const { t } = useTranslation('performance');
   const navigation = useNavigation();
-  const { id, ftpW, maxHr, restHr, weightKg } = useCurrentUser();
+  const { id, weightKg } = useCurrentUser();
   const recentBests = usePowerCurve(id).data?.last90Days;
-  const refreshRider = useRefreshRider(id);
 
   return (
-    <Screen header={<Header title={t('title')} />} onRefresh={refreshRider}>
+    <>
       {recentBests && <FtpOffer bests={recentBests} />}
-      {ftpW === null && <SettingPrompt setting="ftp" />}
-      {(maxHr === null || restHr === null) && <SettingPrompt setting="heartRates" />}
       <PerformanceCharts
         userId={id}
         weightKg={weightKg}
@@ -61,6 +61,38 @@ function OwnPerformance(): ReactNode {
           onPress={() => navigation.navigate('Recalculation')}
         />
       </ListGroup>
+    </>
+  );
+}
+
+function OwnPerformance(): ReactNode {
+  const { t } = useTranslation(['performance', 'strava']);
+  const { id, ftpW, maxHr, restHr } = useCurrentUser();
+  const hasStrava = useStravaStatus().data?.isEnabled;
+  const [source, setSource] = useState<'savedRides' | 'strava'>('savedRides');
+  const showsStrava = hasStrava && source === 'strava';
+  const refreshRider = useRefreshRider(id);
+  const refreshStrava = useRefreshStrava();
+
+  return (
+    <Screen
+      header={<Header title={t('title')} />}
+      onRefresh={showsStrava ? refreshStrava : refreshRider}
+    >
+      {hasStrava && (
+        <SegmentedControl
+          label={t('strava:performance.choice')}
+          options={[
+            { value: 'savedRides', label: t('strava:performance.ownRides') },
+            { value: 'strava', label: t('strava:title') },
+          ]}
+          value={source}
+          onChange={setSource}
+        />
+      )}
+      {ftpW === null && <SettingPrompt setting="ftp" />}
+      {(maxHr === null || restHr === null) && <SettingPrompt setting="heartRates" />}
+      {showsStrava ? <StravaPerformance /> : <SavedRidesPerformance />}
     </Screen>
   );
 }

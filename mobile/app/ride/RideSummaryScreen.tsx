@@ -14,6 +14,7 @@ import { RideReport } from '#mobile/components/rides/RideReport.tsx';
 import { parseRideTitle, RideTitleField } from '#mobile/components/rides/RideTitleField.tsx';
 import { useRideDiscarding } from '#mobile/components/rides/useRideDiscarding.ts';
 import { useRideLabels } from '#mobile/components/rides/useRideLabels.ts';
+import { UploadSwitch } from '#mobile/components/strava/UploadSwitch.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';
@@ -26,6 +27,7 @@ import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
 import type { FinishedRide } from '#mobile/lib/services/rides/prepareRideUpload.ts';
 import { rideTitleDrafts } from '#mobile/lib/stores/rideTitleDrafts.ts';
+import { rideUploadChoices } from '#mobile/lib/stores/rideUploadChoices.ts';
 
 interface RideProps {
   ride: FinishedRide;
@@ -53,7 +55,16 @@ function SummaryReport({ ride }: RideProps): ReactNode {
   );
   const series = useMemo(() => getRideSeries(samples), [samples]);
   return (
-    <RideReport ride={analysis} track={series.track} heading={<TitleDraftField ride={ride} />}>
+    <RideReport
+      ride={analysis}
+      track={series.track}
+      heading={
+        <>
+          <TitleDraftField ride={ride} />
+          <UploadSwitch rideId={ride.id} />
+        </>
+      }
+    >
       <RideCharts ride={analysis} series={series} />
     </RideReport>
   );
@@ -63,12 +74,17 @@ function SummaryActions({ ride }: RideProps): ReactNode {
   const { t } = useTranslation('rides', { keyPrefix: 'summary' });
   const navigation = useNavigation();
   const { recording, reportError } = useAccount();
+  const { autoUpload } = useCurrentUser();
   const { showToast } = useToast();
   const showError = useErrorToast();
   const canResume = useRecording((state) => state.canResume);
 
   const saving = useMutation({
-    mutationFn: () => recording.saveRide(parseRideTitle(rideTitleDrafts.getState()[ride.id] ?? '')),
+    mutationFn: () =>
+      recording.saveRide(
+        parseRideTitle(rideTitleDrafts.getState()[ride.id] ?? ''),
+        rideUploadChoices.getState()[ride.id] ?? autoUpload,
+      ),
     onSuccess() {
       showToast(t('saved'));
       navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });

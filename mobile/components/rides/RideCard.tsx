@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TrackThumbnail } from '#mobile/components/map/TrackThumbnail.tsx';
+import { UploadPill } from '#mobile/components/strava/UploadPill.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { Stat } from '#mobile/components/ui/Stat.tsx';
 import { StatusPill } from '#mobile/components/ui/StatusPill.tsx';
@@ -66,6 +67,7 @@ export function RideCard({ ride }: { ride: LocalRide }): ReactNode {
       {ride.syncState === 'failed' && (
         <StatusPill icon="alert-circle-outline" tone="error" label={t('sync.failed')} />
       )}
+      <UploadPill uploadState={ride.uploadState} />
     </Card>
   );
 }

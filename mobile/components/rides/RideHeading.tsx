@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { UploadStatus } from '#mobile/components/strava/UploadStatus.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
@@ -11,7 +12,7 @@ import { RenameRideSheet } from './RenameRideSheet.tsx';
 import { SyncNotice } from './SyncNotice.tsx';
 import { useRideLabels } from './useRideLabels.ts';
 
-/** A saved ride's editable title, start and sync state. */
+/** A saved ride's editable title, start, sync state and Strava upload. */
 export function RideHeading({ ride }: { ride: LocalRide }): ReactNode {
   const { t } = useTranslation('rides');
   const { defaultTitle, startLabel } = useRideLabels(ride);
@@ -37,6 +38,7 @@ export function RideHeading({ ride }: { ride: LocalRide }): ReactNode {
         />
       </View>
       <SyncNotice ride={ride} />
+      {ride.syncState === 'synced' && <UploadStatus ride={ride} />}
       <RenameRideSheet ride={ride} isVisible={isRenaming} onClose={() => setIsRenaming(false)} />
     </>
   );

@@ -18,6 +18,8 @@ import { rideKeys } from '#mobile/lib/services/rides/rideCache.ts';
 import { useAccount } from './useAccount.ts';
 import { useOutboxEntries } from './useOutboxEntries.ts';
 
+const UPLOAD_POLL_INTERVAL_MS = 5000;
+
 function useUnsentWrites(): UnsentRideWrites {
   const { rides } = useAccount();
   return {
@@ -56,6 +58,9 @@ export function useRide(rideId: string): {
     queryKey: rideKeys.getDetail(rideId),
     queryFn: () => fetchRide(api, rideId),
     enabled: !writes.uploads.some(({ id }) => id === rideId),
+    // The broadcast that ends a Strava upload can be lost.
+    refetchInterval: ({ state }) =>
+      state.data?.uploadState === 'pending' && UPLOAD_POLL_INTERVAL_MS,
   });
 
   const isDeleted = getErrorCode(query.error) === 'not_found';

@@ -2,6 +2,7 @@ import type { Environment } from '#mobile/config/environment.ts';
 
 import { appStateAdapter } from './appState.ts';
 import { audioAdapter } from './audio.ts';
+import { authSessionAdapter } from './authSession.ts';
 import { bluetoothAdapter } from './bluetooth.ts';
 import { createConnectivityAdapter } from './connectivity.ts';
 import { startCrashReporter } from './crashReporter.ts';
@@ -23,6 +24,7 @@ export function createDeviceAdapters(environment: Environment): NativeAdapters {
   return {
     appState: appStateAdapter,
     audio: audioAdapter,
+    authSession: authSessionAdapter,
     bluetooth: bluetoothAdapter,
     connectivity: createConnectivityAdapter(),
     crashReporter: startCrashReporter(environment.bugsnag?.apiKey),

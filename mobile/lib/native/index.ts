@@ -1,5 +1,6 @@
 import type { AppStateAdapter } from './appState.ts';
 import type { AudioAdapter } from './audio.ts';
+import type { AuthSessionAdapter } from './authSession.ts';
 import type { BluetoothAdapter } from './bluetooth.ts';
 import type { ConnectivityAdapter } from './connectivity.ts';
 import type { CrashReporter } from './crashReporter.ts';
@@ -19,6 +20,7 @@ import type { SystemAdapter } from './system.ts';
 export interface NativeAdapters {
   appState: AppStateAdapter;
   audio: AudioAdapter;
+  authSession: AuthSessionAdapter;
   bluetooth: BluetoothAdapter;
   connectivity: ConnectivityAdapter;
   crashReporter: CrashReporter;

@@ -1,5 +1,6 @@
 import { createFakeAppState } from './appState.ts';
 import { FakeAudio } from './audio.ts';
+import { createFakeAuthSession } from './authSession.ts';
 import { createFakeBluetooth } from './bluetooth.ts';
 import { createFakeConnectivity } from './connectivity.ts';
 import { createFakeCrashReporter } from './crashReporter.ts';
@@ -21,6 +22,7 @@ export function createFakeAdapters() {
   return {
     appState: createFakeAppState(),
     audio: new FakeAudio(files),
+    authSession: createFakeAuthSession(),
     bluetooth: createFakeBluetooth(),
     connectivity: createFakeConnectivity(),
     crashReporter: createFakeCrashReporter(),

@@ -54,7 +54,7 @@ export interface RecordingService {
   resumeRide: () => Promise<void>;
   stopRide: () => Promise<void>;
   /** Queues the stopped ride for upload. If that fails, it rejects and keeps the ride. */
-  saveRide: (title: string | null) => Promise<void>;
+  saveRide: (title: string | null, uploadToStrava?: boolean) => Promise<void>;
   discardRide: () => Promise<void>;
   /** At most 2,000 points, in constant time. */
   getTrack: () => Position[][];
@@ -157,7 +157,7 @@ export async function loadRecordingService(
     }
   }
 
-  async function saveRide(title: string | null): Promise<void> {
+  async function saveRide(title: string | null, uploadToStrava?: boolean): Promise<void> {
     const ride = activeRide.getRide();
     if (ride?.phase !== 'stopped' && ride?.phase !== 'saving') {
       return;
@@ -167,7 +167,7 @@ export async function loadRecordingService(
     await activeRide.flushRide();
     try {
       const { isIndoor, ...stoppedRide } = getStoppedRide(ride);
-      await rides.saveRide({ ...stoppedRide, title });
+      await rides.saveRide({ ...stoppedRide, title, uploadToStrava });
     } catch (error) {
       ride.phase = previousPhase;
       await activeRide.flushRide();
@@ -205,7 +205,8 @@ export async function loadRecordingService(
     pauseRide: () => changeRide(({ recorder }, timeMs) => recorder.pauseAt(timeMs)),
     resumeRide,
     stopRide,
-    saveRide: (title) => saveMutex.runExclusive(() => saveRide(title)),
+    saveRide: (title, uploadToStrava) =>
+      saveMutex.runExclusive(() => saveRide(title, uploadToStrava)),
     discardRide: () => saveMutex.runExclusive(discardRide),
     getTrack: () => activeRide.getRide()?.recorder.getTrack() ?? [],
     handleFixes,
