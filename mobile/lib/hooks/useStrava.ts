@@ -71,7 +71,7 @@ export function useRefreshStrava(): () => Promise<unknown> {
 }
 
 /** Opens the consent page, or finishes with a callback that arrived as a link. */
-export function useStravaConnecting(): UseMutationResult<boolean, Error, StravaCallback | void> {
+export function useStravaConnecting(): UseMutationResult<boolean, unknown, StravaCallback | void> {
   const { t } = useTranslation('strava');
   const account = useAccount();
   const { showToast } = useToast();
@@ -89,7 +89,7 @@ export function useStravaConnecting(): UseMutationResult<boolean, Error, StravaC
   });
 }
 
-export function useStravaDisconnecting(): UseMutationResult<void, Error, void> {
+export function useStravaDisconnecting(): UseMutationResult<void, unknown, void> {
   const { t } = useTranslation('strava');
   const { api } = useAccount();
   const { showToast } = useToast();
@@ -104,7 +104,7 @@ export function useStravaDisconnecting(): UseMutationResult<void, Error, void> {
   });
 }
 
-export function useStravaSharing(): UseMutationResult<void, Error, boolean> {
+export function useStravaSharing(): UseMutationResult<void, unknown, boolean> {
   const { api } = useAccount();
   return useMutation({
     mutationFn: (sharesTotals) => updateStravaSharing(api, sharesTotals),
@@ -113,7 +113,7 @@ export function useStravaSharing(): UseMutationResult<void, Error, boolean> {
   });
 }
 
-export function useStravaUpload(rideId: string): UseMutationResult<void, Error, void> {
+export function useStravaUpload(rideId: string): UseMutationResult<void, unknown, void> {
   const { api, queryClient } = useAccount();
   return useMutation({
     mutationFn: () => requestStravaUpload(api, rideId),
