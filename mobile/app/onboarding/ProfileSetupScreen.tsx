@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { StepTitle } from '#mobile/components/onboarding/StepTitle.tsx';
+import { UnitsControl } from '#mobile/components/profile/PreferenceControls.tsx';
 import {
   DisplayNameField,
   TrainingFields,
   WeeklyHoursField,
 } from '#mobile/components/profile/ProfileFields.tsx';
 import { ProfileSaveFailure } from '#mobile/components/profile/ProfileSaveFailure.tsx';
-import { UnitsControl } from '#mobile/components/profile/PreferenceControls.tsx';
 import { StravaSettingsGroup } from '#mobile/components/strava/StravaSettingsGroup.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { useProfileForm } from '#mobile/lib/hooks/useProfileForm.ts';

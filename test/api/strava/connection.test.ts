@@ -165,7 +165,7 @@ test('tokens are in neither the database nor the log as plain text', async () =>
 test('each rotated refresh token is stored for the next refresh', async () => {
   const { user } = await createConnectedUser();
 
-  for (const _round of [1, 2]) {
+  for (let refreshCount = 0; refreshCount < 2; refreshCount += 1) {
     server.clock.advanceTime(milliseconds({ hours: 7 }));
     const { fetchedAt } = await refreshActivities(user);
     expect(Date.parse(fetchedAt)).toBe(server.clock.getTimeMs());

@@ -1,5 +1,5 @@
-import { getMonth } from '@bunchline/core/localDate.ts';
 import type { Ride } from '@bunchline/core/contract/rides.ts';
+import { getMonth } from '@bunchline/core/localDate.ts';
 import type { ServerContext } from '#server/context.ts';
 import type { Database } from '#server/database/database.ts';
 import type { Tables } from '#server/database/tables/index.ts';
