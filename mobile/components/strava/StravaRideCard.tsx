@@ -33,12 +33,28 @@ export function StravaRideCard({ ride }: { ride: StravaRide }): ReactNode {
       <View style={styles.stats}>
         <Stat
           size="small"
+          style={styles.stat}
           label={t('rides:stats.distance')}
           {...formatDistance(ride.distanceM, 0)}
         />
-        <Stat size="small" label={t('rides:stats.time')} value={formatClock(ride.movingS)} />
-        <Stat size="small" label={t('performance.power')} {...formatPower(ride.avgPowerW)} />
-        <Stat size="small" label={t('performance.heartRate')} {...formatHeartRate(ride.avgHr)} />
+        <Stat
+          size="small"
+          style={styles.stat}
+          label={t('rides:stats.time')}
+          value={formatClock(ride.movingS)}
+        />
+        <Stat
+          size="small"
+          style={styles.stat}
+          label={t('performance.power')}
+          {...formatPower(ride.avgPowerW)}
+        />
+        <Stat
+          size="small"
+          style={styles.stat}
+          label={t('performance.heartRate')}
+          {...formatHeartRate(ride.avgHr)}
+        />
       </View>
       <View style={styles.link}>
         <ActivityLink
@@ -54,9 +70,10 @@ const styles = StyleSheet.create({
   stats: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     gap: SPACING.xs,
   },
+  // Lines the columns up from card to card, and still lets large text wrap.
+  stat: { flexGrow: 1, minWidth: '22%' },
   // The link's touch target is taller than its text.
   link: { marginVertical: -SPACING.sm },
 });
