@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import { RequestError } from '#server/errors.ts';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+/** Below the query timeout, because other queries wait for the lock of a token refresh. */
+const REQUEST_TIMEOUT_MS = 10_000;
 const MAX_ERROR_BODY_LENGTH = 1000;
 
 /** None is 401, which would sign the rider out of the app. */
