@@ -9,7 +9,7 @@ import { Screen } from '#mobile/components/layout/Screen.tsx';
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation('account');
   return (
-    <Screen header={<Header title={t('title')} />}>
+    <Screen header={<Header title={t('manage')} />}>
       <AccountSettings />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { ThemeControl, UnitsControl } from '#mobile/components/profile/PreferenceControls.tsx';
 import { ProfileSaveFailure } from '#mobile/components/profile/ProfileSaveFailure.tsx';
+import { StravaSettingsGroup } from '#mobile/components/strava/StravaSettingsGroup.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactNode {
         <UnitsControl />
         <ThemeControl />
       </Card>
+      <StravaSettingsGroup />
       <AccountSettings />
       <Text variant="caption" color="onSurfaceTertiary" align="center">
         {t('version', { version: appVersion })}

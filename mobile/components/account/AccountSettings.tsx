@@ -39,7 +39,6 @@ export function AccountSettings(): ReactNode {
         <ListRow
           icon="trash-outline"
           title={t('deletion.title')}
-          accessory="chevron"
           isDestructive
           onPress={() => navigation.navigate('DeleteAccount')}
         />

@@ -92,7 +92,7 @@ describe('without a plan', () => {
   });
 
   test('targets are in watts', async () => {
-    expect((await generateSuggestion({ ftpW: 200 })).text).toContain('at 176–186 W');
+    expect((await generateSuggestion({ ftpW: 200 })).text).toContain('at 176–186\u00A0W');
   });
 
   test('targets are in words without an FTP', async () => {
@@ -110,7 +110,7 @@ describe('with a plan', () => {
   test('a recovered rider follows it', async () => {
     expect(await generateSuggestion({ plannedWorkouts: [threshold] })).toEqual({
       title: 'Ride “Threshold” as planned',
-      text: expect.stringContaining('1 h 10 min, with nothing above 200 W'),
+      text: expect.stringContaining('1 h 10 min, with nothing above 200\u00A0W'),
     });
   });
 
@@ -128,7 +128,7 @@ describe('with a plan', () => {
 
     expect(await generateSuggestion({ plannedWorkouts, basis: { rampRate: 9 } })).toEqual({
       title: 'Swap “Test” for an easy spin',
-      text: expect.stringContaining('Ride 20 min at 90–110 W'),
+      text: expect.stringContaining('Ride 20 min at 90–110\u00A0W'),
     });
   });
 

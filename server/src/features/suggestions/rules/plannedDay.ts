@@ -1,13 +1,18 @@
 import type { Segment, Workout } from '@bunchline/core/contract/plans.ts';
 import type { SuggestionContent } from '@bunchline/core/contract/suggestions.ts';
 import { getFormBand, type FormBand } from '@bunchline/core/training/form.ts';
-import { getTargetPowerW } from '@bunchline/core/workouts/targets.ts';
 import { getPlannedIntensityFactor, getWorkoutDurationS } from '@bunchline/core/workouts/totals.ts';
 import type { SuggestionInput } from '#server/integrations/suggestionProvider.ts';
 
 import { findFatigueWarning, RECOVERY_RIDE_DURATION_S } from './fatigue.ts';
 import { findImminentRace } from './race.ts';
-import { formatDuration, formatIntensity, formatTsb, MAX_RECOVERY_PCT_FTP } from './wording.ts';
+import {
+  formatDuration,
+  formatIntensity,
+  formatTarget,
+  formatTsb,
+  MAX_RECOVERY_PCT_FTP,
+} from './wording.ts';
 
 /** Each completes "With form at −12, …". */
 const FORM_OUTLOOKS: Record<FormBand, string> = {
@@ -49,9 +54,7 @@ function getReasonToFollowPlan(input: SuggestionInput): string {
 
 function describeSegments(segments: Segment[], ftpW: number | null): string {
   const peakPctFtp = Math.max(...segments.map(({ targetPctFtp }) => targetPctFtp));
-  const peakTarget =
-    ftpW === null ? `${peakPctFtp}% of FTP` : `${getTargetPowerW(peakPctFtp, ftpW)} W`;
-  return `That’s ${formatDuration(getWorkoutDurationS(segments))}, with nothing above ${peakTarget}.`;
+  return `That’s ${formatDuration(getWorkoutDurationS(segments))}, with nothing above ${formatTarget(peakPctFtp, ftpW)}.`;
 }
 
 function isHarderThanRecovery(segments: Segment[]): boolean {

@@ -13,13 +13,20 @@ export const MAX_RECOVERY_PCT_FTP = INTENSITIES.recovery.maxPctFtp;
 
 const weekdayFormat = new Intl.DateTimeFormat('en-GB', { weekday: 'long', timeZone: 'UTC' });
 
+/** A no-break space keeps the unit on the line of its number. */
+export function formatTarget(targetPctFtp: number, ftpW: number | null): string {
+  return ftpW === null
+    ? `${targetPctFtp}% of FTP`
+    : `${getTargetPowerW(targetPctFtp, ftpW)}\u00A0W`;
+}
+
 /** Completes "Ride at …". */
 export function formatIntensity(intensity: keyof typeof INTENSITIES, ftpW: number | null): string {
   const { minPctFtp, maxPctFtp, description } = INTENSITIES[intensity];
   if (ftpW === null) {
     return description;
   }
-  return `${getTargetPowerW(minPctFtp, ftpW)}–${getTargetPowerW(maxPctFtp, ftpW)} W`;
+  return `${getTargetPowerW(minPctFtp, ftpW)}–${formatTarget(maxPctFtp, ftpW)}`;
 }
 
 /** "45 min", "2 h" or "1 h 30 min". */
