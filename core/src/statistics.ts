@@ -1,4 +1,6 @@
-export function getSum(values: readonly number[]): number {
+type NumberArray = readonly number[] | Float64Array;
+
+export function getSum(values: NumberArray): number {
   let sum = 0;
   for (const value of values) {
     sum += value;
@@ -6,12 +8,12 @@ export function getSum(values: readonly number[]): number {
   return sum;
 }
 
-export function getMean(values: readonly number[]): number | null {
+export function getMean(values: NumberArray): number | null {
   return values.length > 0 ? getSum(values) / values.length : null;
 }
 
 /** Unlike `Math.max(...values)`, accepts more values than fit on the call stack. */
-export function getMaximum(values: readonly number[]): number | null {
+export function getMaximum(values: NumberArray): number | null {
   let maximum = -Infinity;
   for (const value of values) {
     if (value > maximum) {
@@ -22,8 +24,8 @@ export function getMaximum(values: readonly number[]): number | null {
 }
 
 /** The mean of the window that ends at each value. The first `windowSize - 1` are partial. */
-export function getTrailingMeans(values: readonly number[], windowSize: number): number[] {
-  const means = [...values];
+export function getTrailingMeans(values: readonly number[], windowSize: number): Float64Array {
+  const means = new Float64Array(values.length);
   let sum = 0;
   for (let index = 0; index < values.length; index += 1) {
     sum += values[index] ?? 0;

@@ -66,10 +66,16 @@ test('a Strava archive gives an outcome for each file, and only a damaged activi
     'activities/3.tcx.gz': 'imported',
     'activities/4.fit.gz': 'skipped: other_sport',
     'activities/5.fit': 'duplicate: same_file',
-    'activities/6.gpx': 'failed: unsupported_file',
+    'activities/6.gpx': 'failed: file_truncated',
     'media/summit.jpg': 'skipped: not_an_activity',
     'routes/1.gpx': 'skipped: planned_route',
   });
+});
+
+test('an entry that is gzipped twice is imported', async () => {
+  const archive = buildArchive({ '1.fit.gz.gz': gzipSync(gzipSync(fit)) });
+
+  expect(await importArchive(archive)).toEqual({ '1.fit.gz.gz': 'imported' });
 });
 
 test('a Garmin archive gives the rides of its nested archives, without the monitoring files', async () => {

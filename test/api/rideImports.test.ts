@@ -42,6 +42,7 @@ test.each([
   ['gzipped FIT', gzipSync(fit)],
   ['gzipped TCX', gzipSync(tcx)],
   ['gzipped GPX', gzipSync(gpx)],
+  ['FIT gzipped twice', gzipSync(gzipSync(fit))],
 ])('%s gives the figures of the same ride recorded, whatever its name', async (_, content) => {
   const settings = { ftpW: 250, restHr: 50, maxHr: 190 };
   const recordedRide = await saveRide(await signInUser(server, settings), { samples });
@@ -139,13 +140,17 @@ test('the import of another user is not found', async () => {
 });
 
 test.each([
-  ['an empty file', '', 'unsupported_file'],
+  ['an empty file', '', 'file_truncated'],
   ['a text file', 'Not a ride', 'unsupported_file'],
   ['a truncated FIT file', fit.subarray(0, -100), 'file_truncated'],
   ['a truncated TCX file', tcx.slice(0, -100), 'file_truncated'],
   ['a truncated GPX file', gpx.slice(0, -100), 'file_truncated'],
   ['a truncated gzip file', gzipSync(fit).subarray(0, -100), 'file_truncated'],
-  ['a FIT file with a changed byte', Buffer.from(fit).fill(0x55, 500, 501), 'file_corrupt'],
+  [
+    'a FIT file with a changed byte',
+    Buffer.from(fit).fill(fit[500] ^ 0xff, 500, 501),
+    'file_corrupt',
+  ],
   ['a gzip file with changed bytes', gzipSync(fit).fill(0x55, 500, 510), 'file_corrupt'],
   ['malformed XML', gpx.replace('</trkpt>', '</trk>'), 'file_corrupt'],
   ['an entity declaration', '<!DOCTYPE a [<!ENTITY b "c">]><gpx/>', 'xml_entity_declaration'],

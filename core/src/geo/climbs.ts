@@ -12,7 +12,7 @@ const MAX_DEFICIT_M = 30;
 type IndexRange = [bottomIndex: number, topIndex: number];
 
 /** A rise ends at its maximum once the values fall `MAX_DEFICIT_M`, or back to where it began. */
-function findRises(valuesM: readonly number[]): IndexRange[] {
+function findRises(valuesM: Float64Array): IndexRange[] {
   const rises: IndexRange[] = [];
   let bottomIndex = 0;
   let topIndex = 0;

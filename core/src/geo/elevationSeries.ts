@@ -1,4 +1,5 @@
 import type { CoursePoint } from '#core/contract/routes.ts';
+import { getSum } from '#core/statistics.ts';
 
 import { accumulateAscentM } from './ascent.ts';
 import { interpolateValue } from './course.ts';
@@ -12,26 +13,44 @@ const MAX_GRADE_PCT = 30;
 
 /** The smoothed elevation of a course about every 10 m, as columns of equal length. */
 export interface ElevationSeries {
-  distancesM: number[];
-  elevationsM: number[];
+  distancesM: Float64Array;
+  elevationsM: Float64Array;
   /** The elevation relative to the start, without the differences between segments. */
-  netGainsM: number[];
-  gradesPct: number[];
-  ascentsM: number[];
+  netGainsM: Float64Array;
+  gradesPct: Float64Array;
+  ascentsM: Float64Array;
 }
 
 type ElevationPoint = CoursePoint & { ele: number };
+
+interface SampledSegment {
+  points: ElevationPoint[];
+  /** The distance of each sample from the start of the course. */
+  distancesM: Float64Array;
+}
 
 function hasElevation(point: CoursePoint): point is ElevationPoint {
   return point.ele !== null;
 }
 
+/** The step is adjusted so that the last sample is the end of the segment. */
+function getSampleDistancesM(segment: readonly CoursePoint[]): Float64Array {
+  const startM = segment[0]?.distanceM ?? 0;
+  const lengthM = (segment.at(-1)?.distanceM ?? 0) - startM;
+  const stepCount = Math.max(Math.round(lengthM / SAMPLE_STEP_M), 1);
+  const distancesM = new Float64Array(stepCount + 1);
+  for (let index = 0; index <= stepCount; index += 1) {
+    distancesM[index] = startM + index * (lengthM / stepCount);
+  }
+  return distancesM;
+}
+
 /** Interpolates between `points`, and holds the elevations of the first and the last beyond them. */
 function resampleElevations(
   points: readonly ElevationPoint[],
-  distancesM: readonly number[],
+  distancesM: Float64Array,
   defaultElevationM: number,
-): number[] {
+): Float64Array {
   let nextIndex = 0;
   return distancesM.map((distanceM) => {
     while ((points[nextIndex]?.distanceM ?? Infinity) <= distanceM) {
@@ -48,63 +67,66 @@ function resampleElevations(
 }
 
 /** A centred mean. Narrowing it symmetrically at the ends leaves a constant slope unchanged. */
-function smoothElevations(elevationsM: readonly number[]): number[] {
-  const prefixSumsM = new Float64Array(elevationsM.length + 1);
-  elevationsM.forEach((elevationM, index) => {
-    prefixSumsM[index + 1] = (prefixSumsM[index] ?? 0) + elevationM;
-  });
-  return elevationsM.map((_, index) => {
-    const radius = Math.min(WINDOW_STEP_COUNT / 2, index, elevationsM.length - 1 - index);
+function smoothElevations(elevationsM: Float64Array): Float64Array {
+  const { length } = elevationsM;
+  const prefixSumsM = new Float64Array(length + 1);
+  for (let index = 0; index < length; index += 1) {
+    prefixSumsM[index + 1] = (prefixSumsM[index] ?? 0) + (elevationsM[index] ?? 0);
+  }
+  const meansM = new Float64Array(length);
+  for (let index = 0; index < length; index += 1) {
+    const radius = Math.min(WINDOW_STEP_COUNT / 2, index, length - 1 - index);
     const sumM = (prefixSumsM[index + radius + 1] ?? 0) - (prefixSumsM[index - radius] ?? 0);
-    return sumM / (2 * radius + 1);
-  });
+    meansM[index] = sumM / (2 * radius + 1);
+  }
+  return meansM;
 }
 
 /** Each window is centred, or shifted as far as is needed to stay inside the segment. */
-function getGrades(elevationsM: readonly number[], windowM: number): number[] {
+function getGrades(elevationsM: Float64Array, windowM: number): Float64Array {
   const stepCount = Math.min(WINDOW_STEP_COUNT, elevationsM.length - 1);
   const lastStartIndex = elevationsM.length - 1 - stepCount;
-  return elevationsM.map((_, index) => {
+  const gradesPct = new Float64Array(elevationsM.length);
+  for (let index = 0; index < gradesPct.length; index += 1) {
     const startIndex = Math.min(Math.max(index - WINDOW_STEP_COUNT / 2, 0), lastStartIndex);
     const riseM = (elevationsM[startIndex + stepCount] ?? 0) - (elevationsM[startIndex] ?? 0);
-    return Math.min(Math.max((100 * riseM) / windowM, -MAX_GRADE_PCT), MAX_GRADE_PCT);
-  });
+    gradesPct[index] = Math.min(Math.max((100 * riseM) / windowM, -MAX_GRADE_PCT), MAX_GRADE_PCT);
+  }
+  return gradesPct;
 }
 
-function appendSegment(
+function addOffset(valuesM: Float64Array, offsetM: number): Float64Array {
+  const sumsM = new Float64Array(valuesM.length);
+  for (let index = 0; index < sumsM.length; index += 1) {
+    sumsM[index] = (valuesM[index] ?? 0) + offsetM;
+  }
+  return sumsM;
+}
+
+/** Writes the samples of one segment at `startIndex`, and continues the totals before it. */
+function writeSegment(
   series: ElevationSeries,
-  segment: readonly CoursePoint[],
+  startIndex: number,
+  { points, distancesM }: SampledSegment,
   course: { distanceM: number; firstElevationM: number },
 ): void {
-  const startM = segment[0]?.distanceM ?? 0;
-  const lengthM = (segment.at(-1)?.distanceM ?? 0) - startM;
-  // The step is adjusted so that the last sample is the end of the segment.
-  const stepCount = Math.max(Math.round(lengthM / SAMPLE_STEP_M), 1);
-  const stepM = lengthM / stepCount;
-  const distancesM = Array.from({ length: stepCount + 1 }, (_, index) => startM + index * stepM);
-
   // A segment without any elevation is level with its neighbour.
-  const defaultElevationM = series.elevationsM.at(-1) ?? course.firstElevationM;
-  const elevationsM = smoothElevations(
-    resampleElevations(segment.filter(hasElevation), distancesM, defaultElevationM),
-  );
+  const defaultElevationM = series.elevationsM[startIndex - 1] ?? course.firstElevationM;
+  const elevationsM = smoothElevations(resampleElevations(points, distancesM, defaultElevationM));
   // Only a short course narrows the window, so that noise in a short segment is not the maximum.
+  const windowEndM = distancesM[WINDOW_STEP_COUNT];
   const windowM =
-    stepCount < WINDOW_STEP_COUNT
+    windowEndM === undefined
       ? Math.min(WINDOW_M, course.distanceM)
-      : WINDOW_STEP_COUNT * stepM;
-  const gradesPct = getGrades(elevationsM, windowM);
+      : windowEndM - (distancesM[0] ?? 0);
   const ascentsM = accumulateAscentM(elevationsM, ASCENT_THRESHOLD_M);
+  const netGainOffsetM = (series.netGainsM[startIndex - 1] ?? 0) - (elevationsM[0] ?? 0);
 
-  const netGainOffsetM = (series.netGainsM.at(-1) ?? 0) - (elevationsM[0] ?? 0);
-  const ascentOffsetM = series.ascentsM.at(-1) ?? 0;
-  elevationsM.forEach((elevationM, index) => {
-    series.distancesM.push(distancesM[index] ?? 0);
-    series.elevationsM.push(elevationM);
-    series.netGainsM.push(elevationM + netGainOffsetM);
-    series.gradesPct.push(gradesPct[index] ?? 0);
-    series.ascentsM.push((ascentsM[index] ?? 0) + ascentOffsetM);
-  });
+  series.distancesM.set(distancesM, startIndex);
+  series.elevationsM.set(elevationsM, startIndex);
+  series.netGainsM.set(addOffset(elevationsM, netGainOffsetM), startIndex);
+  series.gradesPct.set(getGrades(elevationsM, windowM), startIndex);
+  series.ascentsM.set(addOffset(ascentsM, series.ascentsM[startIndex - 1] ?? 0), startIndex);
 }
 
 /** Returns null for fewer than two elevations. Every segment must have a length. */
@@ -112,16 +134,27 @@ export function createElevationSeries(
   segments: readonly (readonly CoursePoint[])[],
   distanceM: number,
 ): ElevationSeries | null {
-  const [firstPoint, secondPoint] = segments.flatMap((segment) =>
-    segment.filter(hasElevation).slice(0, 2),
-  );
+  const sampledSegments = segments.map((segment) => ({
+    points: segment.filter(hasElevation),
+    distancesM: getSampleDistancesM(segment),
+  }));
+  const [firstPoint, secondPoint] = sampledSegments.flatMap(({ points }) => points.slice(0, 2));
   if (!firstPoint || !secondPoint) {
     return null;
   }
 
-  const series = { distancesM: [], elevationsM: [], netGainsM: [], gradesPct: [], ascentsM: [] };
-  for (const segment of segments) {
-    appendSegment(series, segment, { distanceM, firstElevationM: firstPoint.ele });
+  const sampleCount = getSum(sampledSegments.map(({ distancesM }) => distancesM.length));
+  const series = {
+    distancesM: new Float64Array(sampleCount),
+    elevationsM: new Float64Array(sampleCount),
+    netGainsM: new Float64Array(sampleCount),
+    gradesPct: new Float64Array(sampleCount),
+    ascentsM: new Float64Array(sampleCount),
+  };
+  let startIndex = 0;
+  for (const segment of sampledSegments) {
+    writeSegment(series, startIndex, segment, { distanceM, firstElevationM: firstPoint.ele });
+    startIndex += segment.distancesM.length;
   }
   return series;
 }

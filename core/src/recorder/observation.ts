@@ -19,14 +19,19 @@ export function mergeFix(observation: Observation, fix: AccurateFix): Observatio
 
 /** Averages power, and keeps the last plausible value of the other readings. */
 export function mergeReadings(observation: Observation, readings: SensorReadings): Observation {
-  const { powerW, ...otherReadings } = sanitizeSample({ ...readings, t: observation.t });
+  const {
+    powerW,
+    hr = observation.hr,
+    cad = observation.cad,
+    speedMs = observation.speedMs,
+  } = sanitizeSample({ ...readings, t: observation.t });
+  const merged = { ...observation, hr, cad, speedMs };
   if (powerW === undefined) {
-    return { ...observation, ...otherReadings };
+    return merged;
   }
   const { powerW: meanPowerW = 0, powerCount = 0 } = observation;
   return {
-    ...observation,
-    ...otherReadings,
+    ...merged,
     powerW: (meanPowerW * powerCount + powerW) / (powerCount + 1),
     powerCount: powerCount + 1,
   };

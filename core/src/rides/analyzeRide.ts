@@ -8,10 +8,31 @@ import { getHrZoneTimesS, getPowerZoneTimesS } from '#core/training/zones.ts';
 
 import { getRideAscentM } from './rideAscent.ts';
 import { addSampleToTotals, createRideTotals } from './rideTotals.ts';
-import { getReadings } from './samples.ts';
 
 /** Totals that replace the computed ones, such as those of an imported file. */
 export type KnownTotals = Partial<Pick<RideAnalysis, 'distanceM' | 'ascentM'>>;
+
+type SensorSeries = Record<'speedsMs' | 'powersW' | 'heartRates' | 'pedallingCadences', number[]>;
+
+/** Omits the seconds in which a reading is missing. */
+function getSensorSeries(samples: readonly RideSample[]): SensorSeries {
+  const series: SensorSeries = { speedsMs: [], powersW: [], heartRates: [], pedallingCadences: [] };
+  for (const { speedMs, powerW, hr, cad = 0 } of samples) {
+    if (speedMs !== undefined) {
+      series.speedsMs.push(speedMs);
+    }
+    if (powerW !== undefined) {
+      series.powersW.push(powerW);
+    }
+    if (hr !== undefined) {
+      series.heartRates.push(hr);
+    }
+    if (cad > 0) {
+      series.pedallingCadences.push(cad);
+    }
+  }
+  return series;
+}
 
 /** Computes every statistic of a ride from its sanitized samples. */
 export function analyzeRide(
@@ -27,13 +48,12 @@ export function analyzeRide(
   const distanceM = knownTotals.distanceM ?? totals.distanceM;
   const ascentM = knownTotals.ascentM ?? getRideAscentM(samples);
 
-  const powersW = getReadings(samples, 'powerW');
+  const { speedsMs, powersW, heartRates, pedallingCadences } = getSensorSeries(samples);
   const npW = getNormalizedPowerW(powersW);
   const intensityFactor = npW !== null && ftpW !== null ? npW / ftpW : null;
   const powerZoneTimesS =
     powersW.length > 0 && ftpW !== null ? getPowerZoneTimesS(powersW, ftpW) : null;
 
-  const heartRates = getReadings(samples, 'hr');
   const hrZoneTimesS =
     heartRates.length > 0 && restHr !== null && maxHr !== null
       ? getHrZoneTimesS(heartRates, restHr, maxHr)
@@ -55,13 +75,13 @@ export function analyzeRide(
     elapsedS,
     distanceM,
     ascentM,
-    maxSpeedMs: getMaximum(getReadings(samples, 'speedMs')),
+    maxSpeedMs: getMaximum(speedsMs),
     avgPowerW: getMean(powersW),
     maxPowerW: getMaximum(powersW),
     npW,
     avgHr: getMean(heartRates),
     peakHr: getMaximum(heartRates),
-    avgCad: getMean(getReadings(samples, 'cad').filter((cad) => cad > 0)),
+    avgCad: getMean(pedallingCadences),
     intensityFactor,
     tss,
     tssMethod,

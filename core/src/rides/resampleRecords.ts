@@ -1,6 +1,6 @@
 import type { RawSample, RideSample } from '#core/contract/rides.ts';
 
-import { sanitizeSample } from './samples.ts';
+import { READINGS, sanitizeSample } from './samples.ts';
 import type { TimerInterval } from './timerIntervals.ts';
 
 /** Readings are filled in between two records that are at most this far apart. */
@@ -25,7 +25,9 @@ function normalizeRecords(rawRecords: readonly RawSample[], rideStartS: number):
     const record = sanitizeRecord(rawRecord);
     record.t -= rideStartS;
     if (previous?.t === record.t) {
-      Object.assign(previous, record);
+      for (const reading of READINGS) {
+        previous[reading] = record[reading] ?? previous[reading];
+      }
     } else {
       records.push(record);
       previous = record;
@@ -36,7 +38,7 @@ function normalizeRecords(rawRecords: readonly RawSample[], rideStartS: number):
 
 function interpolateSample(previous: RideSample, next: RideSample, t: number): RideSample {
   const fraction = (t - previous.t) / (next.t - previous.t);
-  // A missing reading gives NaN, which sanitizeSample omits.
+  // A missing reading gives NaN, which sanitizeSample drops.
   const interpolate = (from = NaN, to = NaN): number => from + (to - from) * fraction;
   const crossesAntimeridian = Math.abs((next.lon ?? 0) - (previous.lon ?? 0)) > 180;
   return sanitizeSample({

@@ -23,6 +23,8 @@ export const READING_FORMATS: Record<Reading, ReadingFormat> = {
   cad: { min: 0, max: 250, scale: 1 },
 };
 
+export const READINGS = Object.keys(READING_FORMATS) as Reading[];
+
 function sanitizeReading(
   value: number | null | undefined,
   { min, max, scale }: ReadingFormat,
@@ -34,37 +36,23 @@ function sanitizeReading(
   return undefined;
 }
 
-/** Rounds the readings to their stored precision and omits the implausible ones. Idempotent. */
+/**
+ * Rounds the readings to their stored precision. A missing or implausible one is undefined, and
+ * keeps its key so that all samples have one object shape. Idempotent.
+ */
 export function sanitizeSample(rawSample: RawSample): RideSample {
-  const sample: RideSample = { t: rawSample.t };
   const lat = sanitizeReading(rawSample.lat, READING_FORMATS.lat);
   const lon = sanitizeReading(rawSample.lon, READING_FORMATS.lon);
-  if (lat !== undefined && lon !== undefined) {
-    sample.lat = lat;
-    sample.lon = lon;
-  }
-  // A loop over the names of the readings takes three times as long.
-  const altM = sanitizeReading(rawSample.altM, READING_FORMATS.altM);
-  if (altM !== undefined) {
-    sample.altM = altM;
-  }
-  const speedMs = sanitizeReading(rawSample.speedMs, READING_FORMATS.speedMs);
-  if (speedMs !== undefined) {
-    sample.speedMs = speedMs;
-  }
-  const powerW = sanitizeReading(rawSample.powerW, READING_FORMATS.powerW);
-  if (powerW !== undefined) {
-    sample.powerW = powerW;
-  }
-  const hr = sanitizeReading(rawSample.hr, READING_FORMATS.hr);
-  if (hr !== undefined) {
-    sample.hr = hr;
-  }
-  const cad = sanitizeReading(rawSample.cad, READING_FORMATS.cad);
-  if (cad !== undefined) {
-    sample.cad = cad;
-  }
-  return sample;
+  return {
+    t: rawSample.t,
+    lat: lon === undefined ? undefined : lat,
+    lon: lat === undefined ? undefined : lon,
+    altM: sanitizeReading(rawSample.altM, READING_FORMATS.altM),
+    speedMs: sanitizeReading(rawSample.speedMs, READING_FORMATS.speedMs),
+    powerW: sanitizeReading(rawSample.powerW, READING_FORMATS.powerW),
+    hr: sanitizeReading(rawSample.hr, READING_FORMATS.hr),
+    cad: sanitizeReading(rawSample.cad, READING_FORMATS.cad),
+  };
 }
 
 export function hasPosition(sample: RideSample): sample is RideSample & Position {

@@ -71,11 +71,11 @@ function SeriesPaths({ series, points, bounds }: SeriesPathsProps): ReactNode {
   );
 }
 
-function getDomain(minY?: number, maxY?: number): { y: [number] | [number, number] } | undefined {
+function getYDomain(minY?: number, maxY?: number): [number] | [number, number] | undefined {
   if (minY === undefined) {
     return undefined;
   }
-  return { y: maxY === undefined ? [minY] : [minY, maxY] };
+  return maxY === undefined ? [minY] : [minY, maxY];
 }
 
 export function ChartCanvas({
@@ -103,7 +103,8 @@ export function ChartCanvas({
       data={rows}
       xKey="x"
       yKeys={series.map((_, seriesIndex) => `y${seriesIndex}` as const)}
-      domain={getDomain(minY, maxY)}
+      // The default x domain ends at the outermost ticks, which would clip the values beyond them.
+      domain={{ x: [xValues[0] ?? 0, xValues.at(-1) ?? 0], y: getYDomain(minY, maxY) }}
       domainPadding={{ left: SPACING.xs, right: SPACING.xs, top: SPACING.md, bottom: SPACING.xs }}
       xAxis={{
         ...labelStyle,

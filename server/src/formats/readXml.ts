@@ -87,5 +87,6 @@ export function readXml(bytes: Uint8Array, { onOpen, onClose }: XmlHandler): voi
 
 /** Accepts the decimal comma that some exporters write. A missing or empty value is NaN. */
 export function parseXmlNumber(text = ''): number {
-  return text.trim() === '' ? NaN : Number(text.replace(',', '.'));
+  // Most values are plain and not 0, and skip the slower conversion.
+  return Number(text) || (text.trim() === '' ? NaN : Number(text.replace(',', '.')));
 }

@@ -3,6 +3,7 @@ import { escapeXmlText } from '@bunchline/core/formats/xml.ts';
 import type { RawPoint } from '@bunchline/core/geo/analyzeCourse.ts';
 import { RequestError } from '#server/errors.ts';
 
+import { normalizeName } from './normalizeName.ts';
 import { readGpx } from './readGpx.ts';
 
 const FALLBACK_NAME = 'Route';
@@ -10,15 +11,6 @@ const FALLBACK_NAME = 'Route';
 export interface RouteFile {
   name: string;
   segments: RawPoint[][];
-}
-
-/** One line of at most the length that a rider can type, without half of a surrogate pair. */
-function normalizeName(name: string): string {
-  return name
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .slice(0, MAX_ROUTE_NAME_LENGTH)
-    .replace(/\p{Surrogate}/gu, '')
-    .trim();
 }
 
 /** Uses the track points if there are any, otherwise the route points. */
@@ -36,9 +28,10 @@ export function readRouteGpx(bytes: Uint8Array, fileName = ''): RouteFile {
       : new RequestError(422, 'no_distance', 'The file has no trkpt or rtept');
   }
 
-  const names = [gpx, ...gpx.tracks, ...gpx.routes].map(({ name }) => name);
+  const names = [gpx, ...gpx.tracks, ...gpx.routes].map((element) => element.name);
   names.push(fileName.replace(/(\.gpx)?(\.xml)?$/i, ''));
-  return { name: names.map(normalizeName).find(Boolean) ?? FALLBACK_NAME, segments };
+  const name = names.map((text) => normalizeName(text, MAX_ROUTE_NAME_LENGTH)).find(Boolean);
+  return { name: name ?? FALLBACK_NAME, segments };
 }
 
 function writeTrackPoint({ lat, lon, ele }: RawPoint): string {

@@ -6,7 +6,9 @@ import { ImportError } from '#server/formats/activities/activity.ts';
 import { detectFormat, FORMAT_PREFIX_BYTES } from '#server/formats/activities/detectFormat.ts';
 import { getFitFileType } from '#server/formats/activities/fitStructure.ts';
 
-const ACTIVITY_NAME_PATTERN = /\.(fit|tcx|gpx|zip)(\.gz)?$/i;
+const ACTIVITY_NAME_PATTERN = /\.(fit|tcx|gpx|zip)(\.gz)*$/i;
+/** A download of a gzipped file is sometimes saved with its transfer compression. */
+const MAX_GZIP_DEPTH = 2;
 
 const gunzipAsync = promisify(gunzip);
 
@@ -65,15 +67,7 @@ function createSizeError(): ImportError {
   return new ImportError('file_too_large', `The file exceeds ${MAX_ACTIVITY_BYTES} bytes`);
 }
 
-/** Reads and decompresses a file, and stops either as soon as it exceeds the size limit. */
-export async function readActivityContent(file: ImportFile): Promise<Buffer<ArrayBuffer>> {
-  const bytes = await readBytes(file, MAX_ACTIVITY_BYTES);
-  if (bytes.length > MAX_ACTIVITY_BYTES) {
-    throw createSizeError();
-  }
-  if (detectFormat(bytes) !== 'gzip') {
-    return bytes;
-  }
+function decompressGzip(bytes: Buffer): Promise<Buffer<ArrayBuffer>> {
   return gunzipAsync(bytes, { maxOutputLength: MAX_ACTIVITY_BYTES }).catch(
     ({ code, message }: NodeJS.ErrnoException) => {
       if (code === 'ERR_BUFFER_TOO_LARGE') {
@@ -82,4 +76,16 @@ export async function readActivityContent(file: ImportFile): Promise<Buffer<Arra
       throw new ImportError(code === 'Z_BUF_ERROR' ? 'file_truncated' : 'file_corrupt', message);
     },
   );
+}
+
+/** Reads and decompresses a file, and stops either as soon as it exceeds the size limit. */
+export async function readActivityContent(file: ImportFile): Promise<Buffer<ArrayBuffer>> {
+  let bytes = await readBytes(file, MAX_ACTIVITY_BYTES);
+  if (bytes.length > MAX_ACTIVITY_BYTES) {
+    throw createSizeError();
+  }
+  for (let depth = 0; depth < MAX_GZIP_DEPTH && detectFormat(bytes) === 'gzip'; depth += 1) {
+    bytes = await decompressGzip(bytes);
+  }
+  return bytes;
 }

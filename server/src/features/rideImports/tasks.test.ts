@@ -115,6 +115,31 @@ describe('FIT', () => {
   });
 });
 
+describe('a chain of FIT files', () => {
+  const firstFile = buildFitFile({ distanceM: 100, segments: buildSegments([0, 9]) });
+  const secondFile = buildFitFile({ distanceM: 50, segments: buildSegments([15, 24]) });
+
+  test('is one ride', async () => {
+    const ride = await readRide(Buffer.concat([firstFile, secondFile]));
+
+    expect(ride).toMatchObject({ durationS: 20, elapsedS: 25, distanceM: 150 });
+  });
+
+  test('may end in padding', async () => {
+    expect((await readRide(Buffer.concat([firstFile, Buffer.alloc(64)]))).durationS).toBe(10);
+  });
+
+  test('is truncated if its last file is', async () => {
+    const chain = Buffer.concat([firstFile, secondFile.subarray(0, -1)]);
+
+    expect(await readRide(chain)).toBe('file_truncated');
+  });
+
+  test('is refused above 100 files', async () => {
+    expect(await readRide(Buffer.concat(Array(101).fill(firstFile)))).toBe('multiple_activities');
+  });
+});
+
 describe.each([
   ['GPX', buildGpxFile],
   ['TCX', buildTcxFile],

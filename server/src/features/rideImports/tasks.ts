@@ -15,6 +15,7 @@ import { getTotalDurationS } from '@bunchline/core/rides/timerIntervals.ts';
 import { prepareRide, type PreparedRide } from '#server/features/rides/prepareRide.ts';
 import { ImportError, type Activity } from '#server/formats/activities/activity.ts';
 import { readActivity } from '#server/formats/activities/readActivity.ts';
+import { normalizeName } from '#server/formats/normalizeName.ts';
 
 /** A device whose clock was never set counts from 1970 or 1989. */
 const MIN_START_MS = Date.UTC(2000, 0, 1);
@@ -57,12 +58,6 @@ function getPlausibleTotals(
   };
 }
 
-function getTitle({ name = '' }: Activity): string | null {
-  const title = name.replace(/[\s\p{Cc}]+/gu, ' ').slice(0, MAX_RIDE_TITLE_LENGTH);
-  // The cut may have split a surrogate pair.
-  return title.replace(/\p{Cs}/gu, '').trim() || null;
-}
-
 async function processActivityFile({
   content,
   settings,
@@ -73,8 +68,9 @@ async function processActivityFile({
   const activity = await readActivity(content);
   const startMs = getValidatedStartMs(activity, nowMs);
   const samples = resampleRecords(activity.records, activity.timerIntervals);
+  const title = normalizeName(activity.name ?? '', MAX_RIDE_TITLE_LENGTH) || null;
   const ride = createRide(
-    { ...metadata, startedAt: new Date(startMs).toISOString(), title: getTitle(activity) },
+    { ...metadata, startedAt: new Date(startMs).toISOString(), title },
     analyzeRide(samples, settings, getPlausibleTotals(activity, samples.length)),
     getRideTrack(samples),
   );

@@ -1,11 +1,10 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
 import type { RideSample } from '@bunchline/core/contract/rides.ts';
-import { READING_FORMATS, type Reading } from '@bunchline/core/rides/samples.ts';
+import { READING_FORMATS, READINGS, type Reading } from '@bunchline/core/rides/samples.ts';
 
 /** A quarter of the default level's time, for 5% more bytes. */
 const GZIP_LEVEL = 4;
-const READINGS = Object.keys(READING_FORMATS) as Reading[];
 
 /**
  * One array per field. Each element is the integer difference from the field's previous value, in

@@ -31,6 +31,16 @@ function getDataEnd(bytes: Buffer): number {
   return bytes.readUInt8(0) + bytes.readUInt32LE(DATA_SIZE_OFFSET);
 }
 
+/** Yields each FIT file of a chain, which has one unless a device has appended more. */
+export function* splitFitChain(bytes: Buffer<ArrayBuffer>): Generator<Buffer<ArrayBuffer>> {
+  let remainder = bytes;
+  while (isFit(remainder)) {
+    const end = getDataEnd(remainder) + CRC_SIZE;
+    yield remainder.subarray(0, end);
+    remainder = remainder.subarray(end);
+  }
+}
+
 /** A device writes the data size last, so one that loses power leaves it at 0. */
 export function isFitTruncated(bytes: Buffer): boolean {
   return bytes.readUInt32LE(DATA_SIZE_OFFSET) === 0 || bytes.length < getDataEnd(bytes) + CRC_SIZE;
@@ -80,14 +90,13 @@ function* locateMessages(bytes: Buffer): Generator<{ definition: Definition; sta
   }
 }
 
-/** The decoder keeps every message in memory, and a message can be as short as one byte. */
-export function exceedsFitMessageCount(bytes: Buffer, maxCount: number): boolean {
+export function countFitMessages(bytes: Buffer): number {
   const messages = locateMessages(bytes);
   let count = 0;
-  while (count <= maxCount && !messages.next().done) {
+  while (!messages.next().done) {
     count += 1;
   }
-  return count > maxCount;
+  return count;
 }
 
 /** Reads `type` of the leading `file_id` message, for which the start of the file is enough. */

@@ -6,6 +6,9 @@ import { readTcxActivity } from './readTcxActivity.ts';
 
 /** Reads a decompressed file, whose format is recognised by content. */
 export async function readActivity(content: Uint8Array<ArrayBuffer>): Promise<Activity> {
+  if (content.length === 0) {
+    throw new ImportError('file_truncated', 'The file has 0 bytes');
+  }
   const bytes = Buffer.from(content.buffer, content.byteOffset, content.byteLength);
   const format = detectFormat(bytes);
   if (format === 'fit') {

@@ -7,11 +7,15 @@ import {
   intersectIntervals,
   type TimerInterval,
 } from '@bunchline/core/rides/timerIntervals.ts';
+import { getSum } from '@bunchline/core/statistics.ts';
 
 import { ImportError, MAX_RECORD_COUNT, type Activity } from './activity.ts';
-import { exceedsFitMessageCount, getFitFileType, isFitTruncated } from './fitStructure.ts';
+import { countFitMessages, getFitFileType, isFitTruncated, splitFitChain } from './fitStructure.ts';
 import { selectCyclingParts } from './sport.ts';
 
+const MAX_CHAINED_FILE_COUNT = 100;
+
+type FitMessages = Pick<ParsedFit, 'records' | 'events' | 'sessions' | 'sports'>;
 type Session = TimerInterval & Pick<Activity, 'distanceM' | 'ascentM'> & { sport: string };
 
 function getTimeS(time: Date | undefined): number {
@@ -19,22 +23,46 @@ function getTimeS(time: Date | undefined): number {
   return time instanceof Date ? Math.round(time.getTime() / 1000) : NaN;
 }
 
-async function decodeFit(bytes: Buffer<ArrayBuffer>): Promise<ParsedFit> {
-  if (isFitTruncated(bytes)) {
-    throw new ImportError('file_truncated', 'The FIT file ends before its CRC');
+/** Applies the limits before decoding, which keeps every message in memory. */
+function getValidatedFiles(bytes: Buffer<ArrayBuffer>): Buffer<ArrayBuffer>[] {
+  const files: Buffer<ArrayBuffer>[] = [];
+  for (const file of splitFitChain(bytes)) {
+    if (isFitTruncated(file)) {
+      throw new ImportError('file_truncated', 'The FIT file ends before its CRC');
+    }
+    if (files.length === MAX_CHAINED_FILE_COUNT) {
+      throw new ImportError('multiple_activities', `The chain exceeds ${files.length} FIT files`);
+    }
+    files.push(file);
   }
-  if (exceedsFitMessageCount(bytes, MAX_RECORD_COUNT)) {
+  if (getSum(files.map(countFitMessages)) > MAX_RECORD_COUNT) {
     throw new ImportError('too_many_records', `The file exceeds ${MAX_RECORD_COUNT} messages`);
   }
+  return files;
+}
+
+function joinMessages(first: FitMessages, second: FitMessages): FitMessages {
+  return {
+    records: first.records?.concat(second.records ?? []),
+    events: first.events?.concat(second.events ?? []),
+    sessions: first.sessions?.concat(second.sessions ?? []),
+    sports: first.sports?.concat(second.sports ?? []),
+  };
+}
+
+async function decodeFit(bytes: Buffer<ArrayBuffer>): Promise<FitMessages> {
+  const files = getValidatedFiles(bytes);
+  // By default the parser skips the CRC check.
+  const parser = new FitParser({ force: false });
   try {
-    // By default the parser skips the CRC check.
-    return await new FitParser({ force: false }).parseAsync(bytes);
+    const fits: FitMessages[] = await Promise.all(files.map((file) => parser.parseAsync(file)));
+    return fits.reduce(joinMessages);
   } catch (error) {
     throw new ImportError('file_corrupt', `Invalid FIT file: ${String(error)}`);
   }
 }
 
-function readRecords({ records = [] }: ParsedFit): RawSample[] {
+function readRecords({ records = [] }: FitMessages): RawSample[] {
   return sortRecords(
     records.map((record) => ({
       t: getTimeS(record.timestamp),
@@ -50,7 +78,7 @@ function readRecords({ records = [] }: ParsedFit): RawSample[] {
 }
 
 /** A file without a session message is one session. */
-function readSessions({ sessions = [], sports = [], records = [] }: ParsedFit): Session[] {
+function readSessions({ sessions = [], sports = [], records = [] }: FitMessages): Session[] {
   if (sessions.length === 0) {
     const distanceM = records.findLast(({ distance }) => distance !== undefined)?.distance;
     return [{ sport: String(sports[0]?.sport ?? ''), startS: 0, endS: Infinity, distanceM }];
@@ -65,7 +93,7 @@ function readSessions({ sessions = [], sports = [], records = [] }: ParsedFit): 
 }
 
 /** The second of a stop event is timer time if it has a record. */
-function readTimerIntervals({ events = [] }: ParsedFit, records: RawSample[]): TimerInterval[] {
+function readTimerIntervals({ events = [] }: FitMessages, records: RawSample[]): TimerInterval[] {
   const timerEvents = events
     .filter(
       ({ event, event_type }) => event === 'timer' && /^(start|stop)/.test(String(event_type)),
