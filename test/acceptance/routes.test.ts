@@ -31,7 +31,7 @@ async function openRoute(options = {}) {
   await importRoute(team.admin, options);
   await openTab('Routes');
   await pressButton('Hill loop');
-  await screen.findByRole('button', { name: 'Ride this route' });
+  await screen.findByRole('button', { name: 'Use in live ride' });
 }
 
 async function renameOpenRoute(name) {
@@ -143,7 +143,7 @@ describe('a route', () => {
 
     await openTab('Routes');
     await pressButton('Hill loop');
-    await pressButton('Ride this route');
+    await pressButton('Use in live ride');
 
     await screen.findByRole('tab', { name: 'Ride', selected: true });
     expect(screen.getByText('Hill loop')).toBeOnTheScreen();

@@ -16,7 +16,7 @@ const IGNORED_NAME_PATTERN = /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
 const ARCHIVE_NAME_PATTERN = /\.zip$/i;
 
 /** What remains of the limits that an archive shares with those nested in it. */
-interface Allowance {
+interface Quota {
   entryCount: number;
   nestedByteCount: number;
 }
@@ -52,15 +52,15 @@ async function* readEntry(zipFile: ZipFile, entry: Entry): AsyncGenerator<Buffer
 
 async function* readEntries(
   zipPath: string,
-  allowance: Allowance,
+  quota: Quota,
 ): AsyncGenerator<ImportFile & { byteCount: number }> {
   try {
     // With decodeStrings, one unusual path fails the whole archive. Names are only ever displayed.
     const zipFile = await openPromise(zipPath, { decodeStrings: false });
     for await (const entry of zipFile.eachEntry()) {
-      allowance.entryCount -= 1;
+      quota.entryCount -= 1;
       const name = entry.fileNameRaw.toString().replaceAll('\\', '/');
-      requireAllowance(allowance);
+      requireQuota(quota);
       if (!IGNORED_NAME_PATTERN.test(name)) {
         yield {
           name,
@@ -74,7 +74,7 @@ async function* readEntries(
   }
 }
 
-function requireAllowance({ entryCount, nestedByteCount }: Allowance): void {
+function requireQuota({ entryCount, nestedByteCount }: Quota): void {
   if (entryCount < 0 || nestedByteCount < 0) {
     const limits = `${MAX_ENTRY_COUNT} entries or ${MAX_NESTED_BYTES} bytes of nested archives`;
     throw new ImportError('archive_too_large', `The archive exceeds ${limits}`);
@@ -85,11 +85,11 @@ function requireAllowance({ entryCount, nestedByteCount }: Allowance): void {
 async function* readNestedArchive(
   archive: ImportFile,
   zipPath: string,
-  allowance: Allowance,
+  quota: Quota,
 ): AsyncGenerator<ImportFile> {
   try {
     await writeFile(zipPath, archive.openStream());
-    for await (const file of readEntries(zipPath, allowance)) {
+    for await (const file of readEntries(zipPath, quota)) {
       yield { ...file, name: `${archive.name}/${file.name}` };
     }
   } catch (error) {
@@ -110,12 +110,12 @@ async function* readNestedArchive(
  * A file can be read only until the next one is requested.
  */
 export async function* readArchive(zipPath: string): AsyncGenerator<ImportFile> {
-  const allowance = { entryCount: MAX_ENTRY_COUNT, nestedByteCount: MAX_NESTED_BYTES };
-  for await (const file of readEntries(zipPath, allowance)) {
+  const quota = { entryCount: MAX_ENTRY_COUNT, nestedByteCount: MAX_NESTED_BYTES };
+  for await (const file of readEntries(zipPath, quota)) {
     if (ARCHIVE_NAME_PATTERN.test(file.name)) {
-      allowance.nestedByteCount -= file.byteCount;
-      requireAllowance(allowance);
-      yield* readNestedArchive(file, `${zipPath}.nested`, allowance);
+      quota.nestedByteCount -= file.byteCount;
+      requireQuota(quota);
+      yield* readNestedArchive(file, `${zipPath}.nested`, quota);
     } else {
       yield file;
     }

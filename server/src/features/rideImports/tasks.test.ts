@@ -163,6 +163,12 @@ describe.each([
   ])('09:00 with the offset "%s" is %s', async (offset, startedAt) => {
     expect(await readRide(buildFile({}).replaceAll('.000Z', offset))).toMatchObject({ startedAt });
   });
+
+  test('a file without one readable time is damaged', async () => {
+    expect(await readRide(buildFile({}).replaceAll('2026-03-01', '01/03/2026'))).toBe(
+      'file_corrupt',
+    );
+  });
 });
 
 test('the laps of a TCX file have no pause between them', async () => {

@@ -1,9 +1,6 @@
 import type { ImportReason } from '@bunchline/core/contract/rideImports.ts';
 import type { RawSample } from '@bunchline/core/contract/rides.ts';
-import {
-  MAX_RECORD_STEP_S,
-  sortRecords,
-} from '@bunchline/core/rides/resampleRecords.ts';
+import { MAX_RECORD_STEP_S, sortRecords } from '@bunchline/core/rides/resampleRecords.ts';
 import { getTimerIntervals, type TimerInterval } from '@bunchline/core/rides/timerIntervals.ts';
 import { RequestError } from '#server/errors.ts';
 
@@ -36,5 +33,8 @@ export function joinSegments(
   const timerIntervals = sortedSegments
     .flatMap((records) => getTimerIntervals(records, MAX_RECORD_STEP_S))
     .sort((a, b) => a.startS - b.startS);
+  if (timerIntervals.length === 0 && segments.some((records) => records.length > 0)) {
+    throw new ImportError('file_corrupt', 'No record has a valid xsd:dateTime');
+  }
   return { records: sortRecords(sortedSegments.flat()), timerIntervals };
 }
