@@ -7,6 +7,7 @@ import { SMTPServer } from 'smtp-server';
 export interface MailCatcher {
   url: string;
   getLastMailText: (email: string) => string | undefined;
+  stop: () => void;
 }
 
 /** Starts a loopback SMTP server that prints each mail and delivers none. */
@@ -31,5 +32,6 @@ export async function startMailCatcher(): Promise<MailCatcher> {
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     getLastMailText: (email) => lastTextByEmail.get(email),
+    stop: () => smtpServer.close(),
   };
 }

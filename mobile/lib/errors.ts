@@ -27,6 +27,8 @@ const TRANSIENT_ERROR_CODES = [
   'rate_limited',
   'invalid_session',
   'internal_error',
+  'database_unavailable',
+  'storage_unavailable',
   'unexpected_response',
 ];
 

@@ -4,7 +4,7 @@ import { registerSocketAuthentication } from './access/socketAccess.ts';
 import type { ServerContext, ServerDependencies } from './context.ts';
 import { createDatabase } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
-import { createPool } from './database/pool.ts';
+import { createPoolWithTimeouts } from './database/pool.ts';
 import { registerChatSocketHandlers } from './features/chat/socketHandlers.ts';
 import { jobs, registerEndpoints } from './features/index.ts';
 import { createHttpServer, type HttpServer } from './http/httpServer.ts';
@@ -17,9 +17,9 @@ const POOL_SIZE = 10;
 
 /** Migrates the database, starts the job runner and returns a server that is ready to listen. */
 export async function buildServer(dependencies: ServerDependencies): Promise<HttpServer> {
-  const pool = createPool(dependencies, POOL_SIZE);
+  await migrateDatabase(dependencies);
+  const pool = createPoolWithTimeouts(dependencies, POOL_SIZE);
   const database = createDatabase(pool);
-  await migrateDatabase(database);
 
   const server = await createHttpServer(dependencies);
   const socketServer = attachSocketServer(server, dependencies);

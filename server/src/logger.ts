@@ -1,6 +1,10 @@
 import type { FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
+function serializeError({ code, stack, cause }: NodeJS.ErrnoException): object {
+  return { code, stack, cause: cause instanceof Error ? serializeError(cause) : undefined };
+}
+
 /**
  * The serializers name the fields to keep. Query strings, headers and the extra fields of driver
  * errors can hold tokens, codes, message text or positions.
@@ -14,7 +18,7 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
           method: request.method,
           path: request.routeOptions.url,
         }),
-        err: (error: NodeJS.ErrnoException) => ({ code: error.code, stack: error.stack }),
+        err: serializeError,
       },
     },
     destination,

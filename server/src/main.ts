@@ -5,6 +5,7 @@ import { ruleBasedProvider } from './features/suggestions/ruleBasedProvider.ts';
 import { createSmtpMailer } from './integrations/mailer.ts';
 import { createStorage } from './integrations/storage.ts';
 import { createLogger } from './logger.ts';
+import { registerShutdownHandlers } from './shutdown.ts';
 
 const config = parseConfig(process.env);
 
@@ -18,8 +19,5 @@ const server = await buildServer({
   createPushSender,
 });
 
-for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void server.close());
-}
-
+registerShutdownHandlers(server);
 await server.listen({ host: config.HOST, port: config.PORT });

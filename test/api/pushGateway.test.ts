@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
 import { afterAll, afterEach, expect, test } from 'vitest';
 
 import { createSession } from '@bunchline/server/access/sessions.ts';
@@ -10,7 +9,7 @@ import { buildNotification } from '#test/builders/notifications.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { startFakePushGateway } from '#test/fakes/pushGateway.ts';
 import { createHttpClient, requireSuccess } from '#test/support/httpClient.ts';
-import { waitForJobs } from '#test/support/jobs.ts';
+import { runDelayedJobs, waitForJobs } from '#test/support/jobs.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
 const gateway = await startFakePushGateway();
@@ -39,10 +38,7 @@ async function createRecipient(platform?) {
 }
 
 async function retryFailedJobs() {
-  await sql`
-    select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now());
-    notify "jobs:insert", '{"count": 1}'
-  `.execute(server.database);
+  await runDelayedJobs(server);
   await waitForJobs(server);
 }
 

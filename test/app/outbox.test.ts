@@ -87,6 +87,8 @@ test('a failed entry can be retried', async () => {
 test.each([
   { code: 'timeout', expectedErrorCode: 'timeout' },
   { code: 'network_error', expectedErrorCode: null },
+  { code: 'storage_unavailable', expectedErrorCode: 'storage_unavailable' },
+  { code: 'database_unavailable', expectedErrorCode: null },
   { code: 'rate_limited', expectedErrorCode: null },
   { code: 'invalid_session', expectedErrorCode: null },
 ])(

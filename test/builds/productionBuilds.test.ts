@@ -24,17 +24,24 @@ test('the server build has code from core and server only', () => {
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   const bundlePath = `mobile/dist/${readJson('mobile/dist/metadata.json').fileMetadata[platform].bundle}`;
+  const sourcePaths = readJson(`${bundlePath}.map`).sources.map((source) =>
+    source.replace(/^\//, ''),
+  );
 
   test('is Hermes bytecode', () => {
     expect(readFileSync(bundlePath).toString('hex', 0, 8)).toBe('c61fbc03c103191f');
   });
 
   test('has code from core and mobile only', () => {
-    const sourcePaths = readJson(`${bundlePath}.map`).sources.map((source) =>
-      source.replace(/^\//, ''),
-    );
-
     expect(listWorkspaces(sourcePaths)).toEqual(['core', 'mobile']);
+  });
+
+  test("has no fonts but the charts' typeface and one icon set", () => {
+    const fontNames = sourcePaths
+      .filter((sourcePath) => /\.[ot]tf$/.test(sourcePath))
+      .map((sourcePath) => path.basename(sourcePath));
+
+    expect(fontNames.sort()).toEqual(['Inter_500Medium.ttf', 'Ionicons.ttf']);
   });
 
   test('is under 9 MB', () => {

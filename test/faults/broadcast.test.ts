@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 
 import { requireSuccess } from '#test/support/httpClient.ts';
 
-import { POLL_OPTIONS, startChatCluster, waitForLiveDelivery } from './chatCluster.ts';
+import { startChatCluster, waitForLiveDelivery } from './chatCluster.ts';
+import { POLL_OPTIONS } from './teamServer.ts';
 
 /** The sender is on the first instance and the reader on the second. */
 async function startConnectedCluster() {

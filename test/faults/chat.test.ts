@@ -6,8 +6,9 @@ import { unlockAbandonedJobsJob } from '@bunchline/server/jobs/recovery.ts';
 import { buildSendRequest, listChanges } from '#test/builders/chat.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
 
-import { POLL_OPTIONS, startChatCluster, waitForLiveDelivery } from './chatCluster.ts';
+import { startChatCluster, waitForLiveDelivery } from './chatCluster.ts';
 import { startChatLoad } from './chatLoad.ts';
+import { POLL_OPTIONS } from './teamServer.ts';
 
 const SENDER_COUNT = 30;
 const OBSERVER_COUNT = 20;
@@ -34,7 +35,8 @@ async function killInstance({ instances }) {
 async function interruptDatabase({ databaseProxy, probes, chatId }) {
   databaseProxy.setReachable(false);
   for (const probe of probes) {
-    expect((await probe.emitMessage(buildSendRequest(chatId))).error.code).toBe('internal_error');
+    const { error } = await probe.emitMessage(buildSendRequest(chatId));
+    expect(error.code).toBe('database_unavailable');
   }
   databaseProxy.setReachable(true);
 }

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 
-import { connectChatUser, type ChatUser } from '#test/builders/chat.ts';
-import { insertSignedInTeam } from '#test/builders/storedTeams.ts';
-import { createHttpClient } from '#test/support/httpClient.ts';
-import { createServerCluster } from '#test/support/serverProcess.ts';
-import { startTcpProxy } from '#test/support/tcpProxy.ts';
+import type { ChatUser } from '#test/builders/chat.ts';
 
-/** The interval keeps a poll that sends messages below the rate limit. */
-export const POLL_OPTIONS = { interval: 500, timeout: 60_000 };
+import { connectMember, POLL_OPTIONS, startTeamServer } from './teamServer.ts';
 
 /** Waits until each of two users has received a new message from the other. */
 export async function waitForLiveDelivery(users: ChatUser[], chatId: string) {
@@ -26,26 +21,16 @@ export async function waitForLiveDelivery(users: ChatUser[], chatId: string) {
   await expect.poll(exchangeMessages, POLL_OPTIONS).toEqual([true, true]);
 }
 
-/** Starts two production instances, which reach one team's database through `databaseProxy`. */
+/** Starts two instances for one team. */
 export async function startChatCluster(memberCount: number) {
-  const cluster = await createServerCluster();
-  const databaseProxy = await startTcpProxy(cluster.databaseUrl);
-  onTestFinished(databaseProxy.stop);
-  onTestFinished(cluster.stop);
-  const startInstance = () => cluster.startInstance({ DATABASE_URL: databaseProxy.url });
-  const instances = await Promise.all([startInstance(), startInstance()]);
-  const team = await insertSignedInTeam(cluster.database, memberCount);
+  const server = await startTeamServer({ memberCount, instanceCount: 2 });
 
   /** Connects the members to the first and the second instance in turn. */
-  function connectMembers(members: typeof team.members) {
+  function connectMembers(members: typeof server.members) {
     return Promise.all(
-      members.map((member, index) => {
-        const instance = instances[index % 2];
-        const client = createHttpClient(instance.url, member.token);
-        return connectChatUser(instance, { ...member, ...client });
-      }),
+      members.map((member, index) => connectMember(server.instances[index % 2], member)),
     );
   }
 
-  return { ...team, database: cluster.database, databaseProxy, instances, connectMembers };
+  return { ...server, connectMembers };
 }

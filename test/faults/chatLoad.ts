@@ -7,7 +7,7 @@ import type { Message, SendMessageRequest } from '@bunchline/core/contract/messa
 import { buildSendRequest } from '#test/builders/chat.ts';
 import { connectSocket } from '#test/support/socketClient.ts';
 
-import { POLL_OPTIONS } from './chatCluster.ts';
+import { POLL_OPTIONS } from './teamServer.ts';
 
 /** Just below the rate limit of 30 messages in 10 s. */
 const SEND_INTERVAL_MS = 350;

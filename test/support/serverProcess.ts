@@ -11,7 +11,8 @@ import { createLogger } from '@bunchline/server/logger.ts';
 
 import { createTestEnvironment } from './testEnvironment.ts';
 
-const serverDirectory = path.join(import.meta.dirname, '../../server');
+const checkoutDirectory = path.join(import.meta.dirname, '../..');
+let serverBuild: Promise<unknown> | undefined;
 
 /** Starts Node with `args` and resolves once the process prints the URL that it listens at. */
 export async function startListeningProcess(args: string[], environment: NodeJS.ProcessEnv = {}) {
@@ -47,8 +48,9 @@ export async function startListeningProcess(args: string[], environment: NodeJS.
 }
 
 /** Builds the production server, to run any number of its processes on one temporary database. */
-export async function createServerCluster() {
-  await promisify(execFile)('npm', ['run', 'build'], { cwd: serverDirectory });
+export async function createServerCluster(releaseDirectory = checkoutDirectory) {
+  serverBuild ??= promisify(execFile)('npm', ['run', 'build'], { cwd: checkoutDirectory });
+  await serverBuild;
   const { variables, remove } = await createTestEnvironment();
   const pool = createPool({ config: parseConfig(variables), logger: createLogger('silent') }, 1);
   const database = createDatabase(pool);
@@ -56,9 +58,10 @@ export async function createServerCluster() {
 
   return {
     database,
-    databaseUrl: variables.DATABASE_URL,
+    variables,
+    instances,
     async startInstance(environment: NodeJS.ProcessEnv = {}) {
-      const args = ['--enable-source-maps', path.join(serverDirectory, 'dist/main.js')];
+      const args = ['--enable-source-maps', path.join(releaseDirectory, 'server/dist/main.js')];
       const instance = await startListeningProcess(args, { ...variables, ...environment });
       instances.push(instance);
       return instance;

@@ -14,8 +14,9 @@ export interface SocketFailure {
 }
 
 /**
- * `internal_error` and `rate_limited` are worth a retry, and `invalid_session` is the socket's 401.
- * `invalid_request`, `not_found`, `invalid_reply` and `media_not_found` are rejections.
+ * `database_unavailable`, `internal_error` and `rate_limited` are worth a retry, and
+ * `invalid_session` is the socket's 401. `invalid_request`, `not_found`, `invalid_reply` and
+ * `media_not_found` are rejections.
  */
 export type MessageAck = { clientId: string } & ({ id: string; message: Message } | SocketFailure);
 

@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { convertServerError } from '#server/convertServerError.ts';
 import { RequestError } from '#server/errors.ts';
 
 function convertError(error: FastifyError, request: FastifyRequest): RequestError {
@@ -14,7 +15,7 @@ function convertError(error: FastifyError, request: FastifyRequest): RequestErro
     return new RequestError(error.statusCode, 'invalid_request', error.message);
   }
   request.log.error({ err: error }, 'Request failed');
-  return new RequestError(500, 'internal_error', 'Internal server error');
+  return convertServerError(error);
 }
 
 /** Replies to every error with `{code, message}`. */

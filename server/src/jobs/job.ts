@@ -8,6 +8,8 @@ export interface Job<Payload = unknown> {
   name: string;
   /** A cron pattern in UTC, for a periodic job. */
   schedule?: string;
+  /** A job with a higher number waits for the due jobs with a lower one. The default is 0. */
+  priority?: number;
   /** `signal` aborts when the server shuts down. A long job then throws, and runs again later. */
   run(context: ServerContext, payload: Payload, signal: AbortSignal): Promise<void>;
 }
@@ -34,6 +36,7 @@ export async function enqueueJob<Payload>(
       ${JSON.stringify(payload)}::json,
       job_key => ${jobKey ?? null},
       queue_name => ${queueName ?? null},
+      priority => ${job.priority ?? 0},
       run_at => now() + make_interval(secs => ${delayS}),
       max_attempts => ${maxAttempts ?? null}
     )

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { SocketFailure } from '@bunchline/core/contract/chatEvents.ts';
 import { INVALID_SESSION_CODE } from '@bunchline/core/contract/socket.ts';
+import { convertServerError } from '#server/convertServerError.ts';
 import type { Database } from '#server/database/database.ts';
 import { RequestError } from '#server/errors.ts';
 
@@ -33,6 +34,6 @@ export async function getSocketReply<Reply>(
       return { error: { code: 'invalid_request', message } };
     }
     logger.error({ err: error }, 'Socket request failed');
-    return { error: { code: 'internal_error', message: 'Internal server error' } };
+    return { error: convertServerError(error).toResponse() };
   }
 }

@@ -5,7 +5,7 @@ import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 
 import type { ClientEvents, ServerEvents } from '@bunchline/core/contract/socket.ts';
 import type { Config } from '#server/config.ts';
-import { createPool } from '#server/database/pool.ts';
+import { createPoolWithTimeouts } from '#server/database/pool.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
 
 /** One connection listens. The other runs every query, which keeps broadcasts in order. */
@@ -33,7 +33,7 @@ interface Dependencies {
 
 /** The adapter never releases a LISTEN client whose connection ended, which would fill the pool. */
 function createAdapterPool(dependencies: Dependencies): pg.Pool {
-  const pool = createPool(dependencies, ADAPTER_POOL_SIZE);
+  const pool = createPoolWithTimeouts(dependencies, ADAPTER_POOL_SIZE);
   const acquiredClients = new WeakSet<pg.PoolClient>();
   pool.on('acquire', (client) => acquiredClients.add(client));
   pool.on('release', (_error, client) => acquiredClients.delete(client));

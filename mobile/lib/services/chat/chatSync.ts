@@ -13,6 +13,11 @@ import { CONTEXT_MESSAGE_COUNT } from './threadWindow.ts';
 
 /** A broadcast can be lost while the socket stays connected. */
 const SYNC_INTERVAL_MS = 30_000;
+/**
+ * A chat that is further behind is downloaded again. Restoring a server's backup advances the
+ * counters by more than this (docs/server.md), because the phones' copies are then invalid.
+ */
+const MAX_MISSED_CHANGE_COUNT = 100_000;
 
 export interface ChatSync {
   /** Resolves once the replica has every change that the server had at the time of the call. */
@@ -57,9 +62,13 @@ export function createChatSync(
     }
   }
 
-  function syncChat(chat: Chat): Promise<void> {
+  async function syncChat(chat: Chat): Promise<void> {
     const cursor = replica.findChat(chat.id)?.cursor;
     if (cursor === undefined) {
+      return downloadChat(chat);
+    }
+    if (chat.changeSequenceNumber - cursor > MAX_MISSED_CHANGE_COUNT) {
+      await replica.eraseChat(chat.id);
       return downloadChat(chat);
     }
     return cursor < chat.changeSequenceNumber

@@ -90,15 +90,22 @@ export class ChatReplica {
     await this.publishChats(chatId);
   }
 
+  /** Erases the stored copy of a chat. Its draft and unsent messages are kept. */
+  async eraseChat(chatId: string): Promise<void> {
+    const mediaMessages = await listMediaMessages(this.database, chatId);
+    await deleteChat(this.database, chatId);
+    this.chats.setState(({ [chatId]: removedChat, ...otherChats }) => otherChats, true);
+    for (const listener of this.listeners) {
+      listener.onMessagesErased?.(mediaMessages);
+    }
+  }
+
   /** Erases every chat that is not in `chatIds`. */
   async retainChats(chatIds: string[]): Promise<void> {
     const removedIds = Object.keys(this.chats.getState()).filter((id) => !chatIds.includes(id));
     for (const chatId of removedIds) {
-      const mediaMessages = await listMediaMessages(this.database, chatId);
-      await deleteChat(this.database, chatId);
-      this.chats.setState(({ [chatId]: removedChat, ...otherChats }) => otherChats, true);
+      await this.eraseChat(chatId);
       for (const listener of this.listeners) {
-        listener.onMessagesErased?.(mediaMessages);
         listener.onChatRemoved?.(chatId);
       }
     }

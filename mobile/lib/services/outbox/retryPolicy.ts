@@ -4,7 +4,12 @@ const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 /** These say nothing about the entry itself, so they do not count towards `maxAttemptCount`. */
-const UNCOUNTED_ERROR_CODES = [NETWORK_ERROR_CODE, 'rate_limited', 'invalid_session'];
+const UNCOUNTED_ERROR_CODES = [
+  NETWORK_ERROR_CODE,
+  'rate_limited',
+  'invalid_session',
+  'database_unavailable',
+];
 
 /**
  * Returns the delay before the next attempt, or null if the entry has failed.

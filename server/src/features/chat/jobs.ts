@@ -1,6 +1,11 @@
 import type { Job } from '#server/jobs/job.ts';
 
-import { deleteOrphanedMediaJob } from './media/jobs.ts';
+import { deleteIncompleteMediaJob, deleteOrphanedMediaJob } from './media/jobs.ts';
 import { emailMentionJob, notifyOfMessageJob } from './notifications/jobs.ts';
 
-export const chatJobs: Job[] = [notifyOfMessageJob, emailMentionJob, deleteOrphanedMediaJob];
+export const chatJobs: Job[] = [
+  notifyOfMessageJob,
+  emailMentionJob,
+  deleteOrphanedMediaJob,
+  deleteIncompleteMediaJob,
+];

@@ -7,6 +7,8 @@ import { findNotification, type NotificationKey } from './queries.ts';
 /** Each attempt posts only to the devices that earlier attempts did not reach. */
 export const pushToGatewayJob: Job<NotificationKey> = {
   name: 'push_to_gateway',
+  // The backlog of a gateway that times out must not delay the other jobs.
+  priority: 1,
   async run({ database, config, logger }, key) {
     const notification = await findNotification(database, key);
     if (!notification || !config.PUSH_GATEWAY_URL) {

@@ -12,13 +12,13 @@ import { findChat, requireChatMember } from '#server/features/chat/queries.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
 import { readUploadedFile } from '#server/http/readUploadedFile.ts';
 
-import { findReadableMedia, getStorageKey } from './queries.ts';
-import { storeMedia } from './service.ts';
+import { findReadableMedia } from './queries.ts';
+import { readMediaFile, storeMedia } from './service.ts';
 
 const UPLOAD_LIMIT: RateLimit = { name: 'media uploads', maxCount: 100, windowS: 600 };
 
 export function registerMediaEndpoints(server: HttpServer, context: ServerContext): void {
-  const { database, rateLimiter, storage } = context;
+  const { database, rateLimiter } = context;
 
   server.put(
     '/chats/:chatId/media/:mediaId',
@@ -53,9 +53,9 @@ export function registerMediaEndpoints(server: HttpServer, context: ServerContex
       if (!media) {
         throw new NotFoundError('Media');
       }
-      const stream = await storage.getStream(getStorageKey(media.id));
+      const bytes = await readMediaFile(context, media.id);
       // An HTTP cache would keep a copy after the message is deleted or the member is removed.
-      return reply.type(media.contentType).header('cache-control', 'no-store').send(stream);
+      return reply.type(media.contentType).header('cache-control', 'no-store').send(bytes);
     },
   );
 }

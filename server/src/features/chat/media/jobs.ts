@@ -3,7 +3,13 @@ import { milliseconds } from 'date-fns/milliseconds';
 import type { Database } from '#server/database/database.ts';
 import { enqueueJob, type Job } from '#server/jobs/job.ts';
 
-import { deleteMediaRow, detachMedia, getStorageKey, listOrphanedMediaIds } from './queries.ts';
+import {
+  deleteMediaRow,
+  detachMedia,
+  getStorageKey,
+  hasMedia,
+  listOrphanedMediaIds,
+} from './queries.ts';
 
 const UNUSED_UPLOAD_LIFETIME_MS = milliseconds({ days: 1 });
 
@@ -22,6 +28,26 @@ export const deleteOrphanedMediaJob: Job = {
     }
   },
 };
+
+/** Deletes the file of an upload that failed before its row was stored. */
+export const deleteIncompleteMediaJob: Job<{ mediaId: string }> = {
+  name: 'delete_incomplete_media',
+  async run({ database, storage }, { mediaId }) {
+    if (!(await hasMedia(database, mediaId))) {
+      await storage.delete(getStorageKey(mediaId));
+    }
+  },
+};
+
+/** Call it before the file is written. It replaces any earlier schedule for the same upload. */
+export function scheduleIncompleteMediaDeletion(
+  database: Database,
+  mediaId: string,
+): Promise<void> {
+  const jobKey = `${deleteIncompleteMediaJob.name}:${mediaId}`;
+  const delayS = UNUSED_UPLOAD_LIFETIME_MS / 1000;
+  return enqueueJob(database, deleteIncompleteMediaJob, { mediaId }, { jobKey, delayS });
+}
 
 /** Ends access to the file at the commit and queues its deletion. No message may still use it. */
 export async function discardMedia(transaction: Database, mediaId: string): Promise<void> {

@@ -13,13 +13,20 @@ export function getStorageKey(mediaId: string): string {
   return `chat/${mediaId}`;
 }
 
-/** Returns false if an upload has this id. */
-export async function insertMedia(database: Database, media: MediaRow): Promise<boolean> {
-  const row = await database
+/** Changes nothing if an upload has this id. */
+export async function insertMedia(database: Database, media: MediaRow): Promise<void> {
+  await database
     .insertInto('chatMedia')
     .values(media)
     .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
+    .execute();
+}
+
+export async function hasMedia(database: Database, mediaId: string): Promise<boolean> {
+  const row = await database
+    .selectFrom('chatMedia')
+    .select('id')
+    .where('id', '=', mediaId)
     .executeTakeFirst();
   return row !== undefined;
 }
