@@ -3,11 +3,12 @@ import { defineConfig } from 'vitest/config';
 const setupFiles = ['test/support/configureFastCheck.ts'];
 
 /** A project whose tests start the real server on temporary databases. */
-function createServerProject(name: string, testTimeout: number) {
+function createServerProject(name: string, testTimeout: number, globalSetup: string[] = []) {
   return {
     test: {
       name,
       include: [`test/${name}/**/*.test.ts`],
+      globalSetup,
       setupFiles,
       testTimeout,
       // The server's worker threads inherit this loader.
@@ -34,7 +35,7 @@ export default defineConfig({
       { test: { name: 'builds', include: ['test/builds/*.test.ts'] } },
       createServerProject('api', 60_000),
       createServerProject('corpus', 120_000),
-      createServerProject('faults', 180_000),
+      createServerProject('faults', 180_000, ['test/faults/globalSetup.ts']),
     ],
   },
 });

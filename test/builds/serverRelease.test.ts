@@ -10,12 +10,12 @@ import { saveRide } from '#test/builders/rides.ts';
 import { insertSignedInTeam } from '#test/builders/storedTeams.ts';
 import { runDocumentedCommands } from '#test/support/documentedCommands.ts';
 import { createHttpClient } from '#test/support/httpClient.ts';
-import { createServerCluster } from '#test/support/serverProcess.ts';
+import { createClusterFromBuild } from '#test/support/serverProcess.ts';
 
 vi.setConfig({ hookTimeout: 400_000, testTimeout: 60_000 });
 
 const releaseDirectory = await mkdtemp(path.join(tmpdir(), 'bunchline-release-'));
-const cluster = await createServerCluster(releaseDirectory);
+const cluster = await createClusterFromBuild(releaseDirectory);
 let instance;
 
 beforeAll(async () => {

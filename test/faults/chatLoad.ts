@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
 import type { Socket } from 'socket.io-client';
@@ -32,6 +33,7 @@ function attemptSend(socket: Socket, request: SendMessageRequest): Promise<Messa
 export async function startChatLoad(urls: string[], chatId: string, tokens: string[]) {
   const acknowledgedById = new Map<string, Message>();
   const abortController = new AbortController();
+  setMaxListeners(tokens.length, abortController.signal);
   let isFinishing = false;
 
   /** Using the first connected socket stands in for a load balancer. */

@@ -3,7 +3,7 @@ import { onTestFinished } from 'vitest';
 import { connectChatUser } from '#test/builders/chat.ts';
 import { insertSignedInTeam } from '#test/builders/storedTeams.ts';
 import { createHttpClient } from '#test/support/httpClient.ts';
-import { createServerCluster } from '#test/support/serverProcess.ts';
+import { createClusterFromBuild } from '#test/support/serverProcess.ts';
 import { startTcpProxy } from '#test/support/tcpProxy.ts';
 
 /** The interval keeps a poll that sends messages below the rate limit. */
@@ -34,7 +34,7 @@ export async function startTeamServer({
   instanceCount = 1,
   environment = {},
 } = {}) {
-  const cluster = await createServerCluster();
+  const cluster = await createClusterFromBuild();
   const databaseProxy = await startProxyForTest(cluster.variables.DATABASE_URL);
   onTestFinished(cluster.stop);
   const startInstance = () =>

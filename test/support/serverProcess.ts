@@ -12,7 +12,6 @@ import { createLogger } from '@bunchline/server/logger.ts';
 import { createTestEnvironment } from './testEnvironment.ts';
 
 const checkoutDirectory = path.join(import.meta.dirname, '../..');
-let serverBuild: Promise<unknown> | undefined;
 
 /** Starts Node with `args` and resolves once the process prints the URL that it listens at. */
 export async function startListeningProcess(args: string[], environment: NodeJS.ProcessEnv = {}) {
@@ -47,10 +46,12 @@ export async function startListeningProcess(args: string[], environment: NodeJS.
   };
 }
 
-/** Builds the production server, to run any number of its processes on one temporary database. */
-export async function createServerCluster(releaseDirectory = checkoutDirectory) {
-  serverBuild ??= promisify(execFile)('npm', ['run', 'build'], { cwd: checkoutDirectory });
-  await serverBuild;
+export async function buildProductionServer() {
+  await promisify(execFile)('npm', ['run', 'build'], { cwd: checkoutDirectory });
+}
+
+/** Runs any number of processes of an existing build on one temporary database. */
+export async function createClusterFromBuild(releaseDirectory = checkoutDirectory) {
   const { variables, remove } = await createTestEnvironment();
   const pool = createPool({ config: parseConfig(variables), logger: createLogger('silent') }, 1);
   const database = createDatabase(pool);
@@ -72,6 +73,11 @@ export async function createServerCluster(releaseDirectory = checkoutDirectory) 
       await remove();
     },
   };
+}
+
+export async function createServerCluster() {
+  await buildProductionServer();
+  return createClusterFromBuild();
 }
 
 export type ListeningProcess = Awaited<ReturnType<typeof startListeningProcess>>;

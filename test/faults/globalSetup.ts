@@ -1,0 +1,1 @@
+export { buildProductionServer as setup } from '#test/support/serverProcess.ts';
