@@ -16,11 +16,15 @@ function isTimeZone(timeZone: string): boolean {
 
 export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Unknown time zone');
 
-/** Trimmed user text. PostgreSQL cannot store the NUL character, so it is rejected. */
+/**
+ * Trimmed user text, whose length counts code points. PostgreSQL can store neither NUL, which is
+ * rejected, nor half of a surrogate pair, which becomes U+FFFD.
+ */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite((text) => text.replace(/[\uD800-\uDFFF]/gu, '\uFFFD'))
     .min(minLength)
     .max(maxLength)
     .refine((text) => !text.includes('\0'), 'Text must not contain the NUL character');

@@ -7,12 +7,12 @@ import { MAX_MEMBER_COUNT } from './teams.ts';
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_QUOTE_LENGTH = 200;
 export const MAX_WAVEFORM_LENGTH = 64;
-export const MAX_VIEW_BATCH_SIZE = 200;
 export const MESSAGE_PAGE_SIZE = { default: 50, max: 500 };
 /** Per user. A send above it is answered with `rate_limited` and `retryAfterMs`. */
 export const MESSAGE_RATE_LIMIT = { maxCount: 30, windowS: 10 };
 
 const MAX_EMOJI_LENGTH = 16;
+const MAX_VIEW_BATCH_SIZE = 200;
 
 export const sequenceNumberSchema = z.int32().min(0);
 

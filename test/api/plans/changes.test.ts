@@ -144,6 +144,13 @@ test('a workout of 200 segments and 12 hours is accepted', async () => {
   expect((await putChange(buildFirstChange([await team.addMember()], [workout]))).status).toBe(204);
 });
 
+test('half of a surrogate pair in a title becomes a replacement character', async () => {
+  const rider = await team.addMember();
+
+  await putChange(buildFirstChange([rider], [buildWorkout({ title: 'Hills \ud83d' })]));
+  expect(await listTitles(rider)).toEqual(['Hills \ufffd']);
+});
+
 test.each([
   ['200 segments', [buildWorkout({ segments: Array(201).fill(buildSegment(10, 60)) })]],
   ['12 hours', [buildWorkout({ segments: [buildSegment(43_200, 60), buildSegment(1, 60)] })]],

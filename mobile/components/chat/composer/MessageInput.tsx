@@ -61,7 +61,8 @@ export function MessageInput({
   const suggestedUsers = query ? filterByName(otherMembers, query.searchText) : [];
   const body = text.trim();
   const isEditing = mode === 'edit';
-  const isTooLong = body.length > MAX_MESSAGE_LENGTH;
+  const characterCount = [...body].length;
+  const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
 
   function pickMention(mentionQuery: MentionQuery, user: NamedUser): void {
     const otherUsers = pickedUsers.filter((picked) => picked.userId !== user.userId);
@@ -80,7 +81,7 @@ export function MessageInput({
       {isTooLong && (
         <Notice
           tone="error"
-          message={t('composer.tooLong', { maxLength: MAX_MESSAGE_LENGTH, length: body.length })}
+          message={t('composer.tooLong', { maxLength: MAX_MESSAGE_LENGTH, length: characterCount })}
         />
       )}
       <GlassSurface radius={CAPSULE_RADIUS} style={styles.capsule}>

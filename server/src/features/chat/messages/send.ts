@@ -56,8 +56,7 @@ export function createDraft(
     chatId: request.chatId,
     senderId,
     kind: request.kind,
-    // PostgreSQL rejects JSON that has half of a surrogate pair.
-    body: request.body.replace(/\p{Surrogate}/gu, '\uFFFD'),
+    body: request.body,
     mentions: [...new Set(request.mentions)].filter((id) => idSchema.safeParse(id).success),
     replyToId: request.replyToId ?? null,
     quote: null,
