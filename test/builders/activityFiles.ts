@@ -1,19 +1,16 @@
 import { zipSync } from 'fflate';
-import { FitBaseType, FitEncoder, getFitSportId } from 'fit-file-parser';
+import { FitEncoder, getFitSportId } from 'fit-file-parser';
 
 import type { RideSample } from '@bunchline/core/contract/rides.ts';
+import { writeFitFile, type FitMessage } from '@bunchline/core/formats/fit.ts';
 import { splitTimerIntervals } from '@bunchline/core/rides/samples.ts';
+import { createRecordMessage, createTimerMessage } from '@bunchline/server/formats/rideFit.ts';
 
 import { buildRideRequest } from './rides.ts';
 
-const MESSAGE_NUMBERS = { fileId: 0, session: 18, record: 20, event: 21 };
+const SESSION_MESSAGE_NUMBER = 18;
 const FILE_TYPES = { activity: 4, course: 6, monitoring: 32 };
-const TIMER_EVENT_TYPES = { start: 0, stopAll: 4 };
-const FIELD_SIZES = { Enum: 1, Uint8: 1, Uint16: 2, Sint32: 4, Uint32: 4 };
-const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
-
-/** The field number, the base type and the scaled value. A value that is no number is omitted. */
-type FitField = [number, keyof typeof FIELD_SIZES, number | undefined];
+const FILE_ID = '00000001-0000-4000-8000-000000000000';
 
 interface Session {
   sport?: string;
@@ -33,17 +30,30 @@ function getSegments({ samples = DEFAULT_RIDE.samples, segments }: Session): Rid
   return segments ?? splitTimerIntervals(samples);
 }
 
-function getRecordFields(record: RideSample & { otherFields?: FitField[] }): FitField[] {
-  const { lat, lon, altM, hr, cad, speedMs, powerW, otherFields = [] } = record;
+function createSessionMessages(session: Session, startS: number): FitMessage[] {
+  const { sport = 'cycling', distanceM = NaN, ascentM = NaN } = session;
+  const segments = getSegments(session);
+  const times = segments.flat().map(({ t }) => t);
   return [
-    [0, 'Sint32', lat * SEMICIRCLES_PER_DEGREE],
-    [1, 'Sint32', lon * SEMICIRCLES_PER_DEGREE],
-    [2, 'Uint16', (altM + 500) * 5],
-    [3, 'Uint8', hr],
-    [4, 'Uint8', cad],
-    [6, 'Uint16', speedMs * 1000],
-    [7, 'Uint16', powerW],
-    ...otherFields,
+    ...segments.flatMap((records) => [
+      createTimerMessage('start', startS + records[0].t),
+      ...records.map((record) => createRecordMessage(record, startS + record.t)),
+      createTimerMessage('stopAll', startS + records.at(-1).t + 1),
+    ]),
+    {
+      number: SESSION_MESSAGE_NUMBER,
+      fields: {
+        startTime: { number: 2, type: 'uint32', value: startS + times[0] },
+        sport: { number: 5, type: 'enum', value: getFitSportId(sport) },
+        totalElapsedTime: {
+          number: 7,
+          type: 'uint32',
+          value: (times.at(-1) + 1 - times[0]) * 1000,
+        },
+        totalDistance: { number: 9, type: 'uint32', value: distanceM * 100 },
+        totalAscent: { number: 22, type: 'uint16', value: ascentM },
+      },
+    },
   ];
 }
 
@@ -56,52 +66,16 @@ export function buildFitFile(
   }: ActivityOptions & { fileType?: keyof typeof FILE_TYPES } = {},
   ...otherSessions: Session[]
 ) {
-  const encoder = new FitEncoder();
   const startS = FitEncoder.toFitTimestamp(new Date(startedAt));
-
-  function writeMessage(name: keyof typeof MESSAGE_NUMBERS, fields: FitField[], t?: number) {
-    encoder.writeMessage(
-      MESSAGE_NUMBERS[name],
-      [[253, 'Uint32', startS + t], ...fields]
-        .filter(([, , value]) => Number.isFinite(value))
-        .map(([number, type, value]) => ({
-          number,
-          size: FIELD_SIZES[type],
-          baseType: FitBaseType[type],
-          value: Math.round(value),
-        })),
-    );
-  }
-
-  function writeTimerEvent(type: keyof typeof TIMER_EVENT_TYPES, t: number) {
-    writeMessage(
-      'event',
-      [
-        [0, 'Enum', 0],
-        [1, 'Enum', TIMER_EVENT_TYPES[type]],
-      ],
-      t,
-    );
-  }
-
-  writeMessage('fileId', [[0, 'Enum', FILE_TYPES[fileType]]]);
-  for (const session of [firstSession, ...otherSessions]) {
-    const segments = getSegments(session);
-    for (const records of segments) {
-      writeTimerEvent('start', records[0].t);
-      records.forEach((record) => writeMessage('record', getRecordFields(record), record.t));
-      writeTimerEvent('stopAll', records.at(-1).t + 1);
-    }
-    const times = segments.flat().map(({ t }) => t);
-    writeMessage('session', [
-      [2, 'Uint32', startS + times[0]],
-      [5, 'Enum', getFitSportId(session.sport ?? 'cycling')],
-      [7, 'Uint32', (times.at(-1) + 1 - times[0]) * 1000],
-      [9, 'Uint32', session.distanceM * 100],
-      [22, 'Uint16', session.ascentM],
-    ]);
-  }
-  return Buffer.from(encoder.close());
+  const identity = {
+    fileType: FILE_TYPES[fileType],
+    id: FILE_ID,
+    createdAtMs: Date.parse(startedAt),
+  };
+  const messages = [firstSession, ...otherSessions].flatMap((session) =>
+    createSessionMessages(session, startS),
+  );
+  return Buffer.from(writeFitFile(identity, messages));
 }
 
 function writeTrackpoint(sample: RideSample, startMs: number) {
