@@ -9,13 +9,13 @@ import { createFakeClock } from '#test/fakes/clock.ts';
 import { startFakeStrava } from '#test/fakes/strava/index.ts';
 import { createHttpClient, requireSuccess } from '#test/support/httpClient.ts';
 import { waitForJobs } from '#test/support/jobs.ts';
-import { createServerCluster } from '#test/support/serverProcess.ts';
+import { createClusterFromBuild } from '#test/support/serverProcess.ts';
 
 async function startCluster() {
   const clock = createFakeClock();
   const strava = await startFakeStrava(clock);
   onTestFinished(strava.stop);
-  const cluster = await createServerCluster();
+  const cluster = await createClusterFromBuild();
   onTestFinished(cluster.stop);
   const { database } = cluster;
   const instance = await cluster.startInstance(strava.environment);
