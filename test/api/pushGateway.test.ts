@@ -9,7 +9,7 @@ import { buildNotification } from '#test/builders/notifications.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { startFakePushGateway } from '#test/fakes/pushGateway.ts';
 import { createHttpClient, requireSuccess } from '#test/support/httpClient.ts';
-import { runDelayedJobs, waitForJobs } from '#test/support/jobs.ts';
+import { startDelayedJobs, waitForJobs } from '#test/support/jobs.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
 const gateway = await startFakePushGateway();
@@ -38,7 +38,7 @@ async function createRecipient(platform?) {
 }
 
 async function retryFailedJobs() {
-  await runDelayedJobs(server);
+  await startDelayedJobs(server);
   await waitForJobs(server);
 }
 

@@ -3,7 +3,7 @@ import { afterAll, expect, test } from 'vitest';
 import { startMailCatcher } from '@bunchline/dev/server/mailCatcher.ts';
 import { signInUser } from '#test/builders/users.ts';
 import { createHttpClient, requireSuccess } from '#test/support/httpClient.ts';
-import { listJobs, runDelayedJobs } from '#test/support/jobs.ts';
+import { listJobs, startDelayedJobs } from '#test/support/jobs.ts';
 
 import { OUTAGES, POLL_OPTIONS, startProxyForTest, startTeamServer } from './teamServer.ts';
 
@@ -45,7 +45,7 @@ test('a mention email that failed is sent once the SMTP server is back', async (
   await expect.poll(listMailJobs).toHaveLength(1);
 
   mailProxy.setReachable(false);
-  await runDelayedJobs(server);
+  await startDelayedJobs(server);
   await expect.poll(listMailJobs).toEqual([{ lastError: expect.any(String) }]);
   mailProxy.setReachable(true);
 

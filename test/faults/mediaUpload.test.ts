@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 
 import { buildWav } from '#test/builders/media.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
-import { runDelayedJobs } from '#test/support/jobs.ts';
+import { startDelayedJobs } from '#test/support/jobs.ts';
 
 import { blockWrites } from './blockWrites.ts';
 import { startTeamServer } from './teamServer.ts';
@@ -45,7 +45,7 @@ test('the file of an interrupted upload is deleted, and that of a complete one i
   await killDuringUpload(server, randomUUID());
   expect(await listFileNames(server)).toHaveLength(2);
 
-  await runDelayedJobs(server);
+  await startDelayedJobs(server);
 
   await expect.poll(() => listFileNames(server)).toEqual([path.basename(mediaPath)]);
 });

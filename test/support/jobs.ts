@@ -23,7 +23,7 @@ export async function runPeriodicJob(server: Pick<TestServer, 'database'>, jobNa
 }
 
 /** Makes every delayed or failed job due now. It does not wait for them. */
-export async function runDelayedJobs({ database }: Pick<TestServer, 'database'>) {
+export async function startDelayedJobs({ database }: Pick<TestServer, 'database'>) {
   await sql`
     select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now());
     notify "jobs:insert", '{"count": 1}'

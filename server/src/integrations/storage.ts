@@ -51,7 +51,11 @@ export function createStorage(config: Config): Promise<Disk> {
 }
 
 export function isStorageError(error: unknown): boolean {
-  return error instanceof errors.E_CANNOT_READ_FILE || error instanceof errors.E_CANNOT_WRITE_FILE;
+  return (
+    error instanceof errors.E_CANNOT_READ_FILE ||
+    error instanceof errors.E_CANNOT_WRITE_FILE ||
+    error instanceof errors.E_CANNOT_CHECK_FILE_EXISTENCE
+  );
 }
 
 /** Whether a read reached the storage, and the storage has no file under the key. */
