@@ -56,7 +56,7 @@ export function findReadableMedia(
     .selectAll('chatMedia')
     .where('chatMedia.id', '=', mediaId)
     .where('chats.id', '=', chatId)
-    .where(({ or }) => or([hasMember(caller.userId), isUnderReview]))
+    .where((where) => where.or([hasMember(caller.userId), isUnderReview]))
     .executeTakeFirst();
 }
 
@@ -68,7 +68,7 @@ export function lockUnusedMedia(
   return transaction
     .selectFrom('chatMedia')
     .selectAll()
-    .where(({ and }) => and(key))
+    .where((where) => where.and(key))
     .where(isUnused)
     .forKeyShare()
     .executeTakeFirst();
