@@ -32,3 +32,13 @@ test('Strava credentials require STRAVA_LEADERBOARD_ENABLED', () => {
     parseConfig({ ...environment, STRAVA_CLIENT_ID: '1', STRAVA_CLIENT_SECRET: 'secret' }),
   ).toThrow('STRAVA_LEADERBOARD_ENABLED');
 });
+
+test('TRUST_PROXY accepts a list of addresses and ranges', () => {
+  const variables = { TRUST_PROXY: 'loopback, 192.0.2.0/24,2001:db8::1' };
+
+  expect(parseConfig({ ...environment, ...variables })).toMatchObject(variables);
+});
+
+test.each(['true', '1'])('TRUST_PROXY=%s is rejected', (value) => {
+  expect(() => parseConfig({ ...environment, TRUST_PROXY: value })).toThrow('TRUST_PROXY');
+});

@@ -2,6 +2,21 @@ import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
 
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxyListSchema = z
+  .string()
+  .refine(
+    (list) =>
+      list.split(',').every((address) => proxyAddressSchema.safeParse(address.trim()).success),
+    'Expected loopback, or comma-separated IP addresses or CIDR ranges',
+  );
+
 const configSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
@@ -19,7 +34,7 @@ const configSchema = z
 
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    TRUST_PROXY: z.string().default('loopback'),
+    TRUST_PROXY: proxyListSchema.default('loopback'),
     LOG_LEVEL: z
       .enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'])
       .default('info'),
