@@ -1,3 +1,5 @@
+import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
+
 import type { Server } from 'socket.io';
 
 const BATCH_EVENT_NAME = 'batch';
@@ -20,9 +22,10 @@ export function createInstanceChannel<Item>(
   let batchTimer: NodeJS.Timeout | undefined;
 
   // The adapter passes binary data through its attachment table whatever its size. As text, a small
-  // batch would go by NOTIFY alone and overtake a large one.
+  // batch would go by NOTIFY alone and overtake a large one. The adapter and pg each copy a batch,
+  // so compressing it bounds the memory of a burst.
   function takeBatch(): Buffer {
-    return Buffer.from(JSON.stringify(unsentItems.splice(0)));
+    return deflateRawSync(JSON.stringify(unsentItems.splice(0)), { level: constants.Z_BEST_SPEED });
   }
 
   function sendBatch(): void {
@@ -34,7 +37,7 @@ export function createInstanceChannel<Item>(
   }
 
   socketServer.on(BATCH_EVENT_NAME, (batch: Buffer, acknowledge?: () => void) => {
-    (JSON.parse(batch.toString()) as Item[]).forEach(handleItem);
+    (JSON.parse(inflateRawSync(batch).toString()) as Item[]).forEach(handleItem);
     acknowledge?.();
   });
 

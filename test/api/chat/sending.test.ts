@@ -46,6 +46,31 @@ describe('delivery', () => {
     expect((await sender.sendMessage(chatId)).sequenceNumber).toBe(2);
   });
 
+  test('a repeat among simultaneous sends is stored once and fails none of them', async () => {
+    const { chatId, sender, reader } = await createChatTeam(server);
+    const clientIds = createRange(5).map(() => randomUUID());
+
+    await Promise.all(
+      [...clientIds, clientIds[2]].map((clientId) => sender.sendMessage(chatId, { clientId })),
+    );
+
+    expect(await listChanges(reader, chatId)).toMatchObject(
+      clientIds.map((clientId, index) => ({ clientId, sequenceNumber: index + 1 })),
+    );
+  });
+
+  test("of simultaneous sends, only an outsider's are refused", async () => {
+    const { chatId, sender } = await createChatTeam(server);
+    const { admin: outsider } = await createChatTeam(server);
+    const users = createRange(10).flatMap(() => [sender, outsider]);
+
+    const acks = await Promise.all(users.map((user) => user.emitMessage(buildSendRequest(chatId))));
+
+    expect(acks.map((ack) => ack.error?.code)).toEqual(
+      users.map((user) => (user === outsider ? 'not_found' : undefined)),
+    );
+  });
+
   test("another sender's clientId makes a separate message", async () => {
     const { chatId, sender, reader } = await createChatTeam(server);
     const { id, clientId } = await sender.sendMessage(chatId);

@@ -68,7 +68,7 @@ export async function removeChatMember(
       memberIds: sql`array_remove(member_ids, ${userId})`,
       mutedIds: sql`array_remove(muted_ids, ${userId})`,
     })
-    .where(({ and }) => and({ teamId, id: chatId }))
+    .where((builder) => builder.and({ teamId, id: chatId }))
     .where(hasMember(userId))
     .execute();
   await transaction

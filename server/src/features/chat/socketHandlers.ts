@@ -9,12 +9,11 @@ import {
 } from '@bunchline/core/contract/messages.ts';
 import { createMemoryRateLimiter, type RateLimit } from '#server/access/rateLimiter.ts';
 import type { ServerContext } from '#server/context.ts';
-import { createKeyedQueue } from '#server/realtime/keyedQueue.ts';
 import { getSocketReply, requireActiveSession } from '#server/realtime/socketRequests.ts';
 import type { ClientSocket, SocketServer } from '#server/realtime/socketServer.ts';
 
 import { setReaction } from './messages/change.ts';
-import { sendMessage } from './messages/send.ts';
+import { createSendQueue } from './messages/sendQueue.ts';
 import { findChat, requireChatMember } from './queries.ts';
 import { createViewRecorder } from './views/viewRecorder.ts';
 
@@ -35,17 +34,14 @@ function isAcknowledgement(value: unknown): value is (reply: object) => void {
 
 function registerMessageHandler(socketServer: SocketServer, context: ServerContext): void {
   const consumeAttempt = createMemoryRateLimiter({ name: 'messages', ...MESSAGE_RATE_LIMIT });
-  // A chat's sends wait here in order of arrival. Waiting for its row lock would hold a connection.
-  const runInOrder = createKeyedQueue();
+  const enqueueSend = createSendQueue(context);
 
   socketServer.on('connection', (socket) => {
     socket.on('message:send', async (payload) => {
       const reply = await getSocketReply(context.logger, async () => {
         await consumeAttempt(socket.data.userId);
         const request = sendMessageRequestSchema.parse(payload);
-        const message = await runInOrder(request.chatId, () =>
-          sendMessage(context, socket.data, request),
-        );
+        const message = await enqueueSend({ sender: socket.data, request });
         return { id: message.id, message };
       });
       const { clientId } = clientIdSchema.parse(payload);

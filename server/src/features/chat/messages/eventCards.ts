@@ -9,8 +9,8 @@ import type { Database } from '#server/database/database.ts';
 import { NotFoundError } from '#server/errors.ts';
 import type { ChatRow } from '#server/features/chat/queries.ts';
 
+import { appendMessage, createDraft } from './append.ts';
 import { toMessage, updateMessage, updateQuotes } from './queries.ts';
-import { appendMessage, createDraft } from './send.ts';
 
 /** A socket event to emit once the transaction has committed. */
 export interface MessageBroadcast {

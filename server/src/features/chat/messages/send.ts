@@ -1,8 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
-import { sql } from 'kysely';
-
-import { idSchema } from '@bunchline/core/contract/common.ts';
 import {
   createRideCard,
   createRouteCard,
@@ -11,102 +6,28 @@ import {
 import type { Message, SendMessageRequest } from '@bunchline/core/contract/messages.ts';
 import type { ServerContext } from '#server/context.ts';
 import { isUniqueViolation, type Database } from '#server/database/database.ts';
-import { NotFoundError, RequestError } from '#server/errors.ts';
+import { RequestError } from '#server/errors.ts';
 import { lockUnusedMedia } from '#server/features/chat/media/queries.ts';
-import { notifyOfMessageJob } from '#server/features/chat/notifications/jobs.ts';
 import { lockChat, requireChatMember } from '#server/features/chat/queries.ts';
 import { getRide } from '#server/features/rides/queries.ts';
 import { getRoute } from '#server/features/routes/queries.ts';
 import { requireActiveSession } from '#server/realtime/socketRequests.ts';
 
-import { findVisibleMessage, toMessage, toQuote, type MessageRow } from './queries.ts';
+import {
+  appendMessage,
+  appendMessages,
+  createDraft,
+  type AppendedMessage,
+  type Draft,
+  type Sender,
+} from './append.ts';
+import { findVisibleMessage, toMessage, toQuote } from './queries.ts';
 
 type Dependencies = Pick<ServerContext, 'database' | 'clock' | 'broadcaster'>;
 
-interface Sender {
-  userId: string;
-  /** The session of a socket, which may have ended since the socket connected. */
-  sessionId?: string;
-}
-
-type Draft = Omit<MessageRow, 'sequenceNumber' | 'changeSequenceNumber'>;
-
-/** The return value of the SQL function append_message. */
-interface AppendResult {
-  sequenceNumber: number;
-  changeSequenceNumber: number;
-  mentions: string[];
-  memberIds: string[];
-}
-
-interface AppendedMessage {
-  row: MessageRow;
-  /** The chat's members at the moment of the insert. */
-  memberIds: string[];
-}
-
-export function createDraft(
-  senderId: string,
-  request: Omit<SendMessageRequest, 'kind'> & Pick<Message, 'kind'>,
-  createdAt: Date,
-): Draft {
-  return {
-    id: randomUUID(),
-    clientId: request.clientId,
-    chatId: request.chatId,
-    senderId,
-    kind: request.kind,
-    body: request.body,
-    mentions: [...new Set(request.mentions)].filter((id) => idSchema.safeParse(id).success),
-    replyToId: request.replyToId ?? null,
-    quote: null,
-    mediaId: request.mediaId ?? null,
-    durationS: null,
-    waveform: request.waveform ?? null,
-    widthPx: null,
-    heightPx: null,
-    card: null,
-    reactions: [],
-    createdAt,
-    editedAt: null,
-    deleted: false,
-  };
-}
-
-export async function appendMessage(
-  database: Database,
-  { sessionId }: Sender,
-  draft: Draft,
-): Promise<AppendedMessage> {
-  const columns = {
-    id: draft.id,
-    client_id: draft.clientId,
-    chat_id: draft.chatId,
-    sender_id: draft.senderId,
-    kind: draft.kind,
-    body: draft.body,
-    mentions: draft.mentions,
-    reply_to_id: draft.replyToId,
-    quote: draft.quote,
-    media_id: draft.mediaId,
-    duration_s: draft.durationS,
-    waveform: draft.waveform,
-    width_px: draft.widthPx,
-    height_px: draft.heightPx,
-    card: draft.card,
-    reactions: draft.reactions,
-    created_at: draft.createdAt,
-    deleted: draft.deleted,
-  };
-  const { rows } = await sql<{ result: AppendResult | null }>`
-    select append_message(${columns}, ${sessionId ?? null}, ${notifyOfMessageJob.name}) as result
-  `.execute(database);
-  const result = rows[0]?.result;
-  if (!result) {
-    throw new NotFoundError('Chat');
-  }
-  const { sequenceNumber, changeSequenceNumber, mentions, memberIds } = result;
-  return { row: { sequenceNumber, changeSequenceNumber, ...draft, mentions }, memberIds };
+export interface Send {
+  sender: Sender;
+  request: SendMessageRequest;
 }
 
 async function createSharedCard(
@@ -155,27 +76,28 @@ async function resolveReferences(
   return resolvedDraft;
 }
 
-function storeDraft(
-  database: Database,
-  sender: Sender,
-  draft: Draft,
-  cardId: string | null,
+function hasReferences({ replyToId, mediaId, cardId }: SendMessageRequest): boolean {
+  return Boolean(replyToId ?? mediaId ?? cardId);
+}
+
+function storeMessage(
+  { database, clock }: Dependencies,
+  { sender, request }: Send,
 ): Promise<AppendedMessage> {
-  if (!draft.replyToId && !draft.mediaId && !cardId) {
+  const draft = createDraft(sender.userId, request, new Date(clock.getTimeMs()));
+  if (!hasReferences(request)) {
     return appendMessage(database, sender, draft);
   }
-  return database
-    .transaction()
-    .execute(async (transaction) =>
-      appendMessage(transaction, sender, await resolveReferences(transaction, draft, cardId)),
-    );
+  return database.transaction().execute(async (transaction) => {
+    const resolvedDraft = await resolveReferences(transaction, draft, request.cardId ?? null);
+    return appendMessage(transaction, sender, resolvedDraft);
+  });
 }
 
 /** A repeated send fails on its `clientId` or its used `mediaId`. Any other failure is thrown. */
 async function getRepeatedMessage(
   database: Database,
-  { userId, sessionId }: Sender,
-  clientId: string,
+  { sender: { userId, sessionId }, request: { clientId } }: Send,
   error: unknown,
 ): Promise<Message> {
   const isRejected =
@@ -193,19 +115,40 @@ async function getRepeatedMessage(
   return toMessage(row);
 }
 
+function emitNewMessage(
+  { broadcaster }: Dependencies,
+  { row, memberIds }: AppendedMessage,
+): Message {
+  const message = toMessage(row);
+  broadcaster.emitToUsers(memberIds, 'message:new', message);
+  return message;
+}
+
 /** Stores a message once per sender and `clientId`, and emits it to the chat's members. */
-export async function sendMessage(
-  { database, clock, broadcaster }: Dependencies,
-  sender: Sender,
-  request: SendMessageRequest,
-): Promise<Message> {
-  const draft = createDraft(sender.userId, request, new Date(clock.getTimeMs()));
+export async function sendMessage(dependencies: Dependencies, send: Send): Promise<Message> {
   try {
-    const { row, memberIds } = await storeDraft(database, sender, draft, request.cardId ?? null);
-    const message = toMessage(row);
-    broadcaster.emitToUsers(memberIds, 'message:new', message);
-    return message;
+    return emitNewMessage(dependencies, await storeMessage(dependencies, send));
   } catch (error) {
-    return getRepeatedMessage(database, sender, request.clientId, error);
+    return getRepeatedMessage(dependencies.database, send, error);
   }
+}
+
+/**
+ * Sends several messages without references in one statement. A send that has no message at its
+ * index in the result is left to `sendMessage`, which finds the repeat or reports the error.
+ */
+export async function sendMessageBatch(
+  dependencies: Dependencies,
+  sends: Send[],
+): Promise<(Message | null)[]> {
+  if (sends.length === 1 || sends.some(({ request }) => hasReferences(request))) {
+    return [];
+  }
+  const createdAt = new Date(dependencies.clock.getTimeMs());
+  const items = sends.map(({ sender, request }) => ({
+    sender,
+    draft: createDraft(sender.userId, request, createdAt),
+  }));
+  const results = await appendMessages(dependencies.database, items).catch(() => []);
+  return results.map((result) => result && emitNewMessage(dependencies, result));
 }

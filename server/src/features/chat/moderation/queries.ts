@@ -92,6 +92,6 @@ export async function insertBlock(database: Database, block: BlockRow): Promise<
 export async function deleteBlock(database: Database, block: BlockRow): Promise<void> {
   await database
     .deleteFrom('blocks')
-    .where(({ and }) => and(block))
+    .where((builder) => builder.and(block))
     .execute();
 }
