@@ -3,7 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createChatTeam, listChanges } from '#test/builders/chat.ts';
 import { buildImage, buildWav } from '#test/builders/media.ts';
 import { pressButton } from '#test/support/app/actions.ts';
-import { findDeliveryStatus, openChat, sendText, waitForSocket } from '#test/support/app/chat.ts';
+import {
+  chooseMessageAction,
+  findDeliveryStatus,
+  openChat,
+  sendText,
+  waitForSocket,
+} from '#test/support/app/chat.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 
@@ -108,6 +114,18 @@ describe('photos', () => {
       { kind: 'image', body: 'Summit' },
       { kind: 'image', body: '' },
     ]);
+  });
+
+  test('can have their caption removed by an edit', async () => {
+    await attachPhotos(1);
+    await sendText('Summit');
+    await findDeliveryStatus('Sent');
+
+    await chooseMessageAction('Summit', 'Edit');
+    fireEvent.changeText(await screen.findByDisplayValue('Summit'), '');
+    await pressButton('Save changes');
+
+    await waitForServerMessages([{ kind: 'image', body: '' }]);
   });
 
   test('that are removed from the composer leave no file', async () => {

@@ -191,6 +191,12 @@ test('a text above the limit stays in the composer, which names the limit', asyn
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
+test('an emoji counts as one character towards the limit', async () => {
+  await fillField('Message', '🚴'.repeat(4000));
+
+  expect(await screen.findByRole('button', { name: 'Send' })).toBeEnabled();
+});
+
 test('returning to the foreground fetches a message whose broadcast was lost', async () => {
   const { socket, chat } = await phone.getAccount();
   await chat.syncChats();

@@ -86,7 +86,7 @@ export function Composer({ chat, replyTo, onCancelReply, onQueued }: ComposerPro
   return (
     <MessageInput
       inputRef={inputRef}
-      mode={hasPhotos ? 'caption' : 'message'}
+      isCaption={hasPhotos}
       memberIds={chat.memberIds}
       draft={draft}
       onChange={changeText}

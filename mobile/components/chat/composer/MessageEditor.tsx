@@ -33,7 +33,8 @@ export function MessageEditor({ chat, message, onClose }: MessageEditorProps): R
 
   return (
     <MessageInput
-      mode="edit"
+      isCaption={message.kind !== 'text'}
+      isEditing
       memberIds={chat.memberIds}
       draft={draft}
       onChange={setDraft}

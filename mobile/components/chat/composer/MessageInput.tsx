@@ -27,7 +27,8 @@ const MAX_INPUT_HEIGHT = 120;
 
 interface MessageInputProps {
   /** Only a caption may be empty. */
-  mode: 'message' | 'caption' | 'edit';
+  isCaption: boolean;
+  isEditing?: boolean;
   memberIds: string[];
   draft: TextDraft;
   onChange: (draft: TextDraft) => void;
@@ -42,7 +43,8 @@ interface MessageInputProps {
 
 /** The capsule in which a message is typed, with the @ list above it. */
 export function MessageInput({
-  mode,
+  isCaption,
+  isEditing = false,
   memberIds,
   draft: { text, pickedUsers },
   onChange,
@@ -60,7 +62,6 @@ export function MessageInput({
   const query = findMentionQuery(text, cursorIndex ?? text.length);
   const suggestedUsers = query ? filterByName(otherMembers, query.searchText) : [];
   const body = text.trim();
-  const isEditing = mode === 'edit';
   const characterCount = [...body].length;
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
 
@@ -91,7 +92,7 @@ export function MessageInput({
           <ThemedTextInput
             ref={inputRef}
             aria-label={t('composer.label')}
-            placeholder={t(mode === 'caption' ? 'composer.caption' : 'composer.label')}
+            placeholder={t(isCaption ? 'composer.caption' : 'composer.label')}
             autoFocus={isEditing}
             multiline
             value={text}
@@ -106,7 +107,7 @@ export function MessageInput({
               icon={isEditing ? 'checkmark' : 'arrow-up'}
               label={t(isEditing ? 'composer.saveEdit' : 'composer.send')}
               variant="primary"
-              isDisabled={(body === '' && mode !== 'caption') || isTooLong}
+              isDisabled={(body === '' && !isCaption) || isTooLong}
               onPress={() => onSubmit({ body, mentions: listMentionedIds(body, pickedUsers) })}
             />
           )}
