@@ -36,6 +36,16 @@ export function getErrorCode(error: unknown): string {
   return error instanceof AppError ? error.code : 'unknown';
 }
 
+/** Returns a handler for `catch` that turns these errors into null and rethrows any other. */
+export function ignoreErrorCodes(...codes: string[]): (error: unknown) => null {
+  return (error) => {
+    if (!codes.includes(getErrorCode(error))) {
+      throw error;
+    }
+    return null;
+  };
+}
+
 /** Whether the same request can succeed later. */
 export function isTransientError(error: unknown): error is AppError {
   return (

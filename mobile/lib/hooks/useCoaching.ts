@@ -11,21 +11,21 @@ import {
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { fetchEditablePlan, fetchWeekGrid } from '#mobile/lib/api/plans.ts';
 import { AppError } from '#mobile/lib/errors.ts';
-import { planKeys } from '#mobile/lib/services/plans/planService.ts';
+import { listPendingPayloads } from '#mobile/lib/services/outbox/pendingEntries.ts';
 import {
   applyChangeToGrid,
   applyChangeToPlan,
   type QueuedPlanChange,
-} from '#mobile/lib/services/plans/unsentChanges.ts';
+} from '#mobile/lib/services/plans/pendingChanges.ts';
+import { planKeys } from '#mobile/lib/services/plans/planService.ts';
 
 import { useAccount } from './useAccount.ts';
 import { useErrorToast } from './useErrorToast.ts';
 import { useOutboxEntries } from './useOutboxEntries.ts';
 
 function usePendingChanges(weekStart: string): QueuedPlanChange[] {
-  return useOutboxEntries(useAccount().plans.changeQueue)
-    .filter(({ payload, errorCode }) => errorCode === null && payload.weekStart === weekStart)
-    .map(({ payload }) => payload);
+  const entries = useOutboxEntries(useAccount().plans.changeQueue);
+  return listPendingPayloads(entries).filter((change) => change.weekStart === weekStart);
 }
 
 /** The team's week, with the pending changes applied. */

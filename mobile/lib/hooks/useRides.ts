@@ -9,7 +9,7 @@ import type { Ride, RideSeries } from '@bunchline/core/contract/rides.ts';
 import { fetchRide, fetchRidePage } from '#mobile/lib/api/rides.ts';
 import { getErrorCode } from '#mobile/lib/errors.ts';
 import {
-  applyUnsentWrites,
+  applyUnsentRideWrites,
   type LocalRide,
   type UnsentRideWrites,
 } from '#mobile/lib/services/rides/localRides.ts';
@@ -43,7 +43,7 @@ function useServerRides(): UseInfiniteQueryResult<Ride[]> {
 /** The loaded pages of the rider's history and the unsent rides, newest first. */
 export function useRideList(): { rides: LocalRide[]; query: UseInfiniteQueryResult<Ride[]> } {
   const query = useServerRides();
-  return { rides: applyUnsentWrites(query.data ?? [], useUnsentWrites()), query };
+  return { rides: applyUnsentRideWrites(query.data ?? [], useUnsentWrites()), query };
 }
 
 /** A listed or unsent ride is available at once, also offline. */
@@ -65,7 +65,7 @@ export function useRide(rideId: string): {
 
   const isDeleted = getErrorCode(query.error) === 'not_found';
   const serverRide = isDeleted ? undefined : (query.data ?? listedRide);
-  const rides = applyUnsentWrites(serverRide ? [serverRide] : [], writes);
+  const rides = applyUnsentRideWrites(serverRide ? [serverRide] : [], writes);
   return { ride: rides.find(({ id }) => id === rideId), query };
 }
 

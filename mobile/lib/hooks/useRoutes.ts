@@ -5,7 +5,7 @@ import type { Route, RouteSummary } from '@bunchline/core/contract/routes.ts';
 import { fetchRoute, fetchRoutes } from '#mobile/lib/api/routes.ts';
 import { getErrorCode } from '#mobile/lib/errors.ts';
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
-import { applyRouteChanges } from '#mobile/lib/services/routes/applyRouteChanges.ts';
+import { applyRouteChanges } from '#mobile/lib/services/routes/pendingChanges.ts';
 import { routeKeys } from '#mobile/lib/services/routes/routeCache.ts';
 import type { RouteUpload } from '#mobile/lib/services/routes/routeService.ts';
 

@@ -1,7 +1,7 @@
 import { INVALID_SESSION_CODE } from '@bunchline/core/contract/socket.ts';
 import { deleteCurrentSession } from '#mobile/lib/api/auth.ts';
 import { createApiClient } from '#mobile/lib/api/client.ts';
-import { getErrorCode } from '#mobile/lib/errors.ts';
+import { ignoreErrorCodes } from '#mobile/lib/errors.ts';
 
 import type { AppDependencies } from './deviceContext.ts';
 
@@ -17,14 +17,7 @@ export async function revokeQueuedToken({ apiUrl, native }: AppDependencies): Pr
   if (!token) {
     return;
   }
-  try {
-    await deleteCurrentSession(
-      createApiClient(apiUrl, { getToken: () => token, handleRejectedToken: () => {} }),
-    );
-  } catch (error) {
-    if (getErrorCode(error) !== INVALID_SESSION_CODE) {
-      throw error;
-    }
-  }
+  const api = createApiClient(apiUrl, { getToken: () => token, handleRejectedToken: () => {} });
+  await deleteCurrentSession(api).catch(ignoreErrorCodes(INVALID_SESSION_CODE));
   await native.secureStorage.removeItem(STORAGE_KEY);
 }

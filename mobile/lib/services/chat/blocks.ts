@@ -6,8 +6,7 @@ import { shallow } from 'zustand/shallow';
 import { fetchBlockedIds, sendBlockChange, type BlockChange } from '#mobile/lib/api/moderation.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import type { OperationQueue } from '#mobile/lib/services/outbox/outbox.ts';
-
-import { listPendingPayloads } from './pendingChanges.ts';
+import { listPendingPayloads } from '#mobile/lib/services/outbox/pendingEntries.ts';
 
 export interface Blocks {
   /** The users whom this user has blocked, with the pending changes applied. */

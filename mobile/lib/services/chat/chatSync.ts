@@ -5,7 +5,7 @@ import { MAX_UNREAD_COUNT, type Chat } from '@bunchline/core/contract/chats.ts';
 import { MESSAGE_PAGE_SIZE, type Message } from '@bunchline/core/contract/messages.ts';
 import { fetchChats } from '#mobile/lib/api/chats.ts';
 import { fetchChangePage, fetchMessagePage } from '#mobile/lib/api/messages.ts';
-import { getErrorCode } from '#mobile/lib/errors.ts';
+import { ignoreErrorCodes } from '#mobile/lib/errors.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 
 import type { ChatReplica } from './replica.ts';
@@ -22,13 +22,6 @@ const MAX_MISSED_CHANGE_COUNT = 100_000;
 export interface ChatSync {
   /** Resolves once the replica has every change that the server had at the time of the call. */
   syncChats: () => Promise<void>;
-}
-
-/** The user can lose a chat between two requests. The next sync removes it. */
-function ignoreMissingChat(error: unknown): void {
-  if (getErrorCode(error) !== 'not_found') {
-    throw error;
-  }
 }
 
 export function createChatSync(
@@ -80,7 +73,8 @@ export function createChatSync(
     const chats = await fetchChats(api);
     await replica.retainChats(chats.map((chat) => chat.id));
     for (const chat of chats) {
-      await syncChat(chat).catch(ignoreMissingChat);
+      // The user can lose a chat between two requests. The next sync removes it.
+      await syncChat(chat).catch(ignoreErrorCodes('not_found'));
     }
   }
 

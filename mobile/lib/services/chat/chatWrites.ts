@@ -117,16 +117,10 @@ export function createChatWrites(
     }
   }
 
-  async function discardWrites(chatId: string): Promise<void> {
-    const { entries } = outbox.store.getState();
-    for (const entry of entries.filter(({ queueKey }) => queueKey === getQueueKey(chatId))) {
-      await outbox.discardEntry(entry.id);
-    }
-  }
-
   replica.addListener({
     onMessagesStored: (_chatId, messages) => void completeSends(messages).catch(reportError),
-    onChatRemoved: (chatId) => void discardWrites(chatId).catch(reportError),
+    onChatRemoved: (chatId) =>
+      void outbox.discardEntries(outbox.listEntries(getQueueKey(chatId))).catch(reportError),
   });
 
   return {

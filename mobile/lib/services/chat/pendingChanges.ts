@@ -11,6 +11,7 @@ import type { Membership } from '@bunchline/core/contract/teams.ts';
 import type { ChatChange } from '#mobile/lib/api/chats.ts';
 import type { MediaDraft } from '#mobile/lib/services/media/mediaFiles.ts';
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
+import { isPending } from '#mobile/lib/services/outbox/pendingEntries.ts';
 
 import type { StoredChat } from './replica.ts';
 
@@ -51,16 +52,8 @@ const EMPTY_CONTENT = {
   editedAt: null,
 } satisfies Partial<Message>;
 
-function isPending(entry: OutboxEntry): boolean {
-  return entry.errorCode === null;
-}
-
 function getQueuedAt(entry: OutboxEntry): string {
   return new Date(entry.queuedAtMs).toISOString();
-}
-
-export function listPendingPayloads<Payload>(entries: OutboxEntry<Payload>[]): Payload[] {
-  return entries.filter(isPending).map((entry) => entry.payload);
 }
 
 export function createUnsentMessage(

@@ -5,14 +5,14 @@ import {
   type TeamEvent,
 } from '@bunchline/core/contract/events.ts';
 import { createEvent, deleteEvent, setRsvp, updateEvent } from '#mobile/lib/api/events.ts';
-import { getErrorCode } from '#mobile/lib/errors.ts';
+import { ignoreErrorCodes } from '#mobile/lib/errors.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import type { OperationQueue } from '#mobile/lib/services/outbox/outbox.ts';
 
 import { replaceCachedEvent } from './eventCache.ts';
 
 /** The server never received the event, or has already deleted it. */
-const MISSING_EVENT_CODES = ['not_found', 'event_deleted'];
+const ignoreMissingEvent = ignoreErrorCodes('not_found', 'event_deleted');
 
 /** Everything about one event that the server has not confirmed. */
 export interface EventSave {
@@ -32,13 +32,6 @@ export interface EventQueues {
   saveQueue: OperationQueue<EventSave>;
   deletionQueue: OperationQueue<Pick<TeamEvent, 'id'>>;
   rsvpQueue: OperationQueue<RsvpChange>;
-}
-
-function ignoreMissingEvent(error: unknown): null {
-  if (!MISSING_EVENT_CODES.includes(getErrorCode(error))) {
-    throw error;
-  }
-  return null;
 }
 
 export function registerEventQueues({ api, outbox, queryClient }: AccountContext): EventQueues {

@@ -32,12 +32,6 @@ export function createEventService(context: AccountContext): EventService {
     return queue.listEntries().filter(({ queueKey }) => queueKey === getQueueKey(eventId));
   }
 
-  async function discardEntries(entries: OutboxEntry[]): Promise<void> {
-    for (const { id } of entries) {
-      await outbox.discardEntry(id);
-    }
-  }
-
   /** Leaves one entry for the event in `queue`, so that several offline edits notify the team once. */
   async function replaceEntries<Payload>(
     queue: OperationQueue<Payload>,
@@ -46,7 +40,7 @@ export function createEventService(context: AccountContext): EventService {
   ): Promise<void> {
     const replacedEntries = listEntries(queue, eventId);
     await queue.enqueue({ id: randomUUID(), queueKey: getQueueKey(eventId), payload });
-    await discardEntries(replacedEntries);
+    await outbox.discardEntries(replacedEntries);
   }
 
   function setRsvp(change: RsvpChange): Promise<void> {
@@ -70,7 +64,7 @@ export function createEventService(context: AccountContext): EventService {
 
   async function deleteEvent(id: string): Promise<void> {
     await replaceEntries(deletionQueue, id, { id });
-    await discardEntries([...listEntries(saveQueue, id), ...listEntries(rsvpQueue, id)]);
+    await outbox.discardEntries([...listEntries(saveQueue, id), ...listEntries(rsvpQueue, id)]);
   }
 
   return { ...queues, saveEvent, deleteEvent, setRsvp };

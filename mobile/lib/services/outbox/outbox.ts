@@ -17,10 +17,13 @@ export interface Outbox {
   store: Pick<EntryStore, 'getState' | 'getInitialState' | 'subscribe'>;
   sender: OutboxSender;
   registerOperation: <Payload>(operation: OutboxOperation<Payload>) => OperationQueue<Payload>;
+  /** Returns the pending and failed entries of every operation, in queue order. */
+  listEntries: (queueKey: string) => OutboxEntry[];
   retryEntry: (id: string) => Promise<void>;
   /** Removes an entry whose write is known to have reached the server. */
   completeEntry: (id: string) => Promise<void>;
   discardEntry: (id: string) => Promise<void>;
+  discardEntries: (entries: OutboxEntry[]) => Promise<void>;
   discardTeamEntries: () => Promise<void>;
 }
 
@@ -72,11 +75,9 @@ export async function loadOutbox(
     }
   }
 
-  async function discardTeamEntries(): Promise<void> {
-    for (const entry of store.getState().entries) {
-      if (getOperation(entry).isTeamScoped) {
-        await discardEntry(entry.id);
-      }
+  async function discardEntries(entries: OutboxEntry[]): Promise<void> {
+    for (const { id } of entries) {
+      await discardEntry(id);
     }
   }
 
@@ -84,9 +85,13 @@ export async function loadOutbox(
     store,
     sender,
     registerOperation,
+    listEntries: (queueKey) =>
+      store.getState().entries.filter((entry) => entry.queueKey === queueKey),
     retryEntry,
     completeEntry: store.removeEntry,
     discardEntry,
-    discardTeamEntries,
+    discardEntries,
+    discardTeamEntries: () =>
+      discardEntries(store.getState().entries.filter((entry) => getOperation(entry).isTeamScoped)),
   };
 }

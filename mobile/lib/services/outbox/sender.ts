@@ -3,6 +3,7 @@ import { AppError, getErrorCode, NETWORK_ERROR_CODE } from '#mobile/lib/errors.t
 
 import type { EntryStore } from './entryStore.ts';
 import type { OutboxEntry, OutboxOperation } from './operation.ts';
+import { isPending } from './pendingEntries.ts';
 import { getRetryDelayMs } from './retryPolicy.ts';
 
 export interface SenderDependencies {
@@ -66,7 +67,7 @@ export class OutboxSender {
   private findPendingEntry(queueKey: string): OutboxEntry | undefined {
     return this.entryStore
       .getState()
-      .entries.find((entry) => entry.queueKey === queueKey && entry.errorCode === null);
+      .entries.find((entry) => entry.queueKey === queueKey && isPending(entry));
   }
 
   private async attemptEntry(entry: OutboxEntry): Promise<void> {

@@ -17,7 +17,7 @@ import {
   applyChangeToPlan,
   type LibraryChange,
   type QueuedPlanChange,
-} from './unsentChanges.ts';
+} from './pendingChanges.ts';
 
 export const planKeys = {
   library: ['plans', 'library'] as const,

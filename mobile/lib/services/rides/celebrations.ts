@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { RideAchievements } from '@bunchline/core/contract/scoring.ts';
 import { fetchRideAchievements } from '#mobile/lib/api/scoring.ts';
-import { getErrorCode } from '#mobile/lib/errors.ts';
+import { ignoreErrorCodes } from '#mobile/lib/errors.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import { createPersistedStore } from '#mobile/lib/stores/persistedStore.ts';
 
@@ -37,15 +37,11 @@ export async function loadCelebrations({
   }
 
   async function loadAchievements(rideId: string): Promise<RideAchievements | null> {
-    try {
-      const achievements = await fetchRideAchievements(api, rideId);
-      if (hasAchievement(achievements)) {
-        return achievements;
-      }
-    } catch (error) {
-      if (getErrorCode(error) !== 'not_found') {
-        throw error;
-      }
+    const achievements = await fetchRideAchievements(api, rideId).catch(
+      ignoreErrorCodes('not_found'),
+    );
+    if (achievements && hasAchievement(achievements)) {
+      return achievements;
     }
     removeRide(rideId);
     return null;

@@ -1,4 +1,4 @@
-import { applyUnsentWrites } from './localRides.ts';
+import { applyUnsentRideWrites } from './localRides.ts';
 
 const olderRide = { id: 'older', title: 'Hill reps', startedAt: '2027-01-02T09:00:00.000Z' };
 const newerRide = { id: 'newer', title: null, startedAt: '2027-01-03T09:00:00.000Z' };
@@ -6,7 +6,7 @@ const newerRide = { id: 'newer', title: null, startedAt: '2027-01-03T09:00:00.00
 const createEntry = (payload, errorCode = null) => ({ payload, errorCode });
 
 function applyWrites(writes) {
-  return applyUnsentWrites([olderRide], { uploads: [], renames: [], deletions: [], ...writes });
+  return applyUnsentRideWrites([olderRide], { uploads: [], renames: [], deletions: [], ...writes });
 }
 
 test('an unsent ride is listed as pending, in order of start', () => {

@@ -1,5 +1,6 @@
 import type { Ride } from '@bunchline/core/contract/rides.ts';
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
+import { listPendingPayloads } from '#mobile/lib/services/outbox/pendingEntries.ts';
 
 /** A ride as the rider left it, whether or not the server knows yet. */
 export interface LocalRide extends Ride {
@@ -27,14 +28,12 @@ function createLocalRide(ride: Ride, { uploads, renames, deletions }: UnsentRide
 }
 
 /** Applies the unsent writes to the server's rides and sorts the result, newest first. */
-export function applyUnsentWrites(serverRides: Ride[], writes: UnsentRideWrites): LocalRide[] {
+export function applyUnsentRideWrites(serverRides: Ride[], writes: UnsentRideWrites): LocalRide[] {
   const unsentRides = writes.uploads.map((entry) => entry.payload);
   const ridesById = new Map([...unsentRides, ...serverRides].map((ride) => [ride.id, ride]));
-  for (const { payload, errorCode } of writes.deletions) {
-    // A ride whose deletion failed stays visible, with the failure.
-    if (errorCode === null) {
-      ridesById.delete(payload.id);
-    }
+  // A ride whose deletion failed stays visible, with the failure.
+  for (const { id } of listPendingPayloads(writes.deletions)) {
+    ridesById.delete(id);
   }
   return [...ridesById.values()]
     .map((ride) => createLocalRide(ride, writes))

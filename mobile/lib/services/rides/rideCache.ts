@@ -1,6 +1,7 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import type { Ride, RidePage } from '@bunchline/core/contract/rides.ts';
+import { replacePagedItem } from '#mobile/lib/services/replacePagedItem.ts';
 
 export const rideKeys = {
   list: ['rides', 'list'] as const,
@@ -8,21 +9,14 @@ export const rideKeys = {
   getSeries: (rideId: string) => ['rides', 'series', rideId] as const,
 };
 
-/** Removes the ride from the cached pages and adds `replacement` to the first. Readers sort. */
-function replaceListedRide(queryClient: QueryClient, rideId: string, replacement?: Ride): void {
+function replaceListedRide(
+  queryClient: QueryClient,
+  rideId: string,
+  replacement: Ride | null,
+): void {
   queryClient.setQueryData<InfiniteData<RidePage>>(
     rideKeys.list,
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page, pageIndex) => {
-          const items = page.items.filter((ride) => ride.id !== rideId);
-          return {
-            ...page,
-            items: replacement && pageIndex === 0 ? [replacement, ...items] : items,
-          };
-        }),
-      },
+    (list) => list && replacePagedItem(list, rideId, replacement),
   );
   // This also cancels a fetch in progress, whose reply would predate the change.
   void queryClient.invalidateQueries({ queryKey: ['rides'] });
@@ -37,5 +31,5 @@ export function evictRide(queryClient: QueryClient, rideId: string): void {
   // Unlike removing the queries, writing null also overwrites their copies in SQLite.
   queryClient.setQueryData(rideKeys.getDetail(rideId), null);
   queryClient.setQueryData(rideKeys.getSeries(rideId), null);
-  replaceListedRide(queryClient, rideId);
+  replaceListedRide(queryClient, rideId, null);
 }

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -46,7 +47,7 @@ export async function loadRideImportService({
 }: AccountContext): Promise<RideImportService> {
   const uploads = createStore<ImportUpload[]>(() => []);
   const directory: StoragePath = `cache/${userId}/imports`;
-  let lastUpload = Promise.resolve();
+  const mutex = new Mutex();
 
   await native.files.deleteDirectory(directory).catch(reportError);
   lifecycle.onClose(() => uploads.setState([], true));
@@ -86,8 +87,8 @@ export async function loadRideImportService({
 
   function queueUpload(upload: ImportUpload): void {
     updateUpload(upload.id, { progress: null, error: null });
-    lastUpload = lastUpload
-      .then(() => sendUpload(upload))
+    mutex
+      .runExclusive(() => sendUpload(upload))
       .catch((error: unknown) => updateUpload(upload.id, { error }));
   }
 

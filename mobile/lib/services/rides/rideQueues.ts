@@ -1,7 +1,7 @@
 import type { Ride } from '@bunchline/core/contract/rides.ts';
 import { deleteRide, updateRideTitle, uploadRide } from '#mobile/lib/api/rides.ts';
 import { deleteRideUpload, findRideUpload } from '#mobile/lib/database/rideUploads.ts';
-import { getErrorCode } from '#mobile/lib/errors.ts';
+import { getErrorCode, ignoreErrorCodes } from '#mobile/lib/errors.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import type { OperationQueue } from '#mobile/lib/services/outbox/outbox.ts';
 
@@ -27,16 +27,12 @@ export function registerRideQueues(
         // The server confirmed the ride, and the process ended before the entry was removed.
         return;
       }
-      try {
-        const ride = await uploadRide(api, id, upload.body);
+      // An earlier attempt may have stored a ride that was then deleted on another phone.
+      const ride = await uploadRide(api, id, upload.body).catch(ignoreErrorCodes('ride_deleted'));
+      if (ride) {
         queryClient.setQueryData(rideKeys.getSeries(id), upload.series);
         cacheRide(queryClient, ride);
         celebrations.addRide(id);
-      } catch (error) {
-        // An earlier attempt arrived, and the rider has since deleted the ride on another phone.
-        if (getErrorCode(error) !== 'ride_deleted') {
-          throw error;
-        }
       }
       await deleteRideUpload(database, id);
     },
@@ -62,14 +58,8 @@ export function registerRideQueues(
   const deletionQueue: RideQueues['deletionQueue'] = outbox.registerOperation({
     name: 'deleteRide',
     async send({ id }) {
-      try {
-        await deleteRide(api, id);
-      } catch (error) {
-        // The server does not know a ride that was deleted before its upload.
-        if (getErrorCode(error) !== 'not_found') {
-          throw error;
-        }
-      }
+      // The server does not know a ride that was deleted before its upload.
+      await deleteRide(api, id).catch(ignoreErrorCodes('not_found'));
       evictRide(queryClient, id);
     },
   });

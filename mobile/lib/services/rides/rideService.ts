@@ -42,9 +42,7 @@ export async function loadRideService(
   await deleteOrphanedRideUploads(database);
 
   function listRideEntries(rideId: string): OutboxEntry[] {
-    return outbox.store
-      .getState()
-      .entries.filter(({ queueKey }) => queueKey === getQueueKey(rideId));
+    return outbox.listEntries(getQueueKey(rideId));
   }
 
   async function saveRide(finishedRide: FinishedRide): Promise<void> {
@@ -73,9 +71,7 @@ export async function loadRideService(
       queueKey: getQueueKey(id),
       payload: { id },
     });
-    for (const entry of obsoleteEntries) {
-      await outbox.discardEntry(entry.id);
-    }
+    await outbox.discardEntries(obsoleteEntries);
   }
 
   async function retrySync(rideId: string): Promise<void> {

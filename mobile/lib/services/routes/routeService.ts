@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { MAX_ROUTE_FILE_BYTES, routeSchema } from '@bunchline/core/contract/routes.ts';
 import { parseReply } from '#mobile/lib/api/client.ts';
 import { deleteRoute, updateRouteName } from '#mobile/lib/api/routes.ts';
-import { AppError, getErrorCode } from '#mobile/lib/errors.ts';
+import { AppError, ignoreErrorCodes } from '#mobile/lib/errors.ts';
 import type { LocalFile, StoragePath } from '#mobile/lib/native/files.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 import type { OperationQueue } from '#mobile/lib/services/outbox/outbox.ts';
@@ -41,11 +41,7 @@ export function isOversizedRouteFile({ sizeBytes }: LocalFile): boolean {
 }
 
 /** A write is obsolete once someone has deleted its route. */
-function ignoreDeletedRoute(error: unknown): void {
-  if (getErrorCode(error) !== 'route_deleted') {
-    throw error;
-  }
-}
+const ignoreDeletedRoute = ignoreErrorCodes('route_deleted');
 
 export function createRouteService({
   api,
@@ -94,7 +90,9 @@ export function createRouteService({
   const changeQueue = outbox.registerOperation<RouteChange>({
     name: 'changeRoute',
     isTeamScoped: true,
-    send: (change) => sendChange(change).catch(ignoreDeletedRoute),
+    async send(change) {
+      await sendChange(change).catch(ignoreDeletedRoute);
+    },
   });
 
   async function importRoute(file: LocalFile): Promise<string> {

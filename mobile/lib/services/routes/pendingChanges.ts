@@ -1,5 +1,6 @@
 import type { RouteSummary } from '@bunchline/core/contract/routes.ts';
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
+import { listPendingPayloads } from '#mobile/lib/services/outbox/pendingEntries.ts';
 
 import type { RouteChange } from './routeService.ts';
 
@@ -8,10 +9,10 @@ export function applyRouteChanges<Item extends RouteSummary>(
   route: Item,
   entries: OutboxEntry<RouteChange>[],
 ): Item {
-  return entries
-    .filter(({ payload, errorCode }) => payload.routeId === route.id && errorCode === null)
+  return listPendingPayloads(entries)
+    .filter(({ routeId }) => routeId === route.id)
     .reduce(
-      (result, { payload: { type, name } }) =>
+      (result, { type, name }) =>
         type === 'rename' ? { ...result, name } : { ...result, ownerId: null },
       route,
     );
