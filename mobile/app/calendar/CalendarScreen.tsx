@@ -12,7 +12,6 @@ import {
 } from '#mobile/components/calendar/calendarRows.ts';
 import { CalendarStatus } from '#mobile/components/calendar/CalendarStatus.tsx';
 import { EventCard } from '#mobile/components/calendar/EventCard.tsx';
-import { useCanEditEvents } from '#mobile/components/calendar/useCanEditEvents.ts';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { useScrollProps } from '#mobile/components/layout/useScrollProps.tsx';
@@ -22,13 +21,14 @@ import { SegmentedControl } from '#mobile/components/ui/SegmentedControl.tsx';
 import { GUTTER, SPACING } from '#mobile/constants/tokens.ts';
 import { useEventList } from '#mobile/lib/hooks/useEvents.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
+import { useIsCoach } from '#mobile/lib/hooks/useIsCoach.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { formatMonth } = useFormatters();
-  const canEdit = useCanEditEvents();
+  const canEdit = useIsCoach();
   const today = useTodayDate();
   const { events, query } = useEventList();
   const scrollProps = useScrollProps({ onRefresh: query.refetch });

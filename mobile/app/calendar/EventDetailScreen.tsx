@@ -7,7 +7,6 @@ import { EventFacts, EventNotes } from '#mobile/components/calendar/EventFacts.t
 import { EventMenu } from '#mobile/components/calendar/EventMenu.tsx';
 import { EventSyncNotice } from '#mobile/components/calendar/EventSyncNotice.tsx';
 import { RsvpCard } from '#mobile/components/calendar/RsvpCard.tsx';
-import { useCanEditEvents } from '#mobile/components/calendar/useCanEditEvents.ts';
 import { JoinRideButton } from '#mobile/components/groupRide/JoinRideButton.tsx';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
@@ -16,12 +15,13 @@ import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
 import { getErrorCode } from '#mobile/lib/errors.ts';
 import { useEvent } from '#mobile/lib/hooks/useEvents.ts';
+import { useIsCoach } from '#mobile/lib/hooks/useIsCoach.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
 export function EventDetailScreen({ route }: StaticScreenProps<{ eventId: string }>): ReactNode {
   const { t } = useTranslation('calendar', { keyPrefix: 'detail' });
   const navigation = useNavigation();
-  const canEdit = useCanEditEvents();
+  const canEdit = useIsCoach();
   const today = useTodayDate();
   const { event, query } = useEvent(route.params.eventId);
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChatAvatar } from '#mobile/components/chat/ChatAvatar.tsx';
 import { ChatLoader } from '#mobile/components/chat/ChatLoader.tsx';
 import { ChatMemberList } from '#mobile/components/chat/details/ChatMemberList.tsx';
-import { RenameSheet } from '#mobile/components/chat/details/RenameSheet.tsx';
+import { RenameGroupSheet } from '#mobile/components/chat/details/RenameGroupSheet.tsx';
 import { useBlockToggle } from '#mobile/components/chat/details/useBlockToggle.ts';
 import { FailedChangeNotice } from '#mobile/components/chat/FailedChangeNotice.tsx';
 import { Header } from '#mobile/components/layout/Header.tsx';
@@ -60,7 +60,7 @@ function GroupActions({ chat }: ChatProps): ReactNode {
           onPress={confirmLeaving}
         />
       </ListGroup>
-      <RenameSheet chat={chat} isVisible={isRenaming} onClose={() => setIsRenaming(false)} />
+      <RenameGroupSheet chat={chat} isVisible={isRenaming} onClose={() => setIsRenaming(false)} />
     </>
   );
 }

@@ -2,7 +2,6 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasRole } from '@bunchline/core/contract/teams.ts';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { FtpOffer } from '#mobile/components/performance/FtpOffer.tsx';
@@ -19,7 +18,7 @@ import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
-import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
+import { useIsCoach } from '#mobile/lib/hooks/useIsCoach.ts';
 import { usePowerCurve } from '#mobile/lib/hooks/usePerformance.ts';
 import { useRefreshRider } from '#mobile/lib/hooks/useRiderQuery.ts';
 import { useRefreshStrava, useStravaStatus } from '#mobile/lib/hooks/useStrava.ts';
@@ -101,7 +100,7 @@ function RiderPerformance({ userId }: { userId: string }): ReactNode {
   const { t } = useTranslation(['performance', 'team']);
   const navigation = useNavigation();
   const { formatPower } = useFormatters();
-  const isCoach = hasRole(useMembership().role, 'coach');
+  const isCoach = useIsCoach();
   const membersQuery = useMembers();
   const refreshRider = useRefreshRider(userId);
   const rider = membersQuery.data?.find((member) => member.userId === userId);

@@ -12,7 +12,7 @@ import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { RideCharts } from '#mobile/components/rides/RideCharts.tsx';
 import { RideReport } from '#mobile/components/rides/RideReport.tsx';
 import { parseRideTitle, RideTitleField } from '#mobile/components/rides/RideTitleField.tsx';
-import { useRideDiscarding } from '#mobile/components/rides/useRideDiscarding.ts';
+import { useDiscardRide } from '#mobile/components/rides/useDiscardRide.ts';
 import { useRideLabels } from '#mobile/components/rides/useRideLabels.ts';
 import { UploadSwitch } from '#mobile/components/strava/UploadSwitch.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
@@ -126,7 +126,7 @@ export function RideSummaryScreen(): ReactNode {
   const { t } = useTranslation('rides', { keyPrefix: 'summary' });
   const navigation = useNavigation();
   const { recording } = useAccount();
-  const discardRide = useRideDiscarding(() => navigation.goBack());
+  const discardRide = useDiscardRide(() => navigation.goBack());
   // Read once, so that the screen keeps its content while it slides away after a save.
   const [ride] = useState(recording.store.getState().stoppedRide);
 

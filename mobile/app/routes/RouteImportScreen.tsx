@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
-import { FileHeading } from '#mobile/components/routes/FileHeading.tsx';
 import { RouteUploadStatus } from '#mobile/components/routes/RouteUploadStatus.tsx';
 import { useFilePicker } from '#mobile/components/routes/useFilePicker.ts';
 import { Button, type ButtonAction } from '#mobile/components/ui/Button.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
+import { FileHeading } from '#mobile/components/ui/FileHeading.tsx';
 import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';

@@ -14,16 +14,16 @@ import { useNotificationPermission } from '#mobile/lib/hooks/useNotificationPerm
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation(['notifications', 'common']);
   const { native, profile } = useAccount();
-  const showErrorToast = useErrorToast();
+  const showError = useErrorToast();
   const { email, mentionEmails } = useCurrentUser();
   const hasPermission = useNotificationPermission();
 
   function openSystemSettings(): void {
-    native.system.openSettings().catch(showErrorToast);
+    native.system.openSettings().catch(showError);
   }
 
   function toggleMentionEmails(): void {
-    profile.updateProfile({ mentionEmails: !mentionEmails }).catch(showErrorToast);
+    profile.updateProfile({ mentionEmails: !mentionEmails }).catch(showError);
   }
 
   return (

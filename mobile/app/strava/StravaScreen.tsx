@@ -10,7 +10,7 @@ import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
-import { useStravaConnecting, useStravaStatus } from '#mobile/lib/hooks/useStrava.ts';
+import { useConnectStrava, useStravaStatus } from '#mobile/lib/hooks/useStrava.ts';
 
 const FEATURES = [
   { name: 'upload', icon: 'bicycle-outline' },
@@ -53,7 +53,7 @@ function StravaOverview({ status }: { status: StravaStatus }): ReactNode {
 export function StravaScreen({ route }: StaticScreenProps<StravaCallback | undefined>): ReactNode {
   const { t } = useTranslation('strava');
   const query = useStravaStatus();
-  const { mutate: submitCallback, isPending } = useStravaConnecting();
+  const { mutate: submitCallback, isPending } = useConnectStrava();
 
   useEffect(() => {
     if (route.params?.state) {

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
+import { useIsCoach } from '#mobile/lib/hooks/useIsCoach.ts';
 
 import type { Period } from './calendarRows.ts';
-import { useCanEditEvents } from './useCanEditEvents.ts';
 
 interface CalendarStatusProps {
   query: UseInfiniteQueryResult;
@@ -38,7 +38,7 @@ function EarlierEventsButton({ query }: Pick<CalendarStatusProps, 'query'>): Rea
 export function CalendarStatus({ query, period, isEmpty }: CalendarStatusProps): ReactNode {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
-  const canEdit = useCanEditEvents();
+  const canEdit = useIsCoach();
 
   if (!query.data) {
     return <QueryFallback query={query} />;

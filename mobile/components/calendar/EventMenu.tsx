@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamEvent } from '@bunchline/core/contract/events.ts';
-import { ActionSheet, type SheetAction } from '#mobile/components/ui/ActionSheet.tsx';
-import { IconButton } from '#mobile/components/ui/IconButton.tsx';
+import type { SheetAction } from '#mobile/components/ui/ActionSheet.tsx';
+import { MenuButton } from '#mobile/components/ui/MenuButton.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
@@ -18,7 +18,6 @@ export function EventMenu({ event }: { event: TeamEvent }): ReactNode {
   const { showToast } = useToast();
   const requestConfirmation = useConfirmation();
   const today = useTodayDate();
-  const [isOpen, setIsOpen] = useState(false);
 
   function confirmDeletion(): void {
     requestConfirmation({
@@ -48,15 +47,5 @@ export function EventMenu({ event }: { event: TeamEvent }): ReactNode {
     },
   ];
 
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        variant="neutral"
-        label={t('common:actions.more')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet isVisible={isOpen} onClose={() => setIsOpen(false)} actions={actions} />
-    </>
-  );
+  return <MenuButton actions={actions} />;
 }

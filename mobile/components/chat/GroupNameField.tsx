@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_GROUP_NAME_LENGTH, renameGroupRequestSchema } from '@bunchline/core/contract/chats.ts';
 import { FormTextField } from '#mobile/components/ui/FormTextField.tsx';
-import { translateError } from '#mobile/lib/i18n/errorMessages.ts';
+import { useFormSubmit } from '#mobile/lib/hooks/useFormSubmit.ts';
 
 interface GroupNameForm {
   control: Control<{ name: string }>;
@@ -16,18 +16,12 @@ export function useGroupNameForm(
   currentName: string,
   saveName: (name: string) => Promise<void>,
 ): GroupNameForm {
-  const { control, handleSubmit, setError } = useForm({
+  const form = useForm({
     resolver: zodResolver(renameGroupRequestSchema),
     values: { name: currentName },
   });
-  return {
-    control,
-    submitForm() {
-      handleSubmit(({ name }) => saveName(name))().catch((error: unknown) =>
-        setError('name', { type: 'server', message: translateError(error) }),
-      );
-    },
-  };
+  const { submitForm } = useFormSubmit(form, 'name', ({ name }) => saveName(name));
+  return { control: form.control, submitForm };
 }
 
 interface GroupNameFieldProps {

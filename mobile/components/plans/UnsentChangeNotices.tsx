@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@bunchline/core/groupBy.ts';
+import { FailedWriteNotice } from '#mobile/components/outbox/FailedWriteNotice.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';
 import { OfflineNotice } from '#mobile/components/ui/OfflineNotice.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
@@ -10,6 +11,7 @@ import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useOutboxEntries } from '#mobile/lib/hooks/useOutboxEntries.ts';
 import { translateErrorCode } from '#mobile/lib/i18n/errorMessages.ts';
+import { hasFailed, isPending } from '#mobile/lib/services/outbox/entryStatus.ts';
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
 
 interface FailedWeekNoticeProps {
@@ -27,7 +29,7 @@ function FailedWeekNotice({ weekStart, entries }: FailedWeekNoticeProps): ReactN
   const errorCode = entries[0]?.errorCode;
 
   function discardEntries(): void {
-    Promise.all(entries.map(({ id }) => outbox.discardEntry(id))).catch(showError);
+    outbox.discardEntries(entries).catch(showError);
   }
 
   if (!errorCode || resending.isPending) {
@@ -44,38 +46,15 @@ function FailedWeekNotice({ weekStart, entries }: FailedWeekNoticeProps): ReactN
   );
 }
 
-function FailedLibraryNotice({ entry: { id, errorCode } }: { entry: OutboxEntry }): ReactNode {
-  const { t } = useTranslation(['plans', 'common']);
-  const { outbox } = useAccount();
-  const showError = useErrorToast();
-  return (
-    errorCode !== null && (
-      <Notice
-        tone="error"
-        title={t('unsent.libraryFailed')}
-        message={translateErrorCode(errorCode)}
-        action={{
-          label: t('common:actions.retry'),
-          onPress: () => void outbox.retryEntry(id).catch(showError),
-        }}
-        secondaryAction={{
-          label: t('common:actions.discard'),
-          onPress: () => void outbox.discardEntry(id).catch(showError),
-        }}
-      />
-    )
-  );
-}
-
 /** A coach's changes that wait for a connection or that the server has refused. */
 export function UnsentChangeNotices(): ReactNode {
   const { t } = useTranslation('plans');
   const { plans } = useAccount();
   const planEntries = useOutboxEntries(plans.changeQueue);
   const libraryEntries = useOutboxEntries(plans.libraryQueue);
-  const isWaiting = [...planEntries, ...libraryEntries].some(({ errorCode }) => errorCode === null);
+  const isWaiting = [...planEntries, ...libraryEntries].some(isPending);
   const failedEntriesByWeek = groupBy(
-    planEntries.filter(({ errorCode }) => errorCode !== null),
+    planEntries.filter(hasFailed),
     ({ payload }) => payload.weekStart,
   );
   return (
@@ -85,7 +64,12 @@ export function UnsentChangeNotices(): ReactNode {
         <FailedWeekNotice key={weekStart} weekStart={weekStart} entries={entries} />
       ))}
       {libraryEntries.map((entry) => (
-        <FailedLibraryNotice key={entry.id} entry={entry} />
+        <FailedWriteNotice
+          key={entry.id}
+          entry={entry}
+          title={t('unsent.libraryFailed')}
+          canRetry
+        />
       ))}
     </>
   );

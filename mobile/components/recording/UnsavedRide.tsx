@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useRideDiscarding } from '#mobile/components/rides/useRideDiscarding.ts';
+import { useDiscardRide } from '#mobile/components/rides/useDiscardRide.ts';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { Stat, StatGrid } from '#mobile/components/ui/Stat.tsx';
@@ -21,7 +21,7 @@ function UnsavedRideActions({ canResume }: { canResume: boolean }): ReactNode {
   const { t } = useTranslation(['recording', 'common']);
   const { recording } = useAccount();
   const stopRide = useStopRide();
-  const confirmDiscard = useRideDiscarding();
+  const confirmDiscard = useDiscardRide();
 
   return (
     <>

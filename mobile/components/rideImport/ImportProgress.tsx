@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RideImport } from '@bunchline/core/contract/rideImports.ts';
-import { FileHeading } from '#mobile/components/routes/FileHeading.tsx';
+import { FileHeading } from '#mobile/components/ui/FileHeading.tsx';
 import { ProgressBar } from '#mobile/components/ui/ProgressBar.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';

@@ -2,8 +2,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FileHeading } from '#mobile/components/routes/FileHeading.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
+import { FileHeading } from '#mobile/components/ui/FileHeading.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';
 import { ProgressBar } from '#mobile/components/ui/ProgressBar.tsx';

@@ -9,7 +9,7 @@ import { SPACING } from '#mobile/constants/tokens.ts';
 import type { LocalRide } from '#mobile/lib/services/rides/localRides.ts';
 
 import { RenameRideSheet } from './RenameRideSheet.tsx';
-import { SyncNotice } from './SyncNotice.tsx';
+import { RideSyncNotice } from './RideSyncNotice.tsx';
 import { useRideLabels } from './useRideLabels.ts';
 
 /** A saved ride's editable title, start, sync state and Strava upload. */
@@ -37,7 +37,7 @@ export function RideHeading({ ride }: { ride: LocalRide }): ReactNode {
           onPress={() => setIsRenaming(true)}
         />
       </View>
-      <SyncNotice ride={ride} />
+      <RideSyncNotice ride={ride} />
       {ride.syncState === 'synced' && <UploadStatus ride={ride} />}
       <RenameRideSheet ride={ride} isVisible={isRenaming} onClose={() => setIsRenaming(false)} />
     </>

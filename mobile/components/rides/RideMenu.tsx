@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createRideCard } from '@bunchline/core/contract/messageCards.ts';
 import { ShareCardSheet } from '#mobile/components/chat/cards/ShareCardSheet.tsx';
-import { ActionSheet } from '#mobile/components/ui/ActionSheet.tsx';
-import { IconButton } from '#mobile/components/ui/IconButton.tsx';
+import { MenuButton } from '#mobile/components/ui/MenuButton.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
@@ -24,7 +23,6 @@ export function RideMenu({ ride }: { ride: LocalRide }): ReactNode {
   const requestConfirmation = useConfirmation();
   const showError = useErrorToast();
   const { defaultTitle } = useRideLabels(ride);
-  const [isOpen, setIsOpen] = useState(false);
   const [isSharing, setIsSharing] = useState(false);
   const isSynced = ride.syncState === 'synced';
 
@@ -60,16 +58,8 @@ export function RideMenu({ ride }: { ride: LocalRide }): ReactNode {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        variant="neutral"
-        label={t('common:actions.more')}
+      <MenuButton
         isLoading={exporting.isPending}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
         actions={[
           {
             label: t('chat:share.title'),

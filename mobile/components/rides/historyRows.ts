@@ -1,3 +1,4 @@
+import { groupBy } from '@bunchline/core/groupBy.ts';
 import { getMonth } from '@bunchline/core/localDate.ts';
 import type { LocalRide } from '#mobile/lib/services/rides/localRides.ts';
 
@@ -14,11 +15,7 @@ export type HistoryRow = MonthRow | { type: 'ride'; key: string; ride: LocalRide
 
 /** Groups rides, newest first, under the month of their local date. */
 export function createHistoryRows(rides: LocalRide[], hasOlderRides: boolean): HistoryRow[] {
-  const ridesByMonth = new Map<string, LocalRide[]>();
-  for (const ride of rides) {
-    const month = getMonth(ride.localDate);
-    ridesByMonth.set(month, [...(ridesByMonth.get(month) ?? []), ride]);
-  }
+  const ridesByMonth = groupBy(rides, (ride) => getMonth(ride.localDate));
 
   return [...ridesByMonth].flatMap(([month, monthRides], index): HistoryRow[] => [
     {

@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canEditRoute, type RouteSummary } from '@bunchline/core/contract/routes.ts';
-import { ActionSheet } from '#mobile/components/ui/ActionSheet.tsx';
-import { IconButton } from '#mobile/components/ui/IconButton.tsx';
+import { MenuButton } from '#mobile/components/ui/MenuButton.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
@@ -24,7 +23,6 @@ export function RouteMenu({ route, variant, onDeleted }: RouteMenuProps): ReactN
   const membership = useMembership();
   const { showToast } = useToast();
   const requestConfirmation = useConfirmation();
-  const [isOpen, setIsOpen] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
 
   function confirmDeletion(): void {
@@ -44,16 +42,10 @@ export function RouteMenu({ route, variant, onDeleted }: RouteMenuProps): ReactN
   return (
     canEditRoute(membership, route.ownerId) && (
       <>
-        <IconButton
-          icon="ellipsis-horizontal"
+        <MenuButton
           variant={variant}
           label={t('detail.menu', { name: route.name })}
-          onPress={() => setIsOpen(true)}
-        />
-        <ActionSheet
-          isVisible={isOpen}
           title={route.name}
-          onClose={() => setIsOpen(false)}
           actions={[
             {
               label: t('detail.rename'),

@@ -2,17 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { FailedWriteNotice } from '#mobile/components/outbox/FailedWriteNotice.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
+import { FileHeading } from '#mobile/components/ui/FileHeading.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
-import { Notice } from '#mobile/components/ui/Notice.tsx';
 import { ProgressBar } from '#mobile/components/ui/ProgressBar.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
-import { translateErrorCode } from '#mobile/lib/i18n/errorMessages.ts';
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
 import type { RouteUpload } from '#mobile/lib/services/routes/routeService.ts';
-
-import { FileHeading } from './FileHeading.tsx';
 
 /** A file that is waiting for a connection, is being uploaded or was rejected. */
 export function RouteUploadStatus({ upload }: { upload: OutboxEntry<RouteUpload> }): ReactNode {
@@ -27,14 +25,7 @@ export function RouteUploadStatus({ upload }: { upload: OutboxEntry<RouteUpload>
   }
 
   if (upload.errorCode !== null) {
-    return (
-      <Notice
-        tone="error"
-        title={t('failed', { fileName })}
-        message={translateErrorCode(upload.errorCode)}
-        action={{ label: t('dismiss'), onPress: discardUpload }}
-      />
-    );
+    return <FailedWriteNotice entry={upload} title={t('failed', { fileName })} />;
   }
   if (progress === undefined) {
     return (

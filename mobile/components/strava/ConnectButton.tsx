@@ -6,14 +6,14 @@ import { Text } from '#mobile/components/ui/Text.tsx';
 import { Touchable } from '#mobile/components/ui/Touchable.tsx';
 import { STRAVA_COLORS } from '#mobile/constants/dataColors.ts';
 import { RADII, SPACING } from '#mobile/constants/tokens.ts';
-import { useStravaConnecting } from '#mobile/lib/hooks/useStrava.ts';
+import { useConnectStrava } from '#mobile/lib/hooks/useStrava.ts';
 
 const HEIGHT = 48;
 
 /** Strava's brand guidelines set its wording, colours and height. */
 export function ConnectButton(): ReactNode {
   const { t } = useTranslation('strava');
-  const connecting = useStravaConnecting();
+  const connecting = useConnectStrava();
   return (
     <Touchable
       aria-label={t('connection.connect')}

@@ -15,7 +15,7 @@ import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
 import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import {
-  useStravaDisconnecting,
+  useDisconnectStrava,
   useStravaSharing,
   useStravaStatus,
 } from '#mobile/lib/hooks/useStrava.ts';
@@ -100,7 +100,7 @@ function SharingRow({ sharesTotals }: Pick<StravaConnection, 'sharesTotals'>): R
 function DisconnectRow(): ReactNode {
   const { t } = useTranslation('strava', { keyPrefix: 'connection' });
   const requestConfirmation = useConfirmation();
-  const disconnecting = useStravaDisconnecting();
+  const disconnecting = useDisconnectStrava();
 
   function confirmDisconnection(): void {
     requestConfirmation({

@@ -11,7 +11,7 @@ import {
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { fetchEditablePlan, fetchWeekGrid } from '#mobile/lib/api/plans.ts';
 import { AppError } from '#mobile/lib/errors.ts';
-import { listPendingPayloads } from '#mobile/lib/services/outbox/pendingEntries.ts';
+import { listPendingPayloads } from '#mobile/lib/services/outbox/entryStatus.ts';
 import {
   applyChangeToGrid,
   applyChangeToPlan,

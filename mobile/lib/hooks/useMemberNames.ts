@@ -6,14 +6,14 @@ import { useMembers } from './useTeam.ts';
 
 /** Returns a lookup of display names. Names are empty until the team's members have loaded. */
 export function useMemberNames(): (userId: string) => string {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'team']);
   const members = useMembers().data;
   return (userId) => {
     if (!members) {
       return '';
     }
     const member = members.find((candidate) => candidate.userId === userId);
-    return member ? (member.displayName ?? t('unnamedMember')) : t('formerMember');
+    return member ? (member.displayName ?? t('team:unnamedMember')) : t('formerMember');
   };
 }
 

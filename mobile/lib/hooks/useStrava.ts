@@ -71,7 +71,7 @@ export function useRefreshStrava(): () => Promise<unknown> {
 }
 
 /** Opens the consent page, or finishes with a callback that arrived as a link. */
-export function useStravaConnecting(): UseMutationResult<boolean, unknown, StravaCallback | void> {
+export function useConnectStrava(): UseMutationResult<boolean, unknown, StravaCallback | void> {
   const { t } = useTranslation('strava');
   const account = useAccount();
   const { showToast } = useToast();
@@ -89,7 +89,7 @@ export function useStravaConnecting(): UseMutationResult<boolean, unknown, Strav
   });
 }
 
-export function useStravaDisconnecting(): UseMutationResult<void, unknown, void> {
+export function useDisconnectStrava(): UseMutationResult<void, unknown, void> {
   const { t } = useTranslation('strava');
   const { api } = useAccount();
   const { showToast } = useToast();

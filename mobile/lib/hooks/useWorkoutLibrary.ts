@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Workout } from '@bunchline/core/contract/plans.ts';
 import { fetchWorkoutLibrary } from '#mobile/lib/api/plans.ts';
-import { listPendingPayloads } from '#mobile/lib/services/outbox/pendingEntries.ts';
+import { listPendingPayloads } from '#mobile/lib/services/outbox/entryStatus.ts';
 import { applyChangeToLibrary } from '#mobile/lib/services/plans/pendingChanges.ts';
 import { planKeys } from '#mobile/lib/services/plans/planService.ts';
 

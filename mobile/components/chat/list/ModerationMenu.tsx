@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type SheetAction } from '#mobile/components/ui/ActionSheet.tsx';
-import { IconButton } from '#mobile/components/ui/IconButton.tsx';
+import type { SheetAction } from '#mobile/components/ui/ActionSheet.tsx';
+import { MenuButton } from '#mobile/components/ui/MenuButton.tsx';
 import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
 
 /** The header button that leads to the blocked members and, for admins, to the reports. */
 export function ModerationMenu(): ReactNode {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const { role } = useMembership();
-  const [isVisible, setIsVisible] = useState(false);
   const actions: SheetAction[] = [
     {
       label: t('blocks.title'),
@@ -26,14 +25,5 @@ export function ModerationMenu(): ReactNode {
       onPress: () => navigation.navigate('Reports'),
     });
   }
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common:actions.more')}
-        onPress={() => setIsVisible(true)}
-      />
-      <ActionSheet isVisible={isVisible} actions={actions} onClose={() => setIsVisible(false)} />
-    </>
-  );
+  return <MenuButton actions={actions} />;
 }

@@ -18,9 +18,9 @@ import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import { useAgenda } from '#mobile/lib/hooks/useEvents.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 
+import { AddWorkoutSheet } from './AddWorkoutSheet.tsx';
 import { PlanTotalsCard } from './PlanTotalsCard.tsx';
 import { WorkoutActionSheet } from './WorkoutActionSheet.tsx';
-import { WorkoutPickerSheet } from './WorkoutPickerSheet.tsx';
 import { WeekDayList } from '../week/WeekDayList.tsx';
 
 /** The latest version of a rider's week. Every edit is saved as the draft at once. */
@@ -64,7 +64,7 @@ export function PlanEditor({ plan }: { plan: EditablePlan }): ReactNode {
           />
         )}
       />
-      <WorkoutPickerSheet
+      <AddWorkoutSheet
         weekDay={pickerDay}
         onSelect={addWorkout}
         onCreate={(day) => navigation.navigate('EditPlannedWorkout', { plan, day })}

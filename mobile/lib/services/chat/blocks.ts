@@ -5,8 +5,8 @@ import { shallow } from 'zustand/shallow';
 
 import { fetchBlockedIds, sendBlockChange, type BlockChange } from '#mobile/lib/api/moderation.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
+import { listPendingPayloads } from '#mobile/lib/services/outbox/entryStatus.ts';
 import type { OperationQueue } from '#mobile/lib/services/outbox/outbox.ts';
-import { listPendingPayloads } from '#mobile/lib/services/outbox/pendingEntries.ts';
 
 export interface Blocks {
   /** The users whom this user has blocked, with the pending changes applied. */

@@ -10,8 +10,8 @@ import type { ReportMessageRequest } from '@bunchline/core/contract/moderation.t
 import type { Membership } from '@bunchline/core/contract/teams.ts';
 import type { ChatChange } from '#mobile/lib/api/chats.ts';
 import type { MediaDraft } from '#mobile/lib/services/media/mediaFiles.ts';
+import { isPending } from '#mobile/lib/services/outbox/entryStatus.ts';
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
-import { isPending } from '#mobile/lib/services/outbox/pendingEntries.ts';
 
 import type { StoredChat } from './replica.ts';
 

@@ -1,9 +1,9 @@
 import type { Clock } from '@bunchline/core/clock.ts';
 import { AppError, getErrorCode, NETWORK_ERROR_CODE } from '#mobile/lib/errors.ts';
 
+import { isPending } from './entryStatus.ts';
 import type { EntryStore } from './entryStore.ts';
 import type { OutboxEntry, OutboxOperation } from './operation.ts';
-import { isPending } from './pendingEntries.ts';
 import { getRetryDelayMs } from './retryPolicy.ts';
 
 export interface SenderDependencies {

@@ -1,6 +1,6 @@
 import type { Ride } from '@bunchline/core/contract/rides.ts';
+import { listPendingPayloads } from '#mobile/lib/services/outbox/entryStatus.ts';
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
-import { listPendingPayloads } from '#mobile/lib/services/outbox/pendingEntries.ts';
 
 /** A ride as the rider left it, whether or not the server knows yet. */
 export interface LocalRide extends Ride {

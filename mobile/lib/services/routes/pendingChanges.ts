@@ -1,6 +1,6 @@
 import type { RouteSummary } from '@bunchline/core/contract/routes.ts';
+import { listPendingPayloads } from '#mobile/lib/services/outbox/entryStatus.ts';
 import type { OutboxEntry } from '#mobile/lib/services/outbox/operation.ts';
-import { listPendingPayloads } from '#mobile/lib/services/outbox/pendingEntries.ts';
 
 import type { RouteChange } from './routeService.ts';
 

@@ -7,7 +7,7 @@ import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import { translateErrorCode } from '#mobile/lib/i18n/errorMessages.ts';
 import type { LocalRide } from '#mobile/lib/services/rides/localRides.ts';
 
-export function SyncNotice({ ride }: { ride: LocalRide }): ReactNode {
+export function RideSyncNotice({ ride }: { ride: LocalRide }): ReactNode {
   const { t } = useTranslation('rides', { keyPrefix: 'sync' });
   const { rides } = useAccount();
   const showError = useErrorToast();

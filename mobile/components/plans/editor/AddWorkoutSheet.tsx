@@ -9,7 +9,7 @@ import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 
 import { WorkoutLibraryList } from '../WorkoutLibraryList.tsx';
 
-interface WorkoutPickerSheetProps {
+interface AddWorkoutSheetProps {
   /** The sheet is closed without it. */
   weekDay: WeekDay | undefined;
   onSelect: (workout: Workout, day: number) => void;
@@ -17,12 +17,12 @@ interface WorkoutPickerSheetProps {
   onClose: () => void;
 }
 
-export function WorkoutPickerSheet({
+export function AddWorkoutSheet({
   weekDay,
   onSelect,
   onCreate,
   onClose,
-}: WorkoutPickerSheetProps): ReactNode {
+}: AddWorkoutSheetProps): ReactNode {
   const { t } = useTranslation('plans');
   const { formatDate } = useFormatters();
   if (!weekDay) {

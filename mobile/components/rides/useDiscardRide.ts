@@ -4,7 +4,7 @@ import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
 
 /** Returns a function that asks the rider and then discards the unsaved recording. */
-export function useRideDiscarding(onDiscarded?: () => void): () => void {
+export function useDiscardRide(onDiscarded?: () => void): () => void {
   const { t } = useTranslation(['rides', 'common']);
   const { recording } = useAccount();
   const requestConfirmation = useConfirmation();

@@ -7,13 +7,13 @@ import { Sheet } from '#mobile/components/ui/Sheet.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import type { StoredChat } from '#mobile/lib/services/chat/replica.ts';
 
-interface RenameSheetProps {
+interface RenameGroupSheetProps {
   chat: StoredChat;
   isVisible: boolean;
   onClose: () => void;
 }
 
-export function RenameSheet({ chat, isVisible, onClose }: RenameSheetProps): ReactNode {
+export function RenameGroupSheet({ chat, isVisible, onClose }: RenameGroupSheetProps): ReactNode {
   const { t } = useTranslation(['chat', 'common']);
   const { changeChat } = useAccount().chat;
   const form = useGroupNameForm(chat.name, async (name) => {

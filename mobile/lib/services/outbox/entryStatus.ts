@@ -4,6 +4,10 @@ export function isPending(entry: OutboxEntry): boolean {
   return entry.errorCode === null;
 }
 
+export function hasFailed(entry: OutboxEntry): boolean {
+  return entry.errorCode !== null;
+}
+
 export function listPendingPayloads<Payload>(entries: OutboxEntry<Payload>[]): Payload[] {
   return entries.filter(isPending).map((entry) => entry.payload);
 }
