@@ -67,11 +67,11 @@ test('the team is told that a rider has appeared, without the position', async (
 
 test('another team gets no position, even with the same event and route', async () => {
   const position = buildLivePosition(0, { eventId: team.id, routeId: team.id });
-  const { admin: outsider } = await createTeam(server);
+  const { admin: nonMember } = await createTeam(server);
   await share.sendPosition(position);
 
-  expect(await createShare(outsider).sendPosition(position)).toEqual([]);
-  expect(await listLiveRiders(outsider)).toEqual([]);
+  expect(await createShare(nonMember).sendPosition(position)).toEqual([]);
+  expect(await listLiveRiders(nonMember)).toEqual([]);
 });
 
 test('a removed member gets no position', async () => {

@@ -12,7 +12,7 @@ const server = await startServerForFile();
 const team = await createTeam(server);
 const rider = await team.addMember();
 const coach = await team.addMember({ role: 'coach' });
-const outsider = (await createTeam(server)).admin;
+const nonMember = (await createTeam(server)).admin;
 
 const listIds = async (user) => (await user.get('/routes')).body.items.map(({ id }) => id);
 const findRow = (id) =>
@@ -56,8 +56,8 @@ describe('importing', () => {
     ['route_too_large', 413, buildGpx().padEnd(MAX_ROUTE_FILE_BYTES + 1)],
     ['xml_truncated', 422, buildGpx().slice(0, 1000)],
   ])('a file rejected as %s creates no route', async (code, status, content) => {
-    expect(await uploadRouteFile(outsider, content)).toMatchObject({ status, body: { code } });
-    expect(await listIds(outsider)).toEqual([]);
+    expect(await uploadRouteFile(nonMember, content)).toMatchObject({ status, body: { code } });
+    expect(await listIds(nonMember)).toEqual([]);
   });
 });
 
@@ -127,11 +127,11 @@ describe('the export', () => {
 
 describe('access', () => {
   test.each([
-    ['read', (id) => outsider.get(`/routes/${id}`)],
-    ['export', (id) => outsider.get(`/routes/${id}/gpx`)],
-    ['replace', (id) => uploadRouteFile(outsider, buildGpx(), { id })],
-    ['rename', (id) => outsider.patch(`/routes/${id}`, { name: 'Mine' })],
-    ['delete', (id) => outsider.delete(`/routes/${id}`)],
+    ['read', (id) => nonMember.get(`/routes/${id}`)],
+    ['export', (id) => nonMember.get(`/routes/${id}/gpx`)],
+    ['replace', (id) => uploadRouteFile(nonMember, buildGpx(), { id })],
+    ['rename', (id) => nonMember.patch(`/routes/${id}`, { name: 'Mine' })],
+    ['delete', (id) => nonMember.delete(`/routes/${id}`)],
   ])('another team cannot %s a route', async (_action, sendRequest) => {
     const { id } = await importRoute(rider);
 

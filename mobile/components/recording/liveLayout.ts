@@ -27,19 +27,19 @@ export function getLiveLayout(
   availableHeight: number,
   { isIndoor, workoutStatus, hasRoute }: LiveContent,
 ): LiveLayout {
-  let spareHeight =
+  let remainingHeight =
     availableHeight -
     TILES_HEIGHT -
     WORKOUT_STRIP_HEIGHTS[workoutStatus] -
     (hasRoute ? COMPACT_ROUTE_STRIP_HEIGHT : 0);
 
   function reserveHeight(height: number): boolean {
-    const fits = spareHeight >= height;
-    spareHeight -= fits ? height : 0;
+    const fits = remainingHeight >= height;
+    remainingHeight -= fits ? height : 0;
     return fits;
   }
 
-  const fitsAllTiles = spareHeight >= 0;
+  const fitsAllTiles = remainingHeight >= 0;
   const showsMap = !isIndoor && reserveHeight(MAP_HEIGHT);
   const hasLargeRouteStrip = hasRoute && reserveHeight(LARGE_ROUTE_STRIP_EXTRA_HEIGHT);
   const showsWorkoutProfile = workoutStatus === 'active' && reserveHeight(WORKOUT_PROFILE_HEIGHT);

@@ -78,7 +78,7 @@ function getManager(): BleManager {
   return new BleManager();
 }
 
-function toScanError({ errorCode }: BleError): ScanError {
+function convertToScanError({ errorCode }: BleError): ScanError {
   // A scan reports a missing location permission as BluetoothUnauthorized.
   return errorCode === BleErrorCode.LocationServicesDisabled ||
     errorCode === BleErrorCode.BluetoothUnauthorized
@@ -86,7 +86,7 @@ function toScanError({ errorCode }: BleError): ScanError {
     : 'scanFailed';
 }
 
-function toScanResult({ id, localName, name }: Device, serviceUuid: string): ScanResult {
+function convertToScanResult({ id, localName, name }: Device, serviceUuid: string): ScanResult {
   return { deviceId: id, name: localName ?? name, serviceUuid };
 }
 
@@ -111,7 +111,7 @@ export const bluetoothAdapter: BluetoothAdapter = {
 
   startScan(serviceUuids, onResult, onError) {
     const manager = getManager();
-    const handleError = (error: BleError): void => onError(toScanError(error));
+    const handleError = (error: BleError): void => onError(convertToScanError(error));
     manager
       .startDeviceScan(serviceUuids, { scanMode: ScanMode.LowLatency }, (error, device) => {
         if (error) {
@@ -120,7 +120,7 @@ export const bluetoothAdapter: BluetoothAdapter = {
           const advertisedUuids = device.serviceUUIDs?.map(fullUUID) ?? [];
           serviceUuids
             .filter((uuid) => advertisedUuids.includes(fullUUID(uuid)))
-            .forEach((uuid) => onResult(toScanResult(device, uuid)));
+            .forEach((uuid) => onResult(convertToScanResult(device, uuid)));
         }
       })
       .catch(handleError);
@@ -128,7 +128,7 @@ export const bluetoothAdapter: BluetoothAdapter = {
     for (const uuid of serviceUuids) {
       manager
         .connectedDevices([uuid])
-        .then((devices) => devices.forEach((device) => onResult(toScanResult(device, uuid))))
+        .then((devices) => devices.forEach((device) => onResult(convertToScanResult(device, uuid))))
         .catch(handleError);
     }
     return () => void manager.stopDeviceScan();

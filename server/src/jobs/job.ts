@@ -20,7 +20,6 @@ interface EnqueueOptions {
   /** The jobs of one queue run one at a time. */
   queueName?: string;
   delayS?: number;
-  maxAttempts?: number;
 }
 
 /** Pass a transaction to queue the job atomically with its cause. */
@@ -28,7 +27,7 @@ export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
-  { jobKey, queueName, delayS = 0, maxAttempts }: EnqueueOptions = {},
+  { jobKey, queueName, delayS = 0 }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     select graphile_worker.add_job(
@@ -37,8 +36,7 @@ export async function enqueueJob<Payload>(
       job_key => ${jobKey ?? null},
       queue_name => ${queueName ?? null},
       priority => ${job.priority ?? 0},
-      run_at => now() + make_interval(secs => ${delayS}),
-      max_attempts => ${maxAttempts ?? null}
+      run_at => now() + make_interval(secs => ${delayS})
     )
   `.execute(database);
 }

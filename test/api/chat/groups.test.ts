@@ -8,13 +8,13 @@ import { createTeam } from '#test/builders/teams.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
 const server = await startServerForFile();
-const { admin: outsider } = await createTeam(server);
+const { admin: nonMember } = await createTeam(server);
 
 describe('groups', async () => {
   const { team, chatId, admin, sender: owner, reader: member } = await createChatTeam(server);
 
   test('a group has its creator as owner and only teammates as members', async () => {
-    const groupId = await owner.createGroup([member, outsider, member]);
+    const groupId = await owner.createGroup([member, nonMember, member]);
 
     expect(await member.findChat(groupId)).toMatchObject({
       kind: 'group',
@@ -161,7 +161,7 @@ describe('two-person chats', () => {
   test('the other person must be a teammate', async () => {
     const { sender } = await createPair();
 
-    expect((await sender.put(`/direct-chats/${outsider.id}`)).status).toBe(404);
+    expect((await sender.put(`/direct-chats/${nonMember.id}`)).status).toBe(404);
   });
 
   test('a member who returns to the team gets the chat back', async () => {

@@ -120,9 +120,9 @@ describe('unread counts', () => {
     const { team, chatId, sender } = await createChatTeam(server);
     await sender.sendMessage(chatId);
 
-    const newcomer = await connectChatUser(server, await team.addMember());
+    const newMember = await connectChatUser(server, await team.addMember());
 
-    expect((await newcomer.findChat(chatId)).unreadCount).toBe(0);
+    expect((await newMember.findChat(chatId)).unreadCount).toBe(0);
   });
 
   test('only the latest 999 messages are counted', async () => {

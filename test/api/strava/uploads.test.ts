@@ -149,10 +149,10 @@ test('an indoor ride that Strava cannot process is pending, then failed, and don
 });
 
 test.each([
-  { duplicateWording: 'text', rejectsDuplicatesAtOnce: false, hasLink: true },
-  { duplicateWording: 'link', rejectsDuplicatesAtOnce: false, hasLink: true },
-  { duplicateWording: 'link', rejectsDuplicatesAtOnce: true, hasLink: true },
-  { duplicateWording: 'withoutId', rejectsDuplicatesAtOnce: false, hasLink: false },
+  { duplicateErrorFormat: 'text', rejectsDuplicatesAtOnce: false, hasLink: true },
+  { duplicateErrorFormat: 'link', rejectsDuplicatesAtOnce: false, hasLink: true },
+  { duplicateErrorFormat: 'link', rejectsDuplicatesAtOnce: true, hasLink: true },
+  { duplicateErrorFormat: 'withoutId', rejectsDuplicatesAtOnce: false, hasLink: false },
 ])('a duplicate marks the ride done: %o', async ({ hasLink, ...behaviour }) => {
   const { rider, athlete } = await createRider();
   const original = buildActivity({ name: 'activity 5', start_date: '2026-03-01T09:00:00Z' });

@@ -44,7 +44,7 @@ export interface FakeBehaviour {
   /** Keeps every upload in the processing state. */
   isProcessingPaused: boolean;
   processingError: string | null;
-  duplicateWording: 'text' | 'link' | 'withoutId';
+  duplicateErrorFormat: 'text' | 'link' | 'withoutId';
   /** Answers the POST of a duplicate with 400, instead of reporting it in a poll. */
   rejectsDuplicatesAtOnce: boolean;
 }
@@ -57,7 +57,7 @@ export const DEFAULT_BEHAVIOUR: FakeBehaviour = {
   rateLimitedAthleteId: null,
   isProcessingPaused: false,
   processingError: null,
-  duplicateWording: 'text',
+  duplicateErrorFormat: 'text',
   rejectsDuplicatesAtOnce: false,
 };
 

@@ -16,7 +16,7 @@ import {
 
 const DATA_TYPE_PATTERN = /^(fit|tcx|gpx)(\.gz)?$/;
 
-const DUPLICATE_WORDINGS = {
+const DUPLICATE_ERROR_FORMATS = {
   text: ({ id }: FakeActivity) => `activity ${id}`,
   link: ({ id, name }: FakeActivity) => `<a href='/activities/${id}' target='_blank'>${name}</a>`,
   withoutId: () => 'an uploading activity',
@@ -103,13 +103,13 @@ export async function handleUpload(
     error: null,
     activityId: null,
   };
-  const { processingError, duplicateWording, rejectsDuplicatesAtOnce } = state.behaviour;
+  const { processingError, duplicateErrorFormat, rejectsDuplicatesAtOnce } = state.behaviour;
   const activity = await parseActivity(state, upload, getTextField(form, 'name'));
   const original = athlete.activities.find((other) => other.start_date === activity?.start_date);
   if (!activity || processingError) {
     upload.error = processingError ?? 'Improperly formatted data.';
   } else if (original) {
-    upload.error = `${file.name} duplicate of ${DUPLICATE_WORDINGS[duplicateWording](original)}`;
+    upload.error = `${file.name} duplicate of ${DUPLICATE_ERROR_FORMATS[duplicateErrorFormat](original)}`;
   } else {
     athlete.activities.push(activity);
     upload.activityId = activity.id;

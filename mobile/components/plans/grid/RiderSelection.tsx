@@ -51,13 +51,13 @@ export function RiderSelection({
   const showError = useErrorToast();
   const { formatWeekRange } = usePlanLabels();
   const query = useWeekGrid(weekStart);
-  const [chosenIds, setChosenIds] = useState<string[]>();
+  const [manualIds, setManualIds] = useState<string[]>();
 
   const candidates = (query.data ?? [])
     .filter((row) => isCandidate?.(row) ?? true)
     .sort((a, b) => getMemberName(a).localeCompare(getMemberName(b)));
   const selectedRows = candidates.filter(
-    (row) => chosenIds?.includes(row.riderId) ?? isPreselected(row),
+    (row) => manualIds?.includes(row.riderId) ?? isPreselected(row),
   );
   const count = selectedRows.length;
   const isAllSelected = count === candidates.length;
@@ -84,7 +84,7 @@ export function RiderSelection({
   }
 
   function selectRows(rows: GridRow[]): void {
-    setChosenIds(rows.map(({ riderId }) => riderId));
+    setManualIds(rows.map(({ riderId }) => riderId));
   }
 
   function toggleRow(row: GridRow): void {

@@ -30,7 +30,7 @@ export function createViewRecorder(
     },
   });
 
-  async function queueBatch(chatId: string): Promise<void> {
+  async function enqueueBatch(chatId: string): Promise<void> {
     const batch = batchesByChatId.get(chatId) ?? [];
     batchesByChatId.delete(chatId);
     const batchIds = batch.map((view) => view.messageId);
@@ -60,7 +60,7 @@ export function createViewRecorder(
     const viewedAt = new Date(clock.getTimeMs()).toISOString();
     batchesByChatId.set(chatId, [...batch, { messageId, viewedAt }]);
     if (batch.length === 0) {
-      setTimeout(() => void queueBatch(chatId).catch(reportError), BATCH_WINDOW_MS);
+      setTimeout(() => void enqueueBatch(chatId).catch(reportError), BATCH_WINDOW_MS);
     }
   };
 }

@@ -85,7 +85,7 @@ export async function loadRideImportService({
     void queryClient.invalidateQueries({ queryKey: RIDE_IMPORT_LIST_KEY });
   }
 
-  function queueUpload(upload: ImportUpload): void {
+  function enqueueUpload(upload: ImportUpload): void {
     updateUpload(upload.id, { progress: null, error: null });
     mutex
       .runExclusive(() => sendUpload(upload))
@@ -101,7 +101,7 @@ export async function loadRideImportService({
       return;
     }
     transferFile(uri, `${directory}/${upload.id}`).then(
-      () => queueUpload(upload),
+      () => enqueueUpload(upload),
       (cause: unknown) => {
         const error = new AppError('file_unreadable', `Cannot transfer ${uri}: ${String(cause)}`);
         updateUpload(upload.id, { error });
@@ -118,7 +118,7 @@ export async function loadRideImportService({
       }
     },
     importFile: (file) => addUpload(file, (uri, path) => native.files.copyFile(uri, path)),
-    retryUpload: queueUpload,
+    retryUpload: enqueueUpload,
     removeUpload,
   };
 }

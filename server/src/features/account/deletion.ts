@@ -4,7 +4,7 @@ import type { ServerContext } from '#server/context.ts';
 import type { Database } from '#server/database/database.ts';
 import { listSessionIds } from '#server/features/auth/queries.ts';
 import { deleteUnusedRoutesJob } from '#server/features/routes/jobs.ts';
-import { queueStravaRevocation } from '#server/features/strava/revocation.ts';
+import { enqueueStravaRevocation } from '#server/features/strava/revocation.ts';
 import { emitTeamDataChanged } from '#server/features/teams/broadcast.ts';
 import { findMembership } from '#server/features/teams/queries.ts';
 import { endMembership, MEMBER_LIST_TOPICS } from '#server/features/teams/service.ts';
@@ -40,7 +40,7 @@ export async function deleteAccount(
       await endMembership(transaction, membership, userId);
     }
     await removeUserFromNotifications(transaction, userId);
-    await queueStravaRevocation(transaction, userId);
+    await enqueueStravaRevocation(transaction, userId);
     await enqueueJob(transaction, eraseAttachmentsJob, { userId });
     await enqueueJob(transaction, deleteUnusedRoutesJob, {});
     await transaction.deleteFrom('signInCodes').where('email', '=', emailQuery).execute();

@@ -1,10 +1,9 @@
 import type { MessageKind } from '@bunchline/core/contract/messages.ts';
 import type { ServerContext } from '#server/context.ts';
 import { deleteOrphanedMediaJob } from '#server/features/chat/media/jobs.ts';
-import { TOMBSTONE } from '#server/features/chat/messages/change.ts';
+import { emitMessageChanges, TOMBSTONE } from '#server/features/chat/messages/change.ts';
 import {
   lockMessage,
-  toMessage,
   updateMessage,
   updateQuotes,
   type MessageChanges,
@@ -33,9 +32,7 @@ async function eraseAttachment(
     const row = await updateMessage(transaction, message, message.body ? CAPTION_ONLY : TOMBSTONE);
     return { memberIds: chat.memberIds, rows: [row, ...(await updateQuotes(transaction, row))] };
   });
-  for (const row of rows) {
-    broadcaster.emitToUsers(memberIds, 'message:changed', toMessage(row));
-  }
+  emitMessageChanges({ broadcaster }, memberIds, rows);
 }
 
 /** Follows the deletion of an account. One transaction per message keeps the chats responsive. */

@@ -20,7 +20,7 @@ export async function upsertSignInCode(database: Database, code: SignInCode): Pr
 export async function incrementAttemptCount(database: Database, email: string): Promise<number> {
   const row = await database
     .updateTable('signInCodes')
-    .set((expression) => ({ attemptCount: expression('attemptCount', '+', 1) }))
+    .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1) }))
     .where('email', '=', email)
     .returning('attemptCount')
     .executeTakeFirst();

@@ -90,8 +90,13 @@ export function registerChatEndpoints(server: HttpServer, context: ServerContext
         response: { 200: chatSchema },
       },
     },
-    ({ caller, params, body }) =>
-      addGroupMembers(context, getTeamCaller({ caller }), params.chatId, body.memberIds),
+    (request) =>
+      addGroupMembers(
+        context,
+        getTeamCaller(request),
+        request.params.chatId,
+        request.body.memberIds,
+      ),
   );
 
   server.delete(

@@ -19,7 +19,7 @@ interface InsertResult {
   addedUserIds: string[];
 }
 
-function toNotification(row: NotificationRow): Notification {
+function convertToNotification(row: NotificationRow): Notification {
   const { sequenceNumber, title, body, kind, sourceId, teamId, path, createdAt } = row;
   const data = { kind, sourceId, teamId, path };
   return { sequenceNumber, title, body, data, createdAt: createdAt.toISOString() };
@@ -87,7 +87,7 @@ export async function findNotification(
     .where('teamId', 'is not', null)
     .$narrowType<{ teamId: string }>()
     .executeTakeFirst();
-  return row && toNotification(row);
+  return row && convertToNotification(row);
 }
 
 export async function getLastSequenceNumber(
@@ -143,6 +143,6 @@ export async function listNotifications(
   ]);
   return rowGroups
     .flat()
-    .map(toNotification)
+    .map(convertToNotification)
     .sort((left, right) => left.sequenceNumber - right.sequenceNumber);
 }

@@ -39,7 +39,7 @@ export async function listWeekLoads(
   return getWeekLoads(rides, today);
 }
 
-function convertRow(row: Selectable<Tables['countedRides']>): RideStatistics {
+function convertToRideStatistics(row: Selectable<Tables['countedRides']>): RideStatistics {
   return { ...row, startedAt: row.startedAt.toISOString() };
 }
 
@@ -54,7 +54,7 @@ export async function listRecentRideStatistics(
     .orderBy('startedAt', 'desc')
     .limit(RECENT_RIDE_COUNT)
     .execute();
-  return rows.map(convertRow);
+  return rows.map(convertToRideStatistics);
 }
 
 export async function getRideStatistics(
@@ -68,5 +68,5 @@ export async function getRideStatistics(
     .where('userId', '=', userId)
     .where('id', '=', rideId)
     .executeTakeFirstOrThrow(() => new NotFoundError('Ride'));
-  return convertRow(row);
+  return convertToRideStatistics(row);
 }

@@ -1,6 +1,6 @@
 import type { CurrentForm } from '@bunchline/core/contract/performance.ts';
 import type { EditablePlan, RiderWeek, WeekRide } from '@bunchline/core/contract/plans.ts';
-import { hasRole, type Member } from '@bunchline/core/contract/teams.ts';
+import type { Member } from '@bunchline/core/contract/teams.ts';
 import { groupBy } from '@bunchline/core/groupBy.ts';
 import { addDaysToDate, DAYS_PER_WEEK, getWeekStart } from '@bunchline/core/localDate.ts';
 import { getLatestWorkouts } from '@bunchline/core/plans/planVersions.ts';
@@ -11,7 +11,8 @@ import type { ServerContext } from '#server/context.ts';
 import type { Database } from '#server/database/database.ts';
 import { NotFoundError } from '#server/errors.ts';
 import { listCurrentForms } from '#server/features/performance/formQueries.ts';
-import { findMembership, listMembers } from '#server/features/teams/queries.ts';
+import { listMembers } from '#server/features/teams/queries.ts';
+import { hasUserAccess } from '#server/features/teams/userAccess.ts';
 
 import { listPlans, listWeekRides, type StoredPlan } from './queries.ts';
 
@@ -66,11 +67,7 @@ export async function getRiderWeek(
   riderId: string,
   weekStart: string,
 ): Promise<RiderWeek> {
-  const isVisible =
-    riderId === caller.userId ||
-    (hasRole(caller.role, 'coach') &&
-      (await findMembership(database, riderId))?.teamId === caller.teamId);
-  if (!isVisible) {
+  if (!(await hasUserAccess(database, caller, riderId, 'coach'))) {
     throw new NotFoundError('Plan');
   }
   const getWeekState = await loadWeekStates(database, caller.teamId, [riderId], weekStart);

@@ -12,11 +12,11 @@ import { enqueueJob, type Job } from '#server/jobs/job.ts';
 
 import { processUpload } from './processUpload.ts';
 import { deleteImportsBefore, findPendingImport, markImportDone } from './queries.ts';
-import { getStorageKey, runWithTemporaryPath } from './uploadFiles.ts';
+import { getUploadStorageKey, runWithTemporaryPath } from './uploadFiles.ts';
 
 const deleteUploadJob: Job<{ uploadId: string }> = {
   name: 'delete_ride_import_upload',
-  run: ({ storage }, { uploadId }) => storage.delete(getStorageKey(uploadId)),
+  run: ({ storage }, { uploadId }) => storage.delete(getUploadStorageKey(uploadId)),
 };
 
 /** Replaces any earlier schedule for the same upload. */
@@ -36,7 +36,7 @@ export const importRidesJob: Job<{ importId: string; uploadId: string }> = {
     const rideImport = await findPendingImport(database, importId);
     if (rideImport) {
       await runWithTemporaryPath(uploadId, async (uploadPath) => {
-        const content = await storage.getStream(getStorageKey(uploadId));
+        const content = await storage.getStream(getUploadStorageKey(uploadId));
         await pipeline(content, createWriteStream(uploadPath), { signal });
         await processUpload(context, rideImport, uploadPath, signal);
       });

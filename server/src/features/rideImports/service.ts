@@ -17,7 +17,7 @@ import {
   sanitizeFileName,
   type StoredImport,
 } from './queries.ts';
-import { getStorageKey, runWithTemporaryPath } from './uploadFiles.ts';
+import { getUploadStorageKey, runWithTemporaryPath } from './uploadFiles.ts';
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const MAX_PENDING_BYTES = 2 * MAX_IMPORT_BYTES;
@@ -62,7 +62,7 @@ function storeUpload(
     }
     // Scheduled first, so that no failure can leave the file in storage for good.
     await scheduleUploadDeletion(database, uploadId, IMPORT_RETENTION_DAYS * secondsInDay);
-    await storage.putStream(getStorageKey(uploadId), createReadStream(uploadPath), {
+    await storage.putStream(getUploadStorageKey(uploadId), createReadStream(uploadPath), {
       contentLength: localCopy.bytesWritten,
     });
     return localCopy.bytesWritten;

@@ -2,7 +2,7 @@ import { mkdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-export function getStorageKey(uploadId: string): string {
+export function getUploadStorageKey(uploadId: string): string {
   return `ride-imports/${uploadId}`;
 }
 

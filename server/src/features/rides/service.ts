@@ -6,7 +6,7 @@ import type {
 } from '@bunchline/core/contract/rides.ts';
 import type { ServerContext } from '#server/context.ts';
 import { RequestError } from '#server/errors.ts';
-import { queueAutomaticUpload } from '#server/features/strava/uploadService.ts';
+import { enqueueAutomaticUpload } from '#server/features/strava/uploadService.ts';
 
 import { emitRidesChanged } from './broadcast.ts';
 import {
@@ -64,7 +64,7 @@ export async function saveRide(
   const isNew = await runWithRideLock(database, key.userId, async (transaction) => {
     const isInserted = await insertRide(transaction, preparedRide);
     if (isInserted) {
-      await queueAutomaticUpload(transaction, config, key, preparedRide.uploadToStrava);
+      await enqueueAutomaticUpload(transaction, config, key, preparedRide.uploadToStrava);
     }
     return isInserted;
   });

@@ -16,14 +16,13 @@ import { readUploadedFile } from '#server/http/readUploadedFile.ts';
 import { getRoute, listRoutes } from './queries.ts';
 import { deleteRoute, exportRouteGpx, importRoute, renameRoute } from './service.ts';
 
-const config = { access: 'rider' } as const;
 const params = z.object({ routeId: idSchema });
 
 export function registerRouteEndpoints(server: HttpServer, context: ServerContext): void {
   server.put(
     '/routes/:routeId',
     {
-      config,
+      config: { access: 'rider' },
       schema: {
         description: 'The multipart field file is GPX of at most 10 MB and 50,000 points.',
         consumes: ['multipart/form-data'],
@@ -43,13 +42,16 @@ export function registerRouteEndpoints(server: HttpServer, context: ServerContex
 
   server.get(
     '/routes',
-    { config, schema: { querystring: pageQuerySchema, response: { 200: routePageSchema } } },
+    {
+      config: { access: 'rider' },
+      schema: { querystring: pageQuerySchema, response: { 200: routePageSchema } },
+    },
     (request) => listRoutes(context.database, getTeamCaller(request).teamId, request.query),
   );
 
   server.get(
     '/routes/:routeId',
-    { config, schema: { params, response: { 200: routeSchema } } },
+    { config: { access: 'rider' }, schema: { params, response: { 200: routeSchema } } },
     (request) => {
       const { teamId } = getTeamCaller(request);
       return getRoute(context.database, { id: request.params.routeId, teamId });
@@ -58,23 +60,30 @@ export function registerRouteEndpoints(server: HttpServer, context: ServerContex
 
   server.patch(
     '/routes/:routeId',
-    { config, schema: { params, body: routeUpdateSchema, response: { 200: routeSchema } } },
+    {
+      config: { access: 'rider' },
+      schema: { params, body: routeUpdateSchema, response: { 200: routeSchema } },
+    },
     (request) =>
       renameRoute(context, getTeamCaller(request), request.params.routeId, request.body.name),
   );
 
   server.delete(
     '/routes/:routeId',
-    { config, schema: { params, response: { 204: noContentSchema } } },
+    { config: { access: 'rider' }, schema: { params, response: { 204: noContentSchema } } },
     async (request, reply) => {
       await deleteRoute(context, getTeamCaller(request), request.params.routeId);
       return reply.status(204).send();
     },
   );
 
-  server.get('/routes/:routeId/gpx', { config, schema: { params } }, async (request, reply) => {
-    const { teamId } = getTeamCaller(request);
-    const gpx = await exportRouteGpx(context, { id: request.params.routeId, teamId });
-    return reply.type('application/gpx+xml').send(gpx);
-  });
+  server.get(
+    '/routes/:routeId/gpx',
+    { config: { access: 'rider' }, schema: { params } },
+    async (request, reply) => {
+      const { teamId } = getTeamCaller(request);
+      const gpx = await exportRouteGpx(context, { id: request.params.routeId, teamId });
+      return reply.type('application/gpx+xml').send(gpx);
+    },
+  );
 }

@@ -33,7 +33,7 @@ import {
   upsertAuthorization,
   upsertConnection,
 } from './connectionQueries.ts';
-import { queueStravaRevocation } from './revocation.ts';
+import { enqueueStravaRevocation } from './revocation.ts';
 import { decryptTokens, encryptTokens } from './tokenCipher.ts';
 
 export const CALLBACK_PATH = '/strava/callback';
@@ -94,7 +94,7 @@ function storeGrant(
     const previous = await lockConnection(transaction, userId);
     const isSameAthlete = previous?.athleteId === athleteId;
     if (previous && !isSameAthlete) {
-      await queueStravaRevocation(transaction, userId);
+      await enqueueStravaRevocation(transaction, userId);
       await deleteConnection(transaction, userId);
     }
     const connection = { userId, athleteId, athleteName, encryptedTokens, canUpload, canRead };
@@ -158,7 +158,7 @@ export async function setTotalsSharing(
 /** Succeeds while Strava is unreachable, because a job revokes the access. */
 export async function disconnectStrava(dependencies: Dependencies, userId: string): Promise<void> {
   await runWithRideLock(dependencies.database, userId, async (transaction) => {
-    await queueStravaRevocation(transaction, userId);
+    await enqueueStravaRevocation(transaction, userId);
     await deleteConnection(transaction, userId);
   });
   await emitConnectionChanged(dependencies, userId);

@@ -37,7 +37,10 @@ export const revokeAccessJob: Job<Revocation> = {
 };
 
 /** Call it in the transaction that deletes the connection or its user. */
-export async function queueStravaRevocation(transaction: Database, userId: string): Promise<void> {
+export async function enqueueStravaRevocation(
+  transaction: Database,
+  userId: string,
+): Promise<void> {
   const connection = await lockConnection(transaction, userId);
   if (connection?.encryptedTokens) {
     const { athleteId, encryptedTokens } = connection;

@@ -12,7 +12,7 @@ import { getConnection } from './connectionQueries.ts';
 import { enqueueUploadStep } from './uploadJob.ts';
 
 /** Does nothing if a recording of the ride is uploading or uploaded. Requires `runWithRideLock`. */
-async function queueUpload(transaction: Database, rideKey: RideKey): Promise<void> {
+async function enqueueUpload(transaction: Database, rideKey: RideKey): Promise<void> {
   const { uploadState } = await getRide(transaction, rideKey);
   if (uploadState === 'pending' || uploadState === 'done') {
     return;
@@ -28,7 +28,7 @@ async function queueUpload(transaction: Database, rideKey: RideKey): Promise<voi
 }
 
 /** Call it in the transaction that inserts a recorded ride. `uploadToStrava` overrides `autoUpload`. */
-export async function queueAutomaticUpload(
+export async function enqueueAutomaticUpload(
   transaction: Database,
   config: Config,
   rideKey: RideKey,
@@ -41,7 +41,7 @@ export async function queueAutomaticUpload(
     .where('userId', '=', rideKey.userId)
     .executeTakeFirst();
   if (isStravaEnabled(config) && rider?.canUpload && (uploadToStrava ?? rider.autoUpload)) {
-    await queueUpload(transaction, rideKey);
+    await enqueueUpload(transaction, rideKey);
   }
 }
 
@@ -55,7 +55,7 @@ export async function requestUpload(
     if (!canUpload) {
       throw new StravaError('strava_permission_missing', 'The scope lacks activity:write');
     }
-    await queueUpload(transaction, rideKey);
+    await enqueueUpload(transaction, rideKey);
   });
   broadcaster.emitDataChanged([rideKey.userId], ['rides']);
   return getRide(database, rideKey);

@@ -14,7 +14,7 @@ import { NotFoundError, RequestError } from '#server/errors.ts';
 
 type MembershipRow = Selectable<Tables['memberships']>;
 
-function toMembership(row: MembershipRow): Membership {
+function convertToMembership(row: MembershipRow): Membership {
   return { ...row, joinedAt: row.joinedAt.toISOString() };
 }
 
@@ -79,7 +79,7 @@ export async function findMembership(
     .selectAll()
     .where('userId', '=', userId)
     .executeTakeFirst();
-  return row && toMembership(row);
+  return row && convertToMembership(row);
 }
 
 export async function listMemberIds(database: Database, teamId: string): Promise<string[]> {
@@ -102,7 +102,7 @@ export async function listMembers(database: Database, caller: TeamCaller): Promi
     .orderBy('joinedAt')
     .execute();
   return rows.map(({ displayName, ftpW, ...membership }) => ({
-    ...toMembership(membership),
+    ...convertToMembership(membership),
     displayName,
     ftpW: hasRole(caller.role, 'coach') ? ftpW : undefined,
   }));
@@ -120,7 +120,7 @@ export async function insertMembership(
     }
     throw error;
   }
-  return toMembership(row);
+  return convertToMembership(row);
 }
 
 export async function updateRole(database: Database, userId: string, role: Role): Promise<void> {

@@ -8,7 +8,7 @@ import { findMembership } from './queries.ts';
 /** Whether the caller is that user, or a teammate with at least `requiredRole`. */
 export async function hasUserAccess(
   database: Database,
-  caller: Caller,
+  caller: Omit<Caller, 'sessionId'>,
   userId: string,
   requiredRole: Role,
 ): Promise<boolean> {

@@ -56,7 +56,7 @@ export function findReadableMedia(
     .selectAll('chatMedia')
     .where('chatMedia.id', '=', mediaId)
     .where('chats.id', '=', chatId)
-    .where((where) => where.or([hasMember(caller.userId), isUnderReview]))
+    .where((builder) => builder.or([hasMember(caller.userId), isUnderReview]))
     .executeTakeFirst();
 }
 
@@ -68,7 +68,7 @@ export function lockUnusedMedia(
   return transaction
     .selectFrom('chatMedia')
     .selectAll()
-    .where((where) => where.and(key))
+    .where((builder) => builder.and(key))
     .where(isUnused)
     .forKeyShare()
     .executeTakeFirst();
@@ -86,7 +86,7 @@ export async function listOrphanedMediaIds(
   const rows = await database
     .selectFrom('chatMedia')
     .select('id')
-    .where((where) => where('chatId', 'is', null).or('createdAt', '<', expiryTime))
+    .where((builder) => builder('chatId', 'is', null).or('createdAt', '<', expiryTime))
     .where(isUnused)
     .execute();
   return rows.map((row) => row.id);

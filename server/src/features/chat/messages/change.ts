@@ -42,7 +42,11 @@ export const TOMBSTONE: MessageChanges = {
 
 type Dependencies = Pick<ServerContext, 'database' | 'clock' | 'broadcaster'>;
 
-function emitChanges({ broadcaster }: Dependencies, userIds: string[], rows: MessageRow[]): void {
+export function emitMessageChanges(
+  { broadcaster }: Pick<ServerContext, 'broadcaster'>,
+  userIds: string[],
+  rows: MessageRow[],
+): void {
   for (const row of rows) {
     broadcaster.emitToUsers(userIds, 'message:changed', toMessage(row));
   }
@@ -83,7 +87,7 @@ export async function editMessage(
     return { chat, edited, replies: await updateQuotes(transaction, edited) };
   });
 
-  emitChanges(dependencies, result.chat.memberIds, [result.edited, ...result.replies]);
+  emitMessageChanges(dependencies, result.chat.memberIds, [result.edited, ...result.replies]);
   return toMessage(result.edited);
 }
 
@@ -122,7 +126,7 @@ export async function deleteMessage(
     return { chat, changedRows: [tombstone, ...replies], isReported };
   });
 
-  emitChanges(dependencies, result.chat.memberIds, result.changedRows);
+  emitMessageChanges(dependencies, result.chat.memberIds, result.changedRows);
   if (result.isReported) {
     await emitReportsChanged(dependencies, caller);
   }

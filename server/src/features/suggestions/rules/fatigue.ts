@@ -1,7 +1,7 @@
 import type { SuggestionBasis } from '@bunchline/core/contract/suggestions.ts';
 import { getFormBand } from '@bunchline/core/training/form.ts';
 
-import { formatTsb } from './wording.ts';
+import { formatTsb } from './formatters.ts';
 
 const MAX_DAYS_SINCE_REST = 6;
 const MAX_RAMP_RATE = 8;
@@ -12,7 +12,7 @@ const MIN_MONOTONOUS_ATL = 30;
 export const RECOVERY_RIDE_DURATION_S = 45 * 60;
 
 interface FatigueWarning {
-  remedy: 'rest' | 'recoveryRide';
+  recommendation: 'rest' | 'recoveryRide';
   /** A sentence for the rider. */
   reason: string;
 }
@@ -25,25 +25,25 @@ export function findFatigueWarning(basis: SuggestionBasis): FatigueWarning | und
   }
   if (getFormBand(tsb) === 'overreaching') {
     return {
-      remedy: 'rest',
+      recommendation: 'rest',
       reason: `Your form is down to ${formatTsb(tsb)}, and more work now would add fatigue without adding fitness.`,
     };
   }
   if (daysSinceRest > MAX_DAYS_SINCE_REST) {
     return {
-      remedy: 'rest',
+      recommendation: 'rest',
       reason: `You’ve trained ${daysSinceRest} days in a row, and it’s on the days off that you get stronger.`,
     };
   }
   if (rampRate > MAX_RAMP_RATE) {
     return {
-      remedy: 'recoveryRide',
+      recommendation: 'recoveryRide',
       reason: `Your fitness has climbed ${Math.round(rampRate)} points in a week, faster than most riders can absorb.`,
     };
   }
   if (monotony !== null && monotony > MAX_MONOTONY && atl >= MIN_MONOTONOUS_ATL) {
     return {
-      remedy: 'recoveryRide',
+      recommendation: 'recoveryRide',
       reason: 'Your last seven days were much alike, with too few easy ones to recover on.',
     };
   }

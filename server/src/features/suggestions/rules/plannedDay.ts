@@ -5,17 +5,17 @@ import { getPlannedIntensityFactor, getWorkoutDurationS } from '@bunchline/core/
 import type { SuggestionInput } from '#server/integrations/suggestionProvider.ts';
 
 import { findFatigueWarning, RECOVERY_RIDE_DURATION_S } from './fatigue.ts';
-import { findImminentRace } from './race.ts';
 import {
   formatDuration,
   formatIntensity,
   formatTarget,
   formatTsb,
   MAX_RECOVERY_PCT_FTP,
-} from './wording.ts';
+} from './formatters.ts';
+import { findImminentRace } from './race.ts';
 
 /** Each completes "With form at −12, …". */
-const FORM_OUTLOOKS: Record<FormBand, string> = {
+const ADVICE_BY_FORM_BAND: Record<FormBand, string> = {
   veryFresh: 'it may feel easy at first. Hold the targets anyway.',
   fresh: 'you should have good legs. Use them to hit the targets, not to beat them.',
   neutral: 'you’re recovered enough to do it well.',
@@ -49,7 +49,7 @@ function getReasonToFollowPlan(input: SuggestionInput): string {
   if (isProvisional) {
     return 'Your form figures are still settling, so your coach’s plan is the best guide.';
   }
-  return `With form at ${formatTsb(tsb)}, ${FORM_OUTLOOKS[getFormBand(tsb)]}`;
+  return `With form at ${formatTsb(tsb)}, ${ADVICE_BY_FORM_BAND[getFormBand(tsb)]}`;
 }
 
 function describeSegments(segments: Segment[], ftpW: number | null): string {
@@ -75,7 +75,7 @@ export function suggestForPlannedDay(
   const isRaceDay = findImminentRace(input)?.dayCount === 0;
   const warning = isRaceDay ? undefined : findFatigueWarning(input.basis);
 
-  if (warning?.remedy === 'rest') {
+  if (warning?.recommendation === 'rest') {
     return {
       title: `Rest instead of ${name}`,
       text: `${warning.reason} Tell your coach, who can rearrange the week.`,

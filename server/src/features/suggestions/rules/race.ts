@@ -1,7 +1,7 @@
 import { countDaysBetween, DAYS_PER_WEEK } from '@bunchline/core/localDate.ts';
 import type { SuggestionInput } from '#server/integrations/suggestionProvider.ts';
 
-import { formatWeekday } from './wording.ts';
+import { formatWeekday } from './formatters.ts';
 
 export interface ImminentRace {
   name: string;

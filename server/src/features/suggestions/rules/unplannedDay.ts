@@ -6,8 +6,8 @@ import { getHardTimeS } from '#server/features/suggestions/basis.ts';
 import type { SuggestionInput } from '#server/integrations/suggestionProvider.ts';
 
 import { findFatigueWarning, RECOVERY_RIDE_DURATION_S } from './fatigue.ts';
+import { formatDuration, formatIntensity, formatTsb } from './formatters.ts';
 import { findImminentRace, type ImminentRace } from './race.ts';
-import { formatDuration, formatIntensity, formatTsb } from './wording.ts';
 
 const ENDURANCE_DURATION_S = { min: 45 * 60, max: 3 * 3600, step: 15 * 60 };
 const HARD_TIME_PCT_RANGE = { min: 8, max: 25 };
@@ -117,7 +117,7 @@ export function suggestForUnplannedDay(input: SuggestionInput): SuggestionConten
   }
   const warning = findFatigueWarning(input.basis);
   if (warning) {
-    return warning.remedy === 'rest'
+    return warning.recommendation === 'rest'
       ? {
           title: 'Take a day off the bike',
           text: `${warning.reason} Eat well and get an early night.`,
