@@ -3,8 +3,11 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const LARGE_PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 320, height: 568 };
+const LARGE_PHONE = {
+  viewport: { width: 390, height: 844 },
+  safeAreaInsets: { top: 47, bottom: 34 },
+};
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20 } };
 
 function findChromium() {
   return (
@@ -27,7 +30,7 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     launchOptions: { executablePath: findChromium() },
-    viewport: LARGE_PHONE,
+    viewport: LARGE_PHONE.viewport,
     locale: 'en-GB',
     hasTouch: true,
     actionTimeout: 30_000,
@@ -35,12 +38,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
-    ...[LARGE_PHONE, SMALL_PHONE].flatMap((viewport) =>
-      (['light', 'dark'] as const).map((colorScheme) => ({
-        name: `${colorScheme}-${viewport.width}`,
-        testDir: 'screenshots',
-        use: { viewport, colorScheme, contextOptions: { reducedMotion: 'reduce' } },
-      })),
-    ),
+    ...[LARGE_PHONE, SMALL_PHONE].map((phone) => ({
+      name: `phone-${phone.viewport.width}`,
+      testDir: 'screenshots',
+      use: { ...phone, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+    })),
   ],
 });

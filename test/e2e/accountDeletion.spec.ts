@@ -2,15 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import { getButton, openPreview, previewServer, test } from '#test/support/browser/fixtures.ts';
+import { getButton, signInByEmail, test } from '#test/support/browser/fixtures.ts';
 
 test('a user without a team deletes their account and returns to Sign-in', async ({ page }) => {
-  const email = `${randomUUID()}@example.test`;
-  await openPreview(page);
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await getButton(page, 'Email me a code').click();
-  await page.getByLabel('Sign-in code').waitFor();
-  await page.getByLabel('Sign-in code').fill(await previewServer.getSignInCode(email));
+  await signInByEmail(page, `${randomUUID()}@example.test`);
 
   await getButton(page, 'Manage account').click();
   await getButton(page, 'Delete account').click();

@@ -1,25 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-import {
-  getButton,
-  openPreview,
-  openTab,
-  previewServer,
-  test,
-} from '#test/support/browser/fixtures.ts';
+import { getButton, openTab, signInByEmail, test } from '#test/support/browser/fixtures.ts';
 import {
   holdStop,
   pairSimulatedSensors,
   setSimulationSpeed,
 } from '#test/support/browser/riding.ts';
-
-async function signInByEmail(page: Page, email: string) {
-  await openPreview(page);
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await getButton(page, 'Email me a code').click();
-  await page.getByLabel('Sign-in code').waitFor();
-  await page.getByLabel('Sign-in code').fill(await previewServer.getSignInCode(email));
-}
 
 async function completeProfile(page: Page, name: string) {
   await page.getByLabel('Name', { exact: true }).fill(name);

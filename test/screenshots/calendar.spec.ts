@@ -1,43 +1,35 @@
-import { captureScreen, getButton, openPreviewAs, test } from '#test/support/browser/fixtures.ts';
+import { captureScreen, scrollToHeading } from '#test/support/browser/capture.ts';
+import { getButton, openPreviewAs, test } from '#test/support/browser/fixtures.ts';
 
 test('Race calendar, event and form', async ({ page }) => {
-  const scrollToHeading = (name: string) =>
-    page
-      .getByRole('heading', { name, exact: true })
-      .evaluate((element) => element.scrollIntoView());
-
   await openPreviewAs(page, 'coach');
-  await page.getByText('days to go').waitFor();
-  await scrollToHeading('Next race');
-  await captureScreen(page, 'calendar-next-race');
-
   await getButton(page, 'All events').click();
   await page.getByRole('radio', { name: 'Past' }).click();
-  await captureScreen(page, 'calendar-past');
+  await captureScreen(page, 'Calendar', 'past');
   await page.getByRole('radio', { name: 'Upcoming' }).click();
-  await captureScreen(page, 'calendar-upcoming');
+  await captureScreen(page, 'Calendar');
 
   await getButton(page, 'Add event').click();
   await getButton(page, 'Save').click();
-  await captureScreen(page, 'calendar-form-invalid');
+  await captureScreen(page, 'EventForm', 'invalid');
   await getButton(page, 'Back').click();
 
   await getButton(page, /Airfield Criterium/).click();
-  await captureScreen(page, 'calendar-event-without-course');
+  await captureScreen(page, 'EventDetail', 'no-course');
   await getButton(page, 'Back').click();
 
   await getButton(page, /Ridgeway Road Race/).click();
-  await captureScreen(page, 'calendar-event');
-  await scrollToHeading('Course');
-  await captureScreen(page, 'calendar-event-course');
+  await captureScreen(page, 'EventDetail', 'coach');
+  await scrollToHeading(page, 'Course');
+  await captureScreen(page, 'EventDetail', 'course');
   await getButton(page, 'More options').click();
-  await captureScreen(page, 'calendar-event-menu');
+  await captureScreen(page, 'EventDetail', 'menu');
 
   await getButton(page, /Edit event/).click();
   await getButton(page, /^Date:/).waitFor();
-  await captureScreen(page, 'calendar-form');
+  await captureScreen(page, 'EventForm');
   await getButton(page, /^Start time:/).click();
   await page.getByLabel('time picker').fill('10:15');
   await getButton(page, 'Start time: 10:15').waitFor();
-  await captureScreen(page, 'calendar-form-time');
+  await captureScreen(page, 'EventForm', 'time');
 });

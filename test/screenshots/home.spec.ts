@@ -1,16 +1,21 @@
-import { captureScreen, getButton, openPreviewAs, test } from '#test/support/browser/fixtures.ts';
+import { captureScreen, scrollToCenter, scrollToHeading } from '#test/support/browser/capture.ts';
+import { closeSheet, getButton, openPreviewAs, test } from '#test/support/browser/fixtures.ts';
 
 test('Home', async ({ page }) => {
   await openPreviewAs(page, 'rider');
-  await captureScreen(page, 'home');
-});
+  await getButton(page, /^Club run, Live/).waitFor();
+  await captureScreen(page, 'Home');
 
-test('Suggestion', async ({ page }) => {
-  await openPreviewAs(page, 'rider');
+  await scrollToHeading(page, 'Coming up');
+  await captureScreen(page, 'Home', 'events');
+
   const basisLink = getButton(page, /fitness \d+, fatigue/);
-  await basisLink.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureScreen(page, 'home-suggestion');
-
+  await scrollToCenter(basisLink);
+  await captureScreen(page, 'Home', 'suggestion');
   await basisLink.click();
-  await captureScreen(page, 'home-suggestion-basis');
+  await captureScreen(page, 'Home', 'suggestion-basis');
+  await closeSheet(page);
+
+  await scrollToHeading(page, 'Recent rides');
+  await captureScreen(page, 'Home', 'end');
 });

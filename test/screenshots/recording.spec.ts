@@ -1,10 +1,5 @@
-import {
-  captureScreen,
-  getButton,
-  openPreviewAs,
-  openTab,
-  test,
-} from '#test/support/browser/fixtures.ts';
+import { captureScreen } from '#test/support/browser/capture.ts';
+import { getButton, openPreviewAs, openTab, test } from '#test/support/browser/fixtures.ts';
 import {
   holdStop,
   pairSimulatedSensors,
@@ -15,12 +10,12 @@ test('recording a ride', async ({ page }) => {
   await openPreviewAs(page, 'rider');
   await openTab(page, 'Ride');
   await page.getByRole('radio', { name: 'Indoors' }).click();
-  await captureScreen(page, 'recording-indoor');
+  await captureScreen(page, 'Ride', 'indoor');
 
   await page.getByRole('radio', { name: 'Outdoors' }).click();
   await pairSimulatedSensors(page);
   await page.getByText('GPS ready').waitFor();
-  await captureScreen(page, 'recording-ready');
+  await captureScreen(page, 'Ride', 'ready');
 
   await setSimulationSpeed(page, 60);
   await getButton(page, 'Start').click();
@@ -30,17 +25,17 @@ test('recording a ride', async ({ page }) => {
     .filter({ hasText: 'Distance km' })
     .waitFor({ timeout: 120_000 });
   await setSimulationSpeed(page, 1);
-  await captureScreen(page, 'recording-tiles');
+  await captureScreen(page, 'Ride');
 
   await getButton(page, 'Show map').click();
   await getButton(page, 'Pause').click();
-  await captureScreen(page, 'recording-map');
+  await captureScreen(page, 'Ride', 'map');
 
   await page.reload();
   await page.getByRole('heading', { name: 'Your ride was interrupted' }).waitFor();
-  await captureScreen(page, 'recording-recovery');
+  await captureScreen(page, 'Ride', 'recovery');
 
   await getButton(page, 'Resume').click();
   await holdStop(page);
-  await captureScreen(page, 'recording-summary');
+  await captureScreen(page, 'RideSummary');
 });

@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { buildGpx } from '#test/builders/routes.ts';
-import {
-  captureScreen,
-  getButton,
-  openPreviewAs,
-  openTab,
-  test,
-} from '#test/support/browser/fixtures.ts';
+import { captureScreen } from '#test/support/browser/capture.ts';
+import { getButton, openPreviewAs, openTab, test } from '#test/support/browser/fixtures.ts';
 
 async function openRoutes(page: Page) {
   await openPreviewAs(page, 'rider');
@@ -26,38 +21,38 @@ async function dragOverProfile(page: Page) {
 
 test('Route library and detail', async ({ page }) => {
   await openRoutes(page);
-  await captureScreen(page, 'routes-list');
+  await captureScreen(page, 'Routes');
 
   await getButton(page, /^Three cols/).click();
-  await captureScreen(page, 'routes-detail');
+  await captureScreen(page, 'RouteDetail');
   await dragOverProfile(page);
-  await captureScreen(page, 'routes-detail-drag');
+  await captureScreen(page, 'RouteDetail', 'drag');
   await getButton(page, /Send to Strava/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'routes-detail-climbs');
+  await captureScreen(page, 'RouteDetail', 'climbs');
 
   await getButton(page, /Send to Strava/).click();
-  await captureScreen(page, 'routes-strava');
+  await captureScreen(page, 'RouteDetail', 'strava');
   await getButton(page, 'Close').click();
 
   await getButton(page, /^Options for/).click();
-  await captureScreen(page, 'routes-menu');
+  await captureScreen(page, 'RouteDetail', 'menu');
   await getButton(page, 'Rename route').click();
   await page.getByRole('textbox', { name: 'Route name' }).waitFor();
-  await captureScreen(page, 'routes-rename');
+  await captureScreen(page, 'RouteDetail', 'rename');
   await getButton(page, 'Close').click();
 
   await getButton(page, 'Open full-screen map').click();
-  await captureScreen(page, 'routes-map');
+  await captureScreen(page, 'RouteMap');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Spring road race/).click();
-  await captureScreen(page, 'routes-detail-laps');
+  await captureScreen(page, 'RouteDetail', 'laps');
   await getButton(page, 'Back').click();
 
   await page.getByRole('searchbox').fill('recovery');
   await getButton(page, /^Recovery spin/).click();
-  await captureScreen(page, 'routes-detail-no-elevation');
+  await captureScreen(page, 'RouteDetail', 'no-elevation');
 });
 
 test('Route import', async ({ page }) => {
@@ -69,14 +64,14 @@ test('Route import', async ({ page }) => {
     await fileChooser
   ).setFiles({ name: 'Col de la Forclaz.gpx', mimeType: 'text/xml', buffer });
   await getButton(page, 'Import route').waitFor();
-  await captureScreen(page, 'routes-import');
+  await captureScreen(page, 'RouteImport');
 
   await page.route('**/routes/*?fileName=*', (request) => request.abort());
   await getButton(page, 'Import route').click();
   await getButton(page, 'Done').click();
-  await captureScreen(page, 'routes-import-waiting');
+  await captureScreen(page, 'Routes', 'import-waiting');
 
   await page.unrouteAll();
   await getButton(page, 'Dismiss').waitFor();
-  await captureScreen(page, 'routes-import-rejected');
+  await captureScreen(page, 'Routes', 'import-rejected');
 });

@@ -1,18 +1,19 @@
-import { captureScreen, getButton, openPreviewAs, test } from '#test/support/browser/fixtures.ts';
+import { captureScreen } from '#test/support/browser/capture.ts';
+import { getButton, openLink, openPreviewAs, test } from '#test/support/browser/fixtures.ts';
 
 test('sensor pairing', async ({ page }) => {
   await openPreviewAs(page, 'rider');
-  await page.goto(`${process.env.PREVIEW_URL}/#sensors`);
+  await openLink(page, 'sensors');
   await getButton(page, /^Connect Power/).waitFor();
-  await captureScreen(page, 'sensors-scan');
+  await captureScreen(page, 'SensorPairing');
 
   for (const name of [/^Connect Power/, /^Connect Chest/, /^Connect Speed/]) {
     await getButton(page, name).click();
   }
   await getButton(page, /Speed cadence.*rpm/).waitFor();
-  await captureScreen(page, 'sensors-paired');
+  await captureScreen(page, 'SensorPairing', 'paired');
 
   await getButton(page, /Wheel circumference/).click();
   await getButton(page, 'Save').waitFor();
-  await captureScreen(page, 'sensors-wheel');
+  await captureScreen(page, 'SensorPairing', 'wheel');
 });

@@ -6,8 +6,12 @@ import { createDevRoot } from '#dev/app/createDevRoot.tsx';
 import { createBrowserAdapters } from './browserAdapters.ts';
 import { BrowserDialog } from './dialogs.tsx';
 
-/** As on a phone, a multiline input grows with its text and a focused input has no outline. */
-const INPUT_STYLES = 'textarea { field-sizing: content } input, textarea { outline: none }';
+/** As on a phone: multiline inputs grow, focused inputs have no outline, switch thumbs are white. */
+const INPUT_STYLES = `
+  textarea { field-sizing: content }
+  input, textarea { outline: none }
+  div:has(+ input[role='switch']) { background-color: white !important }
+`;
 
 export function createBrowserRoot(): ComponentType {
   const overlay = (

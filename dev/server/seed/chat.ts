@@ -1,11 +1,6 @@
 import assert from 'node:assert';
 
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { min } from 'date-fns/min';
-import { setHours } from 'date-fns/setHours';
-import { startOfToday } from 'date-fns/startOfToday';
-import { subDays } from 'date-fns/subDays';
-import { subHours } from 'date-fns/subHours';
 
 import { listMentionedIds, type NamedUser } from '@bunchline/core/chat/mentions.ts';
 import { chatSchema } from '@bunchline/core/contract/chats.ts';
@@ -25,10 +20,13 @@ import {
   type ScriptedMessage,
 } from './chatScripts.ts';
 import type { SeedContext, SeedMember, SeedTeam } from './context.ts';
+import { getPastTimeMs } from './pastTime.ts';
 import { getRouteId } from './routes.ts';
 
 const MESSAGE_INTERVAL_MS = 170_000;
 const VIEW_INTERVAL_MS = 140_000;
+/** Long enough that no message or view is in the future. */
+const MIN_CONVERSATION_AGE_MS = 3_600_000;
 
 type Member = ChatUser & NamedUser & { firstName: string };
 
@@ -106,16 +104,13 @@ async function sendScriptedMessage(
   return message;
 }
 
-/** Starts at least an hour ago, so that no message or view is in the future. */
-function getStartTime({ ageDays, startHour }: Conversation): Date {
-  return min([setHours(subDays(startOfToday(), ageDays), startHour), subHours(Date.now(), 1)]);
-}
-
 async function sendConversations(context: SeedContext, chat: ScriptedChat): Promise<Message[]> {
   const { clock } = context;
   const messages: Message[] = [];
   for (const conversation of chat.script.conversations) {
-    clock.setTimeMs(getStartTime(conversation).getTime());
+    clock.setTimeMs(
+      getPastTimeMs(conversation.ageDays, conversation.startHour, MIN_CONVERSATION_AGE_MS),
+    );
     for (const scripted of conversation.messages) {
       clock.advanceTime(MESSAGE_INTERVAL_MS);
       const original = scripted.replyOffset ? messages.at(-scripted.replyOffset) : undefined;

@@ -71,7 +71,10 @@ export const TEAM_CHANNEL_SCRIPT: ChatScript = {
       startHour: 19,
       messages: [
         { sender: 'Jonas', sharesRide: true, reactions: { Luca: '💪', Sam: '🔥' } },
-        { sender: 'Tomás', body: 'Great chaingang tonight. Smoothest we have been all year.' },
+        {
+          sender: 'Tomás',
+          body: 'Great chaingang last time out. Smoothest we have been all year.',
+        },
         {
           sender: 'Tomás',
           body: 'One thing to work on: ease off as you pull over, so the rider behind doesn’t have to surge to come through.',
@@ -99,14 +102,14 @@ export const TEAM_CHANNEL_SCRIPT: ChatScript = {
         { sender: 'Maya', body: 'That light! Count me in next time', replyOffset: 1 },
         {
           sender: 'Priya',
-          body: 'Saturday club run: 8:00 from the market square, 75 km, café at the lake.',
-          editedBody: 'Saturday club run: 8:30 from the market square, 75 km, café at the lake.',
+          body: 'Club run tomorrow: 17:00 from Market Square, 60 km, pizza afterwards.',
+          editedBody: 'Club run tomorrow: 17:30 from Market Square, 60 km, pizza afterwards.',
           reactions: { Maya: '👍', Jonas: '👍', Noor: '👍', Luca: '👍', Owen: '☕' },
         },
         { sender: 'Noor', body: 'Will there be a steady group? I’m just over a cold' },
         {
           sender: 'Maya',
-          body: 'I’ll ride steady with you, my plan says endurance anyway',
+          body: 'I’ll ride steady with you, I have intervals in the morning',
           replyOffset: 1,
           reactions: { Noor: '❤️' },
         },

@@ -1,5 +1,3 @@
-import { subDays } from 'date-fns/subDays';
-
 import {
   RSVP_STATUSES,
   type EventFields,
@@ -14,10 +12,13 @@ import {
 import { createEvent, setRsvp } from '@bunchline/test/builders/events.ts';
 
 import type { SeedContext, SeedTeam } from './context.ts';
+import { getPastTimeMs } from './pastTime.ts';
 import { getRouteId } from './routes.ts';
 
 const SATURDAY = 5;
 const SUNDAY = 6;
+/** When the coach adds events, which is after today's conversation in the team channel. */
+const POSTING_HOUR = 12;
 
 interface SeedEvent extends Partial<EventFields> {
   routeName?: string;
@@ -115,20 +116,22 @@ async function seedEvent(team: SeedTeam, seed: SeedEvent): Promise<void> {
 export async function seedEvents({ clock }: SeedContext, team: SeedTeam): Promise<void> {
   const nowMs = clock.getTimeMs();
   for (const event of listSeedEvents(getLocalDate(nowMs, team.timeZone))) {
-    clock.setTimeMs(subDays(nowMs, event.ageDays ?? 0).getTime());
+    clock.setTimeMs(getPastTimeMs(event.ageDays ?? 0, POSTING_HOUR));
     await seedEvent(team, event);
   }
 }
 
 export function seedTodaysGroupRide({ clock }: SeedContext, team: SeedTeam): Promise<void> {
+  const today = getLocalDate(clock.getTimeMs(), team.timeZone);
+  clock.setTimeMs(getPastTimeMs(0, POSTING_HOUR));
   return seedEvent(team, {
     kind: 'group_ride',
     name: 'Club run',
-    date: getLocalDate(clock.getTimeMs(), team.timeZone),
+    date: today,
     startTime: '17:30',
     location: 'Market Square',
     notes: 'Steady pace, and nobody gets dropped. Bring lights and two tubes.',
-    routeName: 'Saturday club run',
+    routeName: 'Club run loop',
     rsvps: {
       going: ['Maya', 'Tomás', 'Priya', 'Jonas', 'Chloé', 'Sam', 'Elin', 'Luca'],
       maybe: ['Noor', 'Hana'],

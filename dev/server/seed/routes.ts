@@ -47,7 +47,7 @@ function generateRoutes(): SeedRoute[] {
   const timeTrialLeg = generateRoad(21, 8050, 0.2);
   return [
     {
-      name: 'Saturday club run',
+      name: 'Club run loop',
       owner: 'rider',
       ageDays: 2,
       // The loop that the simulated GPS rides.

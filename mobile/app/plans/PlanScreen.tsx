@@ -32,9 +32,22 @@ function WeekContent({ week }: { week: RiderWeek }): ReactNode {
   const navigation = useNavigation();
   const today = useTodayDate();
   const isCoach = useIsCoach();
-  const agenda = useAgenda(useAccount().userId, summarizeDays(week, today));
+  const { userId } = useAccount();
+  const agenda = useAgenda(userId, summarizeDays(week, today));
+  const planAction = {
+    label: t('coachNoPlan.action'),
+    onPress: () =>
+      navigation.navigate('PlanEditor', { riderId: userId, weekStart: week.weekStart }),
+  };
   if (!week.isPublished && agenda.every(({ events }) => events.length === 0)) {
-    return (
+    return isCoach ? (
+      <EmptyState
+        icon="clipboard-outline"
+        title={t('coachNoPlan.title')}
+        message={t('coachNoPlan.message')}
+        action={planAction}
+      />
+    ) : (
       <EmptyState icon="clipboard-outline" title={t('noPlan')} message={t('home.noPlanMessage')} />
     );
   }
@@ -43,7 +56,12 @@ function WeekContent({ week }: { week: RiderWeek }): ReactNode {
       {week.isPublished ? (
         <WeekProgressCard days={agenda} />
       ) : (
-        <Notice tone="neutral" icon="clipboard-outline" message={t('noPlan')} />
+        <Notice
+          tone="neutral"
+          icon="clipboard-outline"
+          message={t(isCoach ? 'coachNoPlan.title' : 'noPlan')}
+          action={isCoach ? planAction : undefined}
+        />
       )}
       <WeekDayList
         week={week}

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CelebrationSheet } from '#mobile/components/badges/CelebrationSheet.tsx';
-import { NextRaceCard } from '#mobile/components/calendar/NextRaceCard.tsx';
 import { UpcomingEvents } from '#mobile/components/calendar/UpcomingEvents.tsx';
 import { RidingNowCard } from '#mobile/components/groupRide/RidingNowCard.tsx';
+import { HomeHeader } from '#mobile/components/home/HomeHeader.tsx';
+import { InviteNotice } from '#mobile/components/home/InviteNotice.tsx';
 import { Shortcuts } from '#mobile/components/home/Shortcuts.tsx';
-import { LargeHeader } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { FormCard } from '#mobile/components/performance/FormCard.tsx';
 import { TeamPlansLink } from '#mobile/components/plans/home/TeamPlansLink.tsx';
@@ -17,22 +16,18 @@ import { SuggestionCard } from '#mobile/components/suggestions/SuggestionCard.ts
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation('app');
   const { queryClient } = useAccount();
   return (
-    <Screen
-      header={<LargeHeader title={t('tabs.home')} />}
-      onRefresh={() => queryClient.invalidateQueries()}
-    >
+    <Screen header={<HomeHeader />} onRefresh={() => queryClient.invalidateQueries()}>
       <Shortcuts />
-      <RidingNowCard />
+      <InviteNotice />
       <TodayWorkoutCard />
+      <RidingNowCard />
       <WeekStrip />
-      <UpcomingEvents />
       <TeamPlansLink />
       <FormCard />
       <SuggestionCard />
-      <NextRaceCard />
+      <UpcomingEvents />
       <RecentRides />
       <CelebrationSheet />
     </Screen>

@@ -26,11 +26,11 @@ export function HomeEventCard({ event, children }: HomeEventCardProps): ReactNod
       >
         {children}
       </Touchable>
-      <JoinRideButton event={event} />
+      <JoinRideButton event={event} isInCard />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
 });

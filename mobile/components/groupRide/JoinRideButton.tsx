@@ -10,8 +10,14 @@ import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 import { isRideInProgress } from '#mobile/lib/services/recording/recordingState.ts';
 import { RIDE_TAB_PATH } from '#mobile/lib/services/recording/rideNotifications.ts';
 
+interface JoinRideButtonProps {
+  event: TeamEvent;
+  /** True where joining is not the main action of the screen. */
+  isInCard?: boolean;
+}
+
 /** Loads the course as soon as it is shown, so that joining also works without a connection. */
-function JoinButton({ event }: { event: TeamEvent }): ReactNode {
+function JoinButton({ event, isInCard }: JoinRideButtonProps): ReactNode {
   const { t } = useTranslation('groupRide', { keyPrefix: 'join' });
   const { groupRide, links, recording } = useAccount();
   const { showToast } = useToast();
@@ -34,7 +40,8 @@ function JoinButton({ event }: { event: TeamEvent }): ReactNode {
     <Button
       label={t('label')}
       icon="people"
-      size="large"
+      variant={isInCard ? 'secondary' : 'primary'}
+      size={isInCard ? 'medium' : 'large'}
       isLoading={query.isLoading && query.failureCount === 0}
       onPress={joinRide}
     />
@@ -42,6 +49,6 @@ function JoinButton({ event }: { event: TeamEvent }): ReactNode {
 }
 
 /** Renders nothing except on the day of `event`. */
-export function JoinRideButton({ event }: { event: TeamEvent }): ReactNode {
-  return useTodayDate() === event.date && <JoinButton event={event} />;
+export function JoinRideButton(props: JoinRideButtonProps): ReactNode {
+  return useTodayDate() === props.event.date && <JoinButton {...props} />;
 }

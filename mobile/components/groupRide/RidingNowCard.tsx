@@ -9,7 +9,6 @@ import { getGroupId, hasSignal } from '@bunchline/core/groupRide/liveRiders.ts';
 import { Avatar } from '#mobile/components/ui/Avatar.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { Icon } from '#mobile/components/ui/Icon.tsx';
-import { SectionHeader } from '#mobile/components/ui/SectionHeader.tsx';
 import { StatusPill } from '#mobile/components/ui/StatusPill.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
@@ -33,10 +32,12 @@ function GroupCard({ groupId, riders }: { groupId: string; riders: LiveRider[] }
     <Card
       accessibilityLabel={[name, status, summary, ...riderNames].join(', ')}
       onPress={() => navigation.navigate('LiveGroup', { groupId })}
-      style={styles.section}
     >
       <View style={styles.heading}>
         <View style={styles.titles}>
+          <Text variant="overline" color="primary">
+            {t('ridingNow.title')}
+          </Text>
           <Text variant="headline" numberOfLines={2}>
             {name}
           </Text>
@@ -64,26 +65,16 @@ function GroupCard({ groupId, riders }: { groupId: string; riders: LiveRider[] }
   );
 }
 
-/** Home's section with a card for each group of teammates who are sharing their positions. */
+/** Home's card for each group of teammates who are sharing their positions. */
 export function RidingNowCard(): ReactNode {
-  const { t } = useTranslation('groupRide');
   const { teammates } = useLiveRiders();
-  if (teammates.length === 0) {
-    return null;
-  }
   const groups = [...groupBy(teammates, getGroupId)].sort(([a], [b]) => a.localeCompare(b));
-  return (
-    <View style={styles.section}>
-      <SectionHeader title={t('ridingNow.title')} />
-      {groups.map(([groupId, riders]) => (
-        <GroupCard key={groupId} groupId={groupId} riders={riders} />
-      ))}
-    </View>
-  );
+  return groups.map(([groupId, riders]) => (
+    <GroupCard key={groupId} groupId={groupId} riders={riders} />
+  ));
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   titles: { flex: 1 },
   riders: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -50,7 +50,7 @@ export function Screen({
         <KeyboardAwareScrollView
           {...scrollProps}
           bottomOffset={CURSOR_CLEARANCE + (hasFooter ? footerHeight : 0)}
-          style={styles.fill}
+          style={[styles.fill, scrollProps.style]}
           contentContainerStyle={[
             styles.scrollContent,
             scrollProps.contentContainerStyle,

@@ -4,6 +4,7 @@ import {
   type NativeSyntheticEvent,
   RefreshControl,
   type ScrollViewProps,
+  StyleSheet,
 } from 'react-native';
 
 import { setTabBarMinimized } from '#mobile/components/navigation/tabBarLayout.ts';
@@ -25,20 +26,21 @@ export interface ScrollOptions {
 
 interface ScrollProps extends Pick<
   ScrollViewProps,
-  'keyboardShouldPersistTaps' | 'onScroll' | 'refreshControl' | 'scrollEventThrottle'
+  'keyboardShouldPersistTaps' | 'onScroll' | 'refreshControl' | 'scrollEventThrottle' | 'style'
 > {
   contentContainerStyle: { paddingTop: number; paddingHorizontal: number; paddingBottom: number };
 }
 
 /**
- * The props of a screen's main list: gutters, the bottom inset, pull to refresh and the handler
- * that minimizes the tab bar.
+ * The props of a screen's main list: gutters, the bottom inset, pull to refresh, a top border
+ * while it is scrolled, and the handler that minimizes the tab bar.
  */
 export function useScrollProps({ onRefresh, isPadded = true }: ScrollOptions = {}): ScrollProps {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const isTabScreen = useIsTabScreen();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const previousOffsetRef = useRef(0);
 
   function updateTabBar({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -53,6 +55,13 @@ export function useScrollProps({ onRefresh, isPadded = true }: ScrollOptions = {
     }
   }
 
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.sm);
+    if (isTabScreen) {
+      updateTabBar(event);
+    }
+  }
+
   function refreshContent(): void {
     const hideSpinner = (): void => setIsRefreshing(false);
     setIsRefreshing(true);
@@ -60,13 +69,17 @@ export function useScrollProps({ onRefresh, isPadded = true }: ScrollOptions = {
   }
 
   return {
+    style: {
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: isScrolled ? colors.outline : 'transparent',
+    },
     contentContainerStyle: {
       paddingTop: isPadded ? SPACING.sm : 0,
       paddingHorizontal: isPadded ? GUTTER : 0,
       paddingBottom: bottomInset + SPACING.xl,
     },
     keyboardShouldPersistTaps: 'handled',
-    onScroll: isTabScreen ? updateTabBar : undefined,
+    onScroll: handleScroll,
     scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
     refreshControl: onRefresh && (
       <RefreshControl

@@ -20,10 +20,9 @@ interface FormSummaryProps {
 /** The content of a card: today's fitness, fatigue and form, and what they mean. */
 export function FormSummary({ form, accessory }: FormSummaryProps): ReactNode {
   const { t } = useTranslation('performance', { keyPrefix: 'form' });
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatDate, formatNumber, formatSignedNumber } = useFormatters();
   const today = useTodayDate();
   const hasLoad = form.ctl > 0;
-  const tsbSign = Math.round(form.tsb) > 0 ? '+' : '';
 
   return (
     <>
@@ -39,7 +38,7 @@ export function FormSummary({ form, accessory }: FormSummaryProps): ReactNode {
       <StatGrid columnCount={3}>
         <Stat label={t('fitness')} value={formatNumber(form.ctl)} unit={t('ctl')} color="primary" />
         <Stat label={t('fatigue')} value={formatNumber(form.atl)} unit={t('atl')} color="info" />
-        <Stat label={t('form')} value={tsbSign + formatNumber(form.tsb)} unit={t('tsb')} />
+        <Stat label={t('form')} value={formatSignedNumber(form.tsb)} unit={t('tsb')} />
       </StatGrid>
       <Text variant="bodySmall" color="onSurfaceVariant">
         {hasLoad ? t(`meanings.${getFormStatus(form)}`) : t('noLoad')}

@@ -11,7 +11,7 @@ import { useRideList } from '#mobile/lib/hooks/useRides.ts';
 import { RideCard } from './RideCard.tsx';
 import { RideListStatus } from './RideListStatus.tsx';
 
-const RECENT_RIDE_COUNT = 3;
+const RECENT_RIDE_COUNT = 2;
 
 /** Home's section of the latest rides. */
 export function RecentRides(): ReactNode {

@@ -42,7 +42,7 @@ export function TimeChartCard({
   const { t } = useTranslation(['rides', 'format']);
   const { colors } = useTheme();
   const { formatClock, formatDuration, formatNumber } = useFormatters();
-  const label = t('charts.legend', { unit, interval: formatDuration(intervalS) });
+  const label = t('charts.legend', { title, unit });
   return (
     <ReportCard title={title} summary={summary}>
       <LineChart

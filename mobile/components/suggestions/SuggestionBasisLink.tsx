@@ -18,13 +18,9 @@ import { useTodayMs } from '#mobile/lib/hooks/useTodayMs.ts';
 export function SuggestionBasisLink({ suggestion }: { suggestion: Suggestion }): ReactNode {
   const { t } = useTranslation(['suggestions', 'performance']);
   const styles = useStyles();
-  const { formatNumber, formatDayAndTime } = useFormatters();
+  const { formatNumber, formatSignedNumber, formatDayAndTime } = useFormatters();
   const todayMs = useTodayMs();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-
-  function formatSignedNumber(value: number): string {
-    return (Math.round(value) > 0 ? '+' : '') + formatNumber(value);
-  }
 
   const { basis, createdAt } = suggestion;
   const form = {

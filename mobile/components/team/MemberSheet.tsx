@@ -72,7 +72,8 @@ function useAdminActions(): (member: Member) => SheetAction[] {
   }
 
   return (member) => {
-    const roleActions = ROLES.map((role) => ({
+    const roleActions = ROLES.map((role, index) => ({
+      groupTitle: index === 0 ? t('roleTitle') : undefined,
       label: t(`roles.${role}`),
       description: t(`roleDescriptions.${role}`),
       icon: ROLE_ICONS[role],

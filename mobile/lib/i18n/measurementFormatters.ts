@@ -22,6 +22,8 @@ type OptionalNumber = number | null | undefined;
 
 export interface MeasurementFormatters {
   formatNumber: (value: OptionalNumber, fractionDigits?: number) => string;
+  /** "+3", "0" or "−3". */
+  formatSignedNumber: (value: number) => string;
   formatDistance: (distanceM: OptionalNumber, fractionDigits?: number) => Measurement;
   /** Metres or feet: also suits short distances. */
   formatElevation: (elevationM: OptionalNumber) => Measurement;
@@ -61,6 +63,10 @@ function formatNumber(value: OptionalNumber, fractionDigits = 0): string {
   const roundedValue = Number(value.toFixed(fractionDigits));
   const sign = roundedValue < 0 ? '−' : '';
   return sign + getNumberFormat(fractionDigits).format(Math.abs(roundedValue));
+}
+
+function formatSignedNumber(value: number): string {
+  return (Math.round(value) > 0 ? '+' : '') + formatNumber(value);
 }
 
 function formatMeasurement(
@@ -115,6 +121,7 @@ export function createMeasurementFormatters(units: Units): MeasurementFormatters
   const { distance, elevation, speed, weight } = DISPLAY_UNITS[units];
   return {
     formatNumber,
+    formatSignedNumber,
     formatDistance: (distanceM, fractionDigits = 1) =>
       formatConverted(distanceM, distance, fractionDigits),
     formatElevation: (elevationM) => formatConverted(elevationM, elevation, 0),

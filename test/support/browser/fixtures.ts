@@ -1,16 +1,16 @@
-import { fileURLToPath } from 'node:url';
-
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { Role } from '@bunchline/core/contract/teams.ts';
 import { createHttpClient, requireSuccess } from '#test/support/httpClient.ts';
 
 const BUNDLE_TIMEOUT_MS = 360_000;
-const DRAW_DELAY_MS = 400;
 
-/** Playwright's `test`, failing on any uncaught error in the page. */
-export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
+/** Playwright's `test` with a phone's safe areas, failing on any uncaught error in the page. */
+export const test = baseTest.extend<{ safeAreaInsets: { top?: number; bottom?: number } }>({
+  safeAreaInsets: [{}, { option: true }],
+  page: async ({ page, context, safeAreaInsets }, runTest) => {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
     await runTest(page);
@@ -52,15 +52,19 @@ export async function openPreviewAs(page: Page, role: Role) {
   await page.getByText('Test logins').waitFor({ state: 'hidden' });
 }
 
-/** Writes screenshots/<name>.<scheme>-<width>.png once nothing is loading. */
-export async function captureScreen(page: Page, name: string) {
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  // Charts and images draw after their layout and emit no event.
-  await page.waitForTimeout(DRAW_DELAY_MS);
-  await page.screenshot({
-    path: fileURLToPath(
-      new URL(`../../../screenshots/${name}.${test.info().project.name}.png`, import.meta.url),
-    ),
-    style: '[aria-label="Development menu"] { display: none }',
-  });
+export async function signInByEmail(page: Page, email: string) {
+  await openPreview(page);
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await getButton(page, 'Email me a code').click();
+  await page.getByLabel('Sign-in code').waitFor();
+  await page.getByLabel('Sign-in code').fill(await previewServer.getSignInCode(email));
+}
+
+/** Opens `path` as a deep link. */
+export const openLink = (page: Page, path: string) =>
+  page.evaluate((hash) => location.assign(`#${hash}`), path);
+
+export async function closeSheet(page: Page) {
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 }

@@ -7,6 +7,9 @@ import { expect } from '@playwright/test';
 
 import { createTestEnvironment } from '#test/support/testEnvironment.ts';
 
+/** The seeded group ride is under way at this hour. */
+const START_HOUR = 18;
+
 async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -15,8 +18,17 @@ async function findFreePort() {
   return String(port);
 }
 
+function findTimeZoneAtHour(hour: number) {
+  return Intl.supportedValuesOf('timeZone').find(
+    (timeZone) =>
+      Number(new Date().toLocaleString('en-GB', { timeZone, hour: 'numeric' })) === hour,
+  );
+}
+
 /** Playwright's global setup: runs what `npm run dev` runs, on free ports and a temporary database. */
 export default async function startPreview() {
+  // The server, the tests and the browser inherit TZ, so no run crosses local midnight.
+  process.env.TZ = findTimeZoneAtHour(START_HOUR);
   const environment = await createTestEnvironment();
   const [previewPort, apiPort] = await Promise.all([findFreePort(), findFreePort()]);
   const child = spawn(

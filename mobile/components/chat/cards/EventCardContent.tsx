@@ -66,7 +66,7 @@ export function EventCardContent({ card, onLongPress }: EventCardContentProps): 
       {event && isUpcoming && !isDeleted && (
         <>
           <RsvpControl event={event} />
-          <JoinRideButton event={event} />
+          <JoinRideButton event={event} isInCard />
         </>
       )}
     </>

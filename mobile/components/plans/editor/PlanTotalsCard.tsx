@@ -22,7 +22,7 @@ interface PlanTotalsCardProps {
 
 export function PlanTotalsCard({ plan, week }: PlanTotalsCardProps): ReactNode {
   const { t } = useTranslation('plans', { keyPrefix: 'editor' });
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatSignedNumber } = useFormatters();
   const { form } = plan;
   const { plannedDurationS, plannedTss } = getWeekTotals(summarizeDays(week, form.date));
   const projection = projectWeekForm(plan, week);
@@ -31,14 +31,16 @@ export function PlanTotalsCard({ plan, week }: PlanTotalsCardProps): ReactNode {
       <StatGrid columnCount={3}>
         <HoursStat durationS={plannedDurationS} />
         <TssStat tss={plannedTss} />
-        {projection && <Stat label={t('projectedForm')} value={formatNumber(projection.tsb)} />}
+        {projection && (
+          <Stat label={t('projectedForm')} value={formatSignedNumber(projection.tsb)} />
+        )}
       </StatGrid>
       {projection && (
         <View style={styles.projection}>
           <Text variant="bodySmall" color="onSurfaceVariant" style={styles.explanation}>
             {t('projection', {
-              tsb: formatNumber(form.tsb),
-              projectedTsb: formatNumber(projection.tsb),
+              tsb: formatSignedNumber(form.tsb),
+              projectedTsb: formatSignedNumber(projection.tsb),
               ctl: formatNumber(form.ctl),
               projectedCtl: formatNumber(projection.ctl),
             })}

@@ -26,7 +26,7 @@ function FormButton({ row }: { row: GridRow }): ReactNode {
   const { t } = useTranslation('plans', { keyPrefix: 'grid' });
   const navigation = useNavigation();
   const styles = useStyles();
-  const value = useFormatters().formatNumber(row.form.tsb);
+  const value = useFormatters().formatSignedNumber(row.form.tsb);
   const tsb = row.form.isProvisional ? t('provisionalForm', { tsb: value }) : value;
   const textProps = {
     color: row.hasHighFatigue ? 'error' : 'onSurface',

@@ -19,6 +19,7 @@ import { SPACING } from '#mobile/constants/tokens.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useEventList } from '#mobile/lib/hooks/useEvents.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
+import { useIsCoach } from '#mobile/lib/hooks/useIsCoach.ts';
 import { useCurrentWeek } from '#mobile/lib/hooks/usePlans.ts';
 import { usePrepareRide } from '#mobile/lib/hooks/usePrepareRide.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
@@ -93,6 +94,7 @@ export function TodayWorkoutCard(): ReactNode {
   const today = useTodayDate();
   const { userId } = useAccount();
   const { events } = useEventList();
+  const isCoach = useIsCoach();
   const query = useCurrentWeek();
   if (!query.data) {
     return (
@@ -103,6 +105,15 @@ export function TodayWorkoutCard(): ReactNode {
   }
 
   const { isPublished, workouts } = query.data;
+  if (!isPublished && isCoach) {
+    return (
+      <MessageCard
+        icon="clipboard-outline"
+        title={t('coachNoPlan.title')}
+        message={t('coachNoPlan.message')}
+      />
+    );
+  }
   if (!isPublished) {
     return (
       <MessageCard icon="clipboard-outline" title={t('noPlan')} message={t('home.noPlanMessage')} />
