@@ -5,6 +5,7 @@ import {
   RefreshControl,
   type ScrollViewProps,
   StyleSheet,
+  type ViewStyle,
 } from 'react-native';
 
 import { setTabBarMinimized } from '#mobile/components/navigation/tabBarLayout.ts';
@@ -26,8 +27,9 @@ export interface ScrollOptions {
 
 interface ScrollProps extends Pick<
   ScrollViewProps,
-  'keyboardShouldPersistTaps' | 'onScroll' | 'refreshControl' | 'scrollEventThrottle' | 'style'
+  'keyboardShouldPersistTaps' | 'onScroll' | 'refreshControl' | 'scrollEventThrottle'
 > {
+  style: ViewStyle;
   contentContainerStyle: { paddingTop: number; paddingHorizontal: number; paddingBottom: number };
 }
 
