@@ -8,7 +8,7 @@ import { getZoneOutline, PRIVACY_RADIUS_M } from '@bunchline/core/groupRide/priv
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { TrackMap } from '#mobile/components/map/TrackMap.tsx';
-import { LocationRemedy } from '#mobile/components/recording/RideRemedies.tsx';
+import { LocationAccessNotice } from '#mobile/components/recording/PermissionNotices.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
@@ -68,7 +68,7 @@ export function PrivacyZoneScreen({
   return (
     <Screen header={<Header title={t('title')} />} footer={footer}>
       <Text>{t('explanation', { radius })}</Text>
-      {!ownPosition && <LocationRemedy />}
+      {!ownPosition && <LocationAccessNotice />}
       <Card isPadded={false} style={styles.map}>
         <TrackMap
           label={t('mapLabel')}

@@ -25,8 +25,6 @@ interface LineChartProps {
   formatY: (y: number) => string;
   xTicks?: number[];
   formatXTick?: (x: number) => string;
-  /** The default is the number without a unit. */
-  formatYTick?: (y: number) => string;
   /** The default is the lowest value. */
   minY?: number;
   /** The default is the highest value. It requires `minY`. */
@@ -73,7 +71,6 @@ export function LineChart({
   formatY,
   xTicks,
   formatXTick,
-  formatYTick,
   minY,
   maxY,
   height = 160,
@@ -116,7 +113,7 @@ export function LineChart({
               minY={minY}
               maxY={maxY}
               formatXTick={formatXTick ?? formatX}
-              formatYTick={formatYTick ?? formatPlainTick}
+              formatYTick={formatPlainTick}
               onScalesChange={setScales}
             />
             {scales && selection && <ChartCursor series={series} scales={scales} {...selection} />}

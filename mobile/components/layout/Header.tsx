@@ -18,16 +18,11 @@ interface TitleProps {
   subtitle?: string;
 }
 
-interface BackProps {
-  /** Replaces going back in the navigator. */
-  onBack?: () => void;
-}
-
-function BackButton({ onBack, variant }: BackProps & { variant: 'neutral' | 'glass' }): ReactNode {
+function BackButton({ variant }: { variant: 'neutral' | 'glass' }): ReactNode {
   const { t } = useTranslation();
   // Not useNavigation, which throws on a screen outside the navigator.
   const navigation = use(NavigationContext);
-  if (!onBack && !navigation?.canGoBack()) {
+  if (!navigation?.canGoBack()) {
     return null;
   }
   return (
@@ -35,25 +30,20 @@ function BackButton({ onBack, variant }: BackProps & { variant: 'neutral' | 'gla
       icon={IS_ANDROID ? 'arrow-back' : 'chevron-back'}
       label={t('actions.back')}
       variant={variant}
-      onPress={onBack ?? (() => navigation?.goBack())}
+      onPress={() => navigation.goBack()}
     />
   );
 }
 
 /** The header of a pushed screen: back button, centred title and actions. */
-export function Header({
-  title,
-  subtitle,
-  actions,
-  onBack,
-}: TitleProps & ActionsProps & BackProps): ReactNode {
+export function Header({ title, subtitle, actions }: TitleProps & ActionsProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <View style={[styles.bar, { marginTop: insets.top }]}>
       {/* As wide as the actions, which centres the title. A long title takes that space back. */}
       <View style={[styles.leading, { width: actionsWidth }]}>
-        <BackButton variant="neutral" onBack={onBack} />
+        <BackButton variant="neutral" />
       </View>
       <View style={styles.centeredTitles}>
         {title !== undefined && (
@@ -109,13 +99,12 @@ export function LargeHeader({ title, subtitle, actions }: TitleProps & ActionsPr
   );
 }
 
-/** Buttons above a map or photo that reaches the top edge. Give the actions `variant="glass"`. */
-export function FloatingHeader({ actions, onBack }: ActionsProps & BackProps): ReactNode {
+/** A back button above a map that reaches the top edge. */
+export function FloatingHeader(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, styles.floatingBar, { top: insets.top }]}>
-      <BackButton variant="glass" onBack={onBack} />
-      <View style={styles.actions}>{actions}</View>
+      <BackButton variant="glass" />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { clampNumber } from '@bunchline/core/clampNumber.ts';
 import type { WeekLoad } from '@bunchline/core/contract/performance.ts';
 import { createScrubGesture } from '#mobile/components/charts/createScrubGesture.ts';
 import { Text } from '#mobile/components/ui/Text.tsx';
@@ -36,7 +37,7 @@ export function WeekBars({
   const maxTss = Math.max(1, ...weeks.map(({ tss }) => tss));
 
   function selectIndex(index: number): void {
-    onSelect(Math.min(Math.max(index, 0), weeks.length - 1));
+    onSelect(clampNumber(index, 0, weeks.length - 1));
   }
 
   function selectOffset(offset: number): void {

@@ -14,9 +14,9 @@ import { SelectionPickers } from './guide/SelectionPickers.tsx';
 import { type SelectionKind, SelectionRows } from './guide/SelectionRows.tsx';
 import { IndoorBanner } from './IndoorBanner.tsx';
 import { PanelOverMap } from './PanelOverMap.tsx';
+import { BatteryOptimizationNotice, LocationAccessNotice } from './PermissionNotices.tsx';
 import { PreRideMap } from './PreRideMap.tsx';
 import { RideOptions } from './RideOptions.tsx';
-import { BatteryRemedy, LocationRemedy } from './RideRemedies.tsx';
 import { StartButton } from './StartButton.tsx';
 
 const MODES = ['outdoor', 'indoor'] as const;
@@ -40,8 +40,8 @@ export function PreRidePanel(): ReactNode {
         value={isIndoor ? 'indoor' : 'outdoor'}
         onChange={(mode) => settings.setState({ isIndoor: mode === 'indoor' })}
       />
-      {!isIndoor && <LocationRemedy />}
-      <BatteryRemedy />
+      {!isIndoor && <LocationAccessNotice />}
+      <BatteryOptimizationNotice />
       <ListGroup>
         <SelectionRows
           workout={workout}

@@ -5,14 +5,12 @@ import { RADII, SIZES, SPACING } from '#mobile/constants/tokens.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 
 import { type ButtonAction, getButtonColors } from './Button.tsx';
-import { Icon, type IconName } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 
 const CHIP_HEIGHT = 36;
 
 interface ChipProps extends ButtonAction {
-  icon?: IconName;
   isSelected?: boolean;
   accessibilityLabel?: string;
 }
@@ -21,7 +19,6 @@ interface ChipProps extends ButtonAction {
 export function Chip({
   label,
   onPress,
-  icon,
   isSelected = false,
   accessibilityLabel,
 }: ChipProps): ReactNode {
@@ -35,7 +32,6 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.chip, { backgroundColor: container }]}
     >
-      {icon && <Icon name={icon} size="sm" style={{ color: content }} />}
       <Text variant="label" numberOfLines={1} style={[styles.label, { color: content }]}>
         {label}
       </Text>
@@ -47,7 +43,6 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
     maxWidth: '100%',
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: SPACING.md,

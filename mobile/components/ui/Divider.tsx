@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 
-export function Divider({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function Divider(): ReactNode {
   const { colors } = useTheme();
-  return (
-    <View style={[{ height: StyleSheet.hairlineWidth, backgroundColor: colors.outline }, style]} />
-  );
+  return <View style={{ height: StyleSheet.hairlineWidth, backgroundColor: colors.outline }} />;
 }

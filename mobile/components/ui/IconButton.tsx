@@ -14,7 +14,6 @@ interface IconButtonProps extends ButtonAction {
   icon: IconName;
   /** `plain` has no fill. `glass` floats above a map or photo. */
   variant?: ButtonVariant | 'plain' | 'glass';
-  size?: 'medium' | 'ride';
   isDisabled?: boolean;
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -26,7 +25,6 @@ export function IconButton({
   label,
   onPress,
   variant = 'neutral',
-  size = 'medium',
   isDisabled = false,
   isLoading = false,
   style,
@@ -36,7 +34,6 @@ export function IconButton({
     variant === 'plain' || variant === 'glass'
       ? { container: 'transparent', content: theme.colors.onSurface }
       : getButtonColors(theme, variant);
-  const diameter = size === 'ride' ? SIZES.rideControl : SIZES.touchTarget;
 
   const button = (
     <Touchable
@@ -48,7 +45,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        { width: diameter, height: diameter, backgroundColor: container },
+        { backgroundColor: container },
         isDisabled && styles.disabled,
         variant !== 'glass' && style,
       ]}
@@ -56,7 +53,7 @@ export function IconButton({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={content} />
       ) : (
-        <Icon name={icon} size={size === 'ride' ? 'xl' : 'md'} style={{ color: content }} />
+        <Icon name={icon} style={{ color: content }} />
       )}
     </Touchable>
   );
@@ -64,6 +61,12 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    borderRadius: RADII.full,
+  },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -37,7 +37,6 @@ interface ListRowProps {
   hasSeparator?: boolean;
   accessibilityLabel?: string;
   onPress?: () => void;
-  onLongPress?: () => void;
 }
 
 interface RowAccessoryProps {
@@ -94,7 +93,6 @@ export function ListRow({
   hasSeparator = true,
   accessibilityLabel,
   onPress,
-  onLongPress,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const content = (
@@ -138,7 +136,6 @@ export function ListRow({
       feedback="highlight"
       haptic={role === 'button' ? undefined : 'selection'}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
       style={[styles.row, isDisabled && styles.disabled]}
     >
       {content}

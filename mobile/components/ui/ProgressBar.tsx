@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { ColorToken } from '#mobile/constants/theme.ts';
+import { clampNumber } from '@bunchline/core/clampNumber.ts';
 import { RADII, SPACING } from '#mobile/constants/tokens.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 
@@ -10,18 +10,11 @@ interface ProgressBarProps {
   label: string;
   /** Between 0 and 1. */
   progress: number;
-  color?: ColorToken;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({
-  label,
-  progress,
-  color = 'primary',
-  style,
-}: ProgressBarProps): ReactNode {
+export function ProgressBar({ label, progress }: ProgressBarProps): ReactNode {
   const { colors, tones } = useTheme();
-  const percentage = Math.min(Math.max(progress, 0), 1) * 100;
+  const percentage = clampNumber(progress, 0, 1) * 100;
   return (
     <View
       accessible
@@ -30,9 +23,9 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percentage)}
-      style={[styles.track, { backgroundColor: tones.neutral.container }, style]}
+      style={[styles.track, { backgroundColor: tones.neutral.container }]}
     >
-      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors.primary }]} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '#mobile/constants/tokens.ts';
 
@@ -9,12 +9,11 @@ import { Text } from './Text.tsx';
 interface SectionHeaderProps {
   title: string;
   action?: ButtonAction;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SectionHeader({ title, action, style }: SectionHeaderProps): ReactNode {
+export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
   return (
-    <View style={[styles.header, style]}>
+    <View style={styles.header}>
       <Text role="heading" variant="headline" style={styles.title}>
         {title}
       </Text>

@@ -65,13 +65,13 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
   );
 }
 
-interface FailureStateProps {
+interface ErrorStateProps {
   title?: string;
   message?: string;
   onRetry?: () => void;
 }
 
-export function ErrorState({ title, message, onRetry }: FailureStateProps): ReactNode {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -84,15 +84,14 @@ export function ErrorState({ title, message, onRetry }: FailureStateProps): Reac
   );
 }
 
-export function OfflineState({ title, message, onRetry }: FailureStateProps): ReactNode {
+export function OfflineState(): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="cloud-offline-outline"
       tone="neutral"
-      title={title ?? t('states.offlineTitle')}
-      message={message ?? t('states.offlineMessage')}
-      action={onRetry && { label: t('actions.retry'), onPress: onRetry }}
+      title={t('states.offlineTitle')}
+      message={t('states.offlineMessage')}
     />
   );
 }

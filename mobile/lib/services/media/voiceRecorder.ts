@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
+import { clampNumber } from '@bunchline/core/clampNumber.ts';
 import { VOICE_DURATION_S } from '@bunchline/core/contract/media.ts';
 import { MAX_WAVEFORM_LENGTH } from '@bunchline/core/contract/messages.ts';
 import { AppError } from '#mobile/lib/errors.ts';
@@ -51,7 +52,7 @@ export function createVoiceRecorder(
     const { isRecording, durationS, levelDb } = recording.getStatus();
     loudnessSamples.push(convertToLoudness(levelDb));
     store.setState((state) => ({
-      durationS: Math.min(Math.max(state.durationS, durationS), VOICE_DURATION_S.max),
+      durationS: clampNumber(durationS, state.durationS, VOICE_DURATION_S.max),
     }));
     return isRecording && durationS < VOICE_DURATION_S.max;
   }

@@ -1,3 +1,4 @@
+import { clampNumber } from '@bunchline/core/clampNumber.ts';
 import { getMaximum } from '@bunchline/core/statistics.ts';
 
 /** Background noise: anything quieter is drawn as silence. */
@@ -5,7 +6,7 @@ const NOISE_FLOOR_DB = -50;
 
 /** Maps decibels relative to full scale to a loudness between 0 and 100. */
 export function convertToLoudness(levelDb: number): number {
-  return Math.round(100 * Math.min(1, Math.max(0, 1 - levelDb / NOISE_FLOOR_DB)));
+  return Math.round(100 * clampNumber(1 - levelDb / NOISE_FLOOR_DB, 0, 1));
 }
 
 /** Stretches or shrinks `waveform` to `length` values, keeping its peaks. */

@@ -2,6 +2,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { parseBuffer } from 'music-metadata';
 import sharp from 'sharp';
 
+import { clampNumber } from '@bunchline/core/clampNumber.ts';
 import {
   MAX_IMAGE_PIXEL_COUNT,
   MAX_IMAGE_SIDE_PX,
@@ -95,7 +96,7 @@ async function prepareVoice(
   return {
     bytes,
     contentType,
-    durationS: Math.min(max, Math.max(min, Math.round(durationS))),
+    durationS: clampNumber(Math.round(durationS), min, max),
     widthPx: null,
     heightPx: null,
   };

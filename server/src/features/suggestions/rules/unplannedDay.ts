@@ -1,3 +1,4 @@
+import { clampNumber } from '@bunchline/core/clampNumber.ts';
 import type { SuggestionContent } from '@bunchline/core/contract/suggestions.ts';
 import { addDaysToDate, countDaysBetween } from '@bunchline/core/localDate.ts';
 import { getMean, getSum } from '@bunchline/core/statistics.ts';
@@ -25,7 +26,7 @@ function suggestRecoveryRide({ ftpW }: SuggestionInput, reason: string): Suggest
 function suggestEnduranceRide({ rides, ftpW }: SuggestionInput, reason: string): SuggestionContent {
   const { min, max, step } = ENDURANCE_DURATION_S;
   const meanDurationS = getMean(rides.map(({ durationS }) => durationS)) ?? min;
-  const durationS = Math.min(Math.max(Math.round(meanDurationS / step) * step, min), max);
+  const durationS = clampNumber(Math.round(meanDurationS / step) * step, min, max);
   return {
     title: `Ride steadily for ${formatDuration(durationS)}`,
     text: `Keep to ${formatIntensity('endurance', ftpW)}, on the climbs too. ${reason}`,

@@ -11,12 +11,12 @@ import {
 } from '#mobile/lib/hooks/useRideReadiness.ts';
 import type { en } from '#mobile/locales/en/index.ts';
 
-interface RemedyProps {
+interface PermissionNoticeProps {
   name: keyof typeof en.recording.remedies;
-  onApply: () => Promise<void>;
+  onPress: () => Promise<void>;
 }
 
-function Remedy({ name, onApply }: RemedyProps): ReactNode {
+function PermissionNotice({ name, onPress }: PermissionNoticeProps): ReactNode {
   const { t } = useTranslation('recording');
   const showError = useErrorToast();
   return (
@@ -26,13 +26,13 @@ function Remedy({ name, onApply }: RemedyProps): ReactNode {
       message={t(`remedies.${name}.message`)}
       action={{
         label: t(`remedies.${name}.action`),
-        onPress: () => void onApply().catch(showError),
+        onPress: () => void onPress().catch(showError),
       }}
     />
   );
 }
 
-export function LocationRemedy(): ReactNode {
+export function LocationAccessNotice(): ReactNode {
   const { openSettings } = useAccount().native.system;
   const { requestMissingAccess, upgradeToAlways } = useLocationRequests();
   const access = useLocationAccess();
@@ -41,18 +41,20 @@ export function LocationRemedy(): ReactNode {
     case 'always':
       return null;
     case 'undetermined':
-      return <Remedy name={access} onApply={requestMissingAccess} />;
+      return <PermissionNotice name={access} onPress={requestMissingAccess} />;
     case 'whileInUse':
-      return <Remedy name={access} onApply={upgradeToAlways} />;
+      return <PermissionNotice name={access} onPress={upgradeToAlways} />;
     default:
-      return <Remedy name={access} onApply={openSettings} />;
+      return <PermissionNotice name={access} onPress={openSettings} />;
   }
 }
 
-export function BatteryRemedy(): ReactNode {
+export function BatteryOptimizationNotice(): ReactNode {
   const { openBatteryOptimizationSettings } = useAccount().native.notifications;
   const isOptimized = useHasBatteryOptimization();
   return (
-    isOptimized && <Remedy name="batteryOptimization" onApply={openBatteryOptimizationSettings} />
+    isOptimized && (
+      <PermissionNotice name="batteryOptimization" onPress={openBatteryOptimizationSettings} />
+    )
   );
 }
