@@ -20,6 +20,9 @@ const PERMISSION_TEXTS = {
     'Bunchline uses Bluetooth to read your power meter, heart rate monitor, and speed and cadence sensors.',
   microphone: 'Bunchline uses the microphone to record the voice messages you send to your team.',
   photos: 'Bunchline opens your photo library so that you can send a photo to your team.',
+  // expo-location and expo-image-picker link these APIs, so App Store Connect requires a text.
+  motion: 'Bunchline doesn’t use your motion and fitness activity.',
+  camera: 'Bunchline doesn’t use the camera. You send photos from your photo library.',
 };
 
 /** Repeats the dependencies' categories: Apple does not read every static library's manifest. */
@@ -154,8 +157,9 @@ const config: ExpoConfig = {
       // expo-task-manager schedules persisted jobs without declaring this, and would crash.
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
-    // Dependencies declare these. The app uses none, and Google Play restricts them.
+    // Dependencies declare these, and the app uses none.
     blockedPermissions: [
+      'android.permission.CAMERA',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -176,7 +180,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PERMISSION_TEXTS.locationInUse,
         locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.locationAlways,
         locationAlwaysPermission: PERMISSION_TEXTS.locationAlways,
-        motionUsagePermission: false,
+        motionUsagePermission: PERMISSION_TEXTS.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -196,7 +200,7 @@ const config: ExpoConfig = {
       'expo-image-picker',
       {
         photosPermission: PERMISSION_TEXTS.photos,
-        cameraPermission: false,
+        cameraPermission: PERMISSION_TEXTS.camera,
         // `false` would remove RECORD_AUDIO from the whole app.
         microphonePermission: PERMISSION_TEXTS.microphone,
       },

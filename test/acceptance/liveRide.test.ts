@@ -150,6 +150,25 @@ test('the tiles can be light in a dark app', async () => {
   });
 });
 
+test('a rider whose membership ends can still stop and save the ride', async () => {
+  const { teamId } = (await rider.get('/me')).body.membership;
+  await rider.delete(`/teams/${teamId}/members/${rider.id}`);
+
+  await pressButton('Stop and save');
+
+  await waitFor(async () =>
+    expect((await rider.get('/rides')).body.items).toMatchObject([{ durationS: 121 }]),
+  );
+});
+
+test('the sign-out dialog warns that the ride will stop', async () => {
+  await openTab('Profile');
+  await pressButton('Settings');
+  await pressButton('Sign out');
+
+  expect((await pressDialogButton(phone, 'Cancel')).message).toContain('Your ride will stop');
+});
+
 describe('Stop', () => {
   test('ignores a tap', async () => {
     await pressButton('Stop');

@@ -74,6 +74,17 @@ test('signing out offline revokes the session on reconnection', async () => {
   await waitFor(async () => expect((await rider.get('/me')).status).toBe(401));
 });
 
+test('a sign-in revokes the session whose sign-out did not reach the server', async () => {
+  phone.setOnline(false);
+  await phone.getServices().session.signOut();
+  phone.killApp();
+  phone.setOnline(true);
+
+  await phone.storeSession(team.admin);
+
+  await waitFor(async () => expect((await rider.get('/me')).status).toBe(401));
+});
+
 test('an unreadable keychain does not sign the user out', async () => {
   phone.native.secureStorage.setReadable(false);
   phone.restartApp();

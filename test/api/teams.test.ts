@@ -154,6 +154,21 @@ describe('removal and leaving', () => {
     expect((await coach.delete(getMemberPath(team, await team.addMember()))).status).toBe(403);
   });
 
+  test('of two admins who remove each other at once, one keeps the team', async () => {
+    const team = await createTeam(server);
+    const otherAdmin = await team.addMember({ role: 'admin' });
+
+    await Promise.all([
+      team.admin.delete(getMemberPath(team, otherAdmin)),
+      otherAdmin.delete(getMemberPath(team, team.admin)),
+    ]);
+
+    const responses = await Promise.all([team.admin.get('/me'), otherAdmin.get('/me')]);
+    expect(responses.flatMap(({ body }) => body.membership ?? [])).toMatchObject([
+      { teamId: team.id, role: 'admin' },
+    ]);
+  });
+
   test('a rider can leave', async () => {
     const team = await createTeam(server);
     const rider = await team.addMember();

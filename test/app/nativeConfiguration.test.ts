@@ -64,6 +64,13 @@ describe('Info.plist', () => {
     expect(infoPlist[key]).toContain(reason);
   });
 
+  it.each(['NSMotionUsageDescription', 'NSCameraUsageDescription'])(
+    'has %s, for an API that a dependency links',
+    (key) => {
+      expect(infoPlist[key]).toContain('doesn’t use');
+    },
+  );
+
   it("keeps none of the plugins' generic permission texts", () => {
     expect(JSON.stringify(infoPlist)).not.toContain('Allow $(PRODUCT_NAME)');
   });

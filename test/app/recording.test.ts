@@ -132,6 +132,25 @@ test('a late fix does not replace the latest position', async () => {
   expect(recording.store.getState().latestFix).toBe(latestFix);
 });
 
+describe('a fix that arrives 4 s after its timestamp', () => {
+  beforeEach(async () => {
+    await recording.startRide();
+    phone.clock.advanceTime(10_000);
+    await native.location.deliverFixes([buildFix(phone.clock.getTimeMs() - 4000, 0)]);
+  });
+
+  test('supplies the live speed', () => {
+    expect(recording.store.getState().speedMs).toBe(10);
+  });
+
+  test('supplies no live speed 3 s after its arrival', async () => {
+    phone.clock.advanceTime(3000);
+    await native.location.deliverFixes([]);
+
+    expect(recording.store.getState().speedMs).toBeNull();
+  });
+});
+
 test('a second Start keeps the first ride', async () => {
   await recording.startRide();
   await phone.rideFor(30);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import {
-  createListSchema,
+  createPageSchema,
   createTextSchema,
   idSchema,
   instantSchema,
@@ -150,20 +150,7 @@ export const rideSchema = rideAnalysisSchema.extend({
 });
 export type Ride = z.infer<typeof rideSchema>;
 
-export const rideListQuerySchema = z.object({
-  cursor: z
-    .string()
-    .transform((cursor) => cursor.split('_'))
-    .pipe(z.tuple([instantSchema, idSchema]))
-    .optional()
-    .describe('The cursor of the previous page'),
-  limit: z.coerce.number().int().min(1).max(200).default(50),
-});
-export type RideListQuery = z.infer<typeof rideListQuerySchema>;
-
-export const ridePageSchema = createListSchema(rideSchema).extend({
-  cursor: z.string().nullable().describe('Requests the next, older page; null on the last page'),
-});
+export const ridePageSchema = createPageSchema(rideSchema);
 export type RidePage = z.infer<typeof ridePageSchema>;
 
 const chartValuesSchema = z

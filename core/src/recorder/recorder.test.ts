@@ -231,7 +231,7 @@ describe('manual pause', () => {
     recorder.pauseAt(0);
     rideFor(5, { readings: { hr: 120 } });
 
-    expect(recorder.getLiveSample().hr).toBe(120);
+    expect(recorder.getSampleAt(5000).hr).toBe(120);
   });
 
   it('stops the unpaused time, which an auto-pause does not', () => {

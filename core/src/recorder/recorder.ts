@@ -129,9 +129,9 @@ export class Recorder {
     return [...this.samples];
   }
 
-  /** The readings of the second in progress, also during a pause. */
-  getLiveSample(): RideSample {
-    return deriveSample(this.observations, getSecond(this.timeline, this.timeline.timeMs));
+  /** The readings that hold at `timeMs`, also in the second in progress or during a pause. */
+  getSampleAt(timeMs: number): RideSample {
+    return deriveSample(this.observations, getSecond(this.timeline, timeMs));
   }
 
   /** The mean power of the second in progress and the two before it; null without a reading. */

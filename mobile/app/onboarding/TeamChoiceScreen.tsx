@@ -7,6 +7,7 @@ import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { BrandBanner } from '#mobile/components/onboarding/BrandBanner.tsx';
 import { ChoiceCard } from '#mobile/components/onboarding/ChoiceCard.tsx';
 import { StepTitle } from '#mobile/components/onboarding/StepTitle.tsx';
+import { RideWithoutTeamNotice } from '#mobile/components/recording/RideWithoutTeamNotice.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
@@ -20,6 +21,7 @@ export function TeamChoiceScreen(): ReactNode {
   return (
     <Screen>
       <BrandBanner />
+      <RideWithoutTeamNotice />
       <StepTitle title={t('choice.title')} intro={t('choice.intro')} />
       <ChoiceCard
         icon="people"

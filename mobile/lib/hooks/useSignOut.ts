@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { deleteOtherSessions } from '#mobile/lib/api/auth.ts';
+import { isRideInProgress } from '#mobile/lib/services/recording/recordingState.ts';
 
 import { useAccount } from './useAccount.ts';
 import { useConfirmation } from './useConfirmation.ts';
@@ -15,16 +16,22 @@ interface SignOutActions {
 export function useSignOut(): SignOutActions {
   const { t } = useTranslation('auth');
   const { session } = useServices();
-  const { api, outbox } = useAccount();
+  const { api, outbox, recording } = useAccount();
   const { showToast } = useToast();
   const requestConfirmation = useConfirmation();
 
+  function getSignOutMessage(): string {
+    if (isRideInProgress(recording.store.getState().status)) {
+      return t('signOut.ridingMessage');
+    }
+    const count = outbox.store.getState().entries.length;
+    return count > 0 ? t('signOut.unsentMessage', { count }) : t('signOut.message');
+  }
+
   function confirmSignOut(): void {
-    const unsentCount = outbox.store.getState().entries.length;
     requestConfirmation({
       title: t('signOut.title'),
-      message:
-        unsentCount > 0 ? t('signOut.unsentMessage', { count: unsentCount }) : t('signOut.message'),
+      message: getSignOutMessage(),
       confirmLabel: t('signOut.action'),
       isDestructive: true,
       onConfirm: session.signOut,

@@ -98,6 +98,8 @@ export function createSessionService(device: DeviceContext): SessionService {
     await deviceStorage.setItem(USER_ID_KEY, user.id);
     tokensByUserId.set(user.id, token);
     store.setState({ status: 'signedIn', account }, true);
+    // The server is reachable now, and the next sign-out would overwrite the queued token.
+    revokeQueuedToken(device).catch(reportError);
   }
 
   /** The account's database stays on the phone, because it can hold unsent rides and messages. */

@@ -22,6 +22,7 @@ export interface ActiveRide extends Pick<
   /** The selection that SQLite holds. */
   storedSelection: RideSelection | null;
   latestFix: Fix | null;
+  latestFixReceivedAtMs: number;
   /** Whether the timer was running when the previous process ended. */
   wasRunning: boolean;
 }
@@ -40,6 +41,7 @@ export function createActiveRide(
     guide: new RideGuide(selection),
     storedSelection: null,
     latestFix: null,
+    latestFixReceivedAtMs: 0,
     wasRunning: false,
   };
 }
@@ -61,6 +63,7 @@ export function restoreActiveRide({
     guide: new RideGuide(selection, guideProgress),
     storedSelection: selection,
     latestFix: null,
+    latestFixReceivedAtMs: 0,
     wasRunning: ride.phase === 'running' && !isPaused(timeline),
   };
 }
@@ -69,13 +72,14 @@ export function canResume({ phase, recorder }: ActiveRide): boolean {
   return phase !== 'saving' && !recorder.isFull();
 }
 
-export function addFixes(ride: ActiveRide, fixes: Fix[]): void {
+export function addFixes(ride: ActiveRide, fixes: Fix[], receivedAtMs: number): void {
   for (const fix of fixes) {
     ride.recorder.addFix(fix);
     const latestTimeMs = ride.latestFix?.timeMs ?? ride.recorder.getTimeline().startedAtMs;
     if (isAccurateFix(fix) && fix.timeMs >= latestTimeMs) {
       ride.startPosition ??= { lat: fix.lat, lon: fix.lon };
       ride.latestFix = fix;
+      ride.latestFixReceivedAtMs = receivedAtMs;
       ride.guide.addFix(fix);
     }
   }

@@ -3,6 +3,7 @@ import type { Position } from '@bunchline/core/geo/haversine.ts';
 import type { Fix } from '@bunchline/core/recorder/fix.ts';
 import { EMPTY_SELECTION, type GuideState } from '@bunchline/core/recorder/rideGuide.ts';
 import { getUnpausedMs, isPaused } from '@bunchline/core/recorder/timeline.ts';
+import { isReadingExpired } from '@bunchline/core/sensors/readings.ts';
 import type { RideDetails } from '#mobile/lib/database/activeRide.ts';
 
 import { type ActiveRide, canResume } from './activeRide.ts';
@@ -86,6 +87,19 @@ export function getStoppedRide({ details, guide, recorder }: ActiveRide): Stoppe
   return { ...details, workoutId, startedAt, samples: recorder.getSamples() };
 }
 
+/**
+ * The speed of a fix expires by its time of arrival. Its timestamp trails the phone's clock by the
+ * delivery delay and, on Android, by that clock's offset from GPS time.
+ */
+function getLiveSpeedMs({ recorder, latestFix, latestFixReceivedAtMs }: ActiveRide): number | null {
+  const { timeMs } = recorder.getTimeline();
+  const { speedMs } = recorder.getSampleAt(timeMs);
+  if (speedMs === undefined && latestFix && !isReadingExpired(latestFixReceivedAtMs, timeMs)) {
+    return recorder.getSampleAt(latestFix.timeMs).speedMs ?? null;
+  }
+  return speedMs ?? null;
+}
+
 export function getRideState(ride: ActiveRide): RideState {
   const { recorder, guide, details, startPosition, latestFix } = ride;
   const status = getStatus(ride);
@@ -100,7 +114,7 @@ export function getRideState(ride: ActiveRide): RideState {
     unpausedMs,
     durationS,
     distanceM,
-    speedMs: recorder.getLiveSample().speedMs ?? null,
+    speedMs: getLiveSpeedMs(ride),
     recentPowerW: recorder.getRecentPowerW(),
     startPosition,
     latestFix,

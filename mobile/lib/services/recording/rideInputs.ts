@@ -113,7 +113,7 @@ export function createRideInputs(
     if (!ride) {
       return stopInputs();
     }
-    addFixes(ride, fixes);
+    addFixes(ride, fixes, clock.getTimeMs());
     if (ride.phase === 'interrupted' && !native.appState.isForeground()) {
       resumeAfterRestart(ride, fixes, clock.getTimeMs());
     }

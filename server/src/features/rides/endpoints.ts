@@ -2,10 +2,9 @@ import type { FastifyRequest } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { idSchema, noContentSchema } from '@bunchline/core/contract/common.ts';
+import { idSchema, noContentSchema, pageQuerySchema } from '@bunchline/core/contract/common.ts';
 import {
   MAX_RIDE_BODY_BYTES,
-  rideListQuerySchema,
   ridePageSchema,
   rideRecalculationRequestSchema,
   rideRecalculationSchema,
@@ -74,7 +73,7 @@ export function registerRideEndpoints(server: HttpServer, context: ServerContext
     '/rides',
     {
       config: { access: 'user' },
-      schema: { querystring: rideListQuerySchema, response: { 200: ridePageSchema } },
+      schema: { querystring: pageQuerySchema, response: { 200: ridePageSchema } },
     },
     (request) => listRides(context.database, getCaller(request).userId, request.query),
   );

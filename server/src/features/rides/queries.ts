@@ -1,8 +1,8 @@
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 
+import type { PageQuery } from '@bunchline/core/contract/common.ts';
 import type {
   Ride,
-  RideListQuery,
   RidePage,
   RideUploadFields,
   TrainingSettings,
@@ -170,7 +170,7 @@ export async function getRideStream(database: Database, key: RideKey): Promise<U
 export async function listRides(
   database: Database,
   userId: string,
-  { cursor, limit }: RideListQuery,
+  { cursor, limit }: PageQuery,
 ): Promise<RidePage> {
   let query = selectRides(database, userId)
     .where('duplicateOfId', 'is', null)

@@ -108,18 +108,28 @@ export async function regenerateInviteCode(
   return getTeam(dependencies.database, caller);
 }
 
-/** Locks the team, so that two admins cannot each step down in favour of the other. */
-async function lockMembers(
-  transaction: Database,
-  caller: TeamCaller,
-  userId: string,
-): Promise<{ member: Member; otherMembers: Member[] }> {
-  await lockTeam(transaction, 'id', caller.teamId);
-  const members = await listMembers(transaction, caller);
+function requireMember(members: Member[], userId: string): Member {
   const member = members.find((candidate) => candidate.userId === userId);
   if (!member) {
     throw new NotFoundError('Member');
   }
+  return member;
+}
+
+/**
+ * Locks the team, so that two admins cannot each step down in favour of the other. The caller's role
+ * is checked under the lock, because a concurrent request may have removed or demoted the caller.
+ */
+async function lockMembers(
+  transaction: Database,
+  caller: TeamCaller,
+  requiredRole: Role,
+  userId: string,
+): Promise<{ member: Member; otherMembers: Member[] }> {
+  await lockTeam(transaction, 'id', caller.teamId);
+  const members = await listMembers(transaction, caller);
+  requireRole(requireMember(members, caller.userId), requiredRole);
+  const member = requireMember(members, userId);
   return { member, otherMembers: members.filter((candidate) => candidate !== member) };
 }
 
@@ -136,7 +146,7 @@ export async function changeRole(
   role: Role,
 ): Promise<Member> {
   const changedMember = await dependencies.database.transaction().execute(async (transaction) => {
-    const { member, otherMembers } = await lockMembers(transaction, caller, userId);
+    const { member, otherMembers } = await lockMembers(transaction, caller, 'admin', userId);
     if (role !== 'admin') {
       requireRemainingAdmin(otherMembers);
     }
@@ -153,7 +163,8 @@ export async function endMembership(
   caller: TeamCaller,
   userId: string,
 ): Promise<void> {
-  const { member, otherMembers } = await lockMembers(transaction, caller, userId);
+  const requiredRole = userId === caller.userId ? 'rider' : 'admin';
+  const { member, otherMembers } = await lockMembers(transaction, caller, requiredRole, userId);
   if (otherMembers.length === 0) {
     await deleteTeam(transaction, caller.teamId);
     return;
@@ -169,14 +180,9 @@ export async function removeMember(
   caller: TeamCaller,
   userId: string,
 ): Promise<void> {
-  const isLeaving = userId === caller.userId;
-  if (!isLeaving) {
-    requireRole(caller, 'admin');
-  }
-
   await dependencies.database.transaction().execute(async (transaction) => {
     await endMembership(transaction, caller, userId);
-    if (!isLeaving) {
+    if (userId !== caller.userId) {
       await updateInviteCode(transaction, caller.teamId, generateInviteCode());
     }
   });
