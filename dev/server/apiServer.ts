@@ -14,22 +14,31 @@ import { createLogger } from '@bunchline/server/logger.ts';
 import { createFakeClock } from '@bunchline/test/fakes/clock.ts';
 import { startFakeStrava } from '@bunchline/test/fakes/strava/index.ts';
 
-import { createEmptyDatabase, dropDatabase, getDatabaseUrl, hasDatabase } from './databaseAdmin.ts';
+import {
+  createEmptyDatabase,
+  dropDatabase,
+  findDatabase,
+  getDatabaseUrl,
+  setDatabaseComment,
+} from './databaseAdmin.ts';
 import { allowOrigin, registerDevEndpoints } from './devEndpoints.ts';
 import { startMailCatcher } from './mailCatcher.ts';
 import type { DevOptions } from './options.ts';
 import { seedDatabase } from './seed/index.ts';
 import { restoreStravaAthletes } from './stravaAthletes.ts';
 
+/** The database's comment while it is seeded. The next start repeats an interrupted seed. */
+const INCOMPLETE_SEED_COMMENT = 'Bunchline: incomplete seed';
+
 const databaseName = decodeURIComponent(new URL(getDatabaseUrl()).pathname.slice(1));
 const mediaDirectory = path.join(import.meta.dirname, '../.data', databaseName);
 
 async function prepareDatabase(shouldReset: boolean): Promise<void> {
-  if (shouldReset) {
+  if (shouldReset || (await findDatabase(databaseName))?.comment === INCOMPLETE_SEED_COMMENT) {
     await dropDatabase(databaseName);
     await rm(mediaDirectory, { recursive: true, force: true });
   }
-  if (!(await hasDatabase(databaseName))) {
+  if (!(await findDatabase(databaseName))) {
     await createEmptyDatabase(databaseName);
   }
 }
@@ -73,7 +82,9 @@ export async function startApiServer(options: DevOptions): Promise<HttpServer> {
 
   if (!(await database.selectFrom('users').select('id').limit(1).executeTakeFirst())) {
     console.log('Seeding the database…');
+    await setDatabaseComment(databaseName, INCOMPLETE_SEED_COMMENT);
     await seedDatabase({ apiUrl: `http://127.0.0.1:${options.apiPort}`, config, database, clock });
+    await setDatabaseComment(databaseName, '');
   }
   await restoreStravaAthletes(strava, database, config.SECRET_KEY);
   return server;

@@ -11,7 +11,9 @@ export function getDatabaseUrl(databaseName?: string): string {
   return url.href;
 }
 
-async function executeAdminStatement(statement: string): Promise<pg.QueryResult> {
+async function executeAdminStatement<Row extends pg.QueryResultRow>(
+  statement: string,
+): Promise<pg.QueryResult<Row>> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   try {
     await client.connect();
@@ -23,7 +25,7 @@ async function executeAdminStatement(statement: string): Promise<pg.QueryResult>
     );
   }
   try {
-    return await client.query(statement);
+    return await client.query<Row>(statement);
   } finally {
     await client.end();
   }
@@ -41,7 +43,19 @@ export async function dropDatabase(databaseName: string): Promise<void> {
   );
 }
 
-export async function hasDatabase(databaseName: string): Promise<boolean> {
-  const { rowCount } = await executeAdminStatement(`select from pg_database where datname = ${pg.escapeLiteral(databaseName)}`);
-  return rowCount === 1;
+export async function findDatabase(
+  databaseName: string,
+): Promise<{ comment: string | null } | undefined> {
+  const { rows } = await executeAdminStatement<{ comment: string | null }>(
+    `select shobj_description(oid, 'pg_database') as comment
+     from pg_database where datname = ${pg.escapeLiteral(databaseName)}`,
+  );
+  return rows[0];
+}
+
+/** An empty `comment` removes it. */
+export async function setDatabaseComment(databaseName: string, comment: string): Promise<void> {
+  await executeAdminStatement(
+    `comment on database ${pg.escapeIdentifier(databaseName)} is ${pg.escapeLiteral(comment)}`,
+  );
 }

@@ -27,7 +27,7 @@ API          ${options.apiUrl}
 Test logins  ${emails.join(', ')}
 
 Pick a login in the DEV menu at the right edge of the app, or sign in with any address: its code is
-printed here. Ctrl-C stops everything.
+printed here. Ctrl-C stops everything. "npm run dev -- --reset" erases the data and seeds it again.
 `);
 
   await once(metro, 'exit');

@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { ProfileUpdate, User } from '@bunchline/core/contract/users.ts';
 import { fetchCurrentUser, updateCurrentUser } from '#mobile/lib/api/users.ts';
@@ -8,7 +9,6 @@ import type { KeyValueStore } from '#mobile/lib/database/keyValueStore.ts';
 
 import type { AccountContext } from './account/accountContext.ts';
 import type { OperationQueue } from './outbox/outbox.ts';
-import { shallow } from 'zustand/shallow';
 
 const STORAGE_KEY = 'user';
 const QUERY_KEY = ['me'] as const;
