@@ -177,6 +177,17 @@ describe('removal and leaving', () => {
     expect((await rider.get('/me')).body.membership).toBeNull();
   });
 
+  test('a DELETE without a body may declare the JSON content type', async () => {
+    const team = await createTeam(server);
+
+    const response = await fetch(server.url + getMemberPath(team, team.admin), {
+      method: 'DELETE',
+      headers: { authorization: `Bearer ${team.admin.token}`, 'content-type': 'application/json' },
+    });
+
+    expect(response.status).toBe(204);
+  });
+
   test('the last admin cannot leave while others remain', async () => {
     const team = await createTeam(server);
     await team.addMember();

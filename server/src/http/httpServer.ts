@@ -41,6 +41,8 @@ export async function createHttpServer({
     trustProxy: config.TRUST_PROXY,
     frameworkErrors: handleError,
   });
+  // Many clients declare JSON on every request, and Fastify rejects an empty JSON body.
+  server.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);

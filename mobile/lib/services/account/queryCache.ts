@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
 import { milliseconds } from 'date-fns/milliseconds';
 
@@ -53,7 +53,7 @@ export function createQueryCache(
     queryClient.getQueryCache().subscribe((event) => {
       const hasNewData = event.type === 'updated' && event.action.type === 'success';
       if (hasNewData && event.query.meta?.isPersisted !== false) {
-        persister.persistQuery(event.query).catch(reportError);
+        persister.persistQuery(event.query as Query).catch(reportError);
       }
     });
   }
