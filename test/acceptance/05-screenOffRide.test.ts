@@ -3,7 +3,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { createTeam } from '#test/builders/teams.ts';
 import { openTab, pressButton } from '#test/support/app/actions.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
-import { freezeTimers, holdStop, pressStart, startRoad } from '#test/support/app/riding.ts';
+import { freezeTimers, holdStop, startOutdoorRide, startRoad } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 
 const server = setUpServerProcess();
@@ -20,8 +20,7 @@ test('a ride with the screen locked for 10 min has no gap over 5 s in its track'
   const rideFor = startRoad(phone);
   await openTab('Ride');
   freezeTimers();
-  await pressStart();
-  await waitFor(() => expect(phone.native.location.isUpdating).toBe(true));
+  await startOutdoorRide(phone);
 
   await act(async () => phone.native.appState.setForeground(false));
   await act(() => rideFor(600));

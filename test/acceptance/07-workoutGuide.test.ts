@@ -5,7 +5,13 @@ import { buildSegment, buildWorkout, fetchOwnWeek, publishPlan } from '#test/bui
 import { createTeam } from '#test/builders/teams.ts';
 import { openTab, pressButton, pressControl } from '#test/support/app/actions.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
-import { freezeTimers, holdStop, pressStart, startRoad } from '#test/support/app/riding.ts';
+import {
+  freezeTimers,
+  holdStop,
+  pressStart,
+  startOutdoorRide,
+  startRoad,
+} from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 import { pairTestSensors } from '#test/support/sensors.ts';
 
@@ -32,8 +38,7 @@ async function openWorkoutPicker({ ftpW = 250 } = {}) {
 async function startWorkout(options?) {
   const context = await openWorkoutPicker(options);
   await pressButton(/^Two steps/);
-  await pressStart();
-  await waitFor(() => expect(context.phone.native.location.isUpdating).toBe(true));
+  await startOutdoorRide(context.phone);
   return context;
 }
 
@@ -54,8 +59,7 @@ test('segment 2 is announced and shown with the screen locked and timers frozen'
   await pressButton(/^Two steps/);
   await pressControl('switch', /^Spoken cues/);
   freezeTimers();
-  await pressStart();
-  await waitFor(() => expect(phone.native.location.isUpdating).toBe(true));
+  await startOutdoorRide(phone);
 
   await act(async () => phone.native.appState.setForeground(false));
   await act(() => rideFor(61));

@@ -1,10 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { connectStrava } from '#test/builders/strava.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { fillField, openTab, pressButton, pressControl } from '#test/support/app/actions.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
-import { holdStop, pressStart, startRoad } from '#test/support/app/riding.ts';
+import { holdStop, startOutdoorRide, startRoad } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 
 const server = setUpServerProcess();
@@ -16,8 +16,7 @@ async function finishRide() {
   const phone = await launchSignedIn(server, rider);
   const rideFor = startRoad(phone);
   await openTab('Ride');
-  await pressStart();
-  await waitFor(() => expect(phone.native.location.isUpdating).toBe(true));
+  await startOutdoorRide(phone);
   await act(() => rideFor(30));
   await holdStop();
   await fillField(/^Ride name/, 'Hill loop');

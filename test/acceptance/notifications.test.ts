@@ -139,7 +139,7 @@ describe('without a gateway', () => {
     });
 
     test('removal from the team removes all', async () => {
-      await team.admin.delete(`/teams/${team.id}/members/${rider.id}`);
+      await team.removeMember(rider);
 
       await waitForVisible([]);
     });

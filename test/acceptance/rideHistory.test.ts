@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { milliseconds } from 'date-fns';
 
-import { buildRideRequest, saveRide } from '#test/builders/rides.ts';
+import { buildRideRequest, listRides, saveRide } from '#test/builders/rides.ts';
 import { buildSamples } from '#test/builders/samples.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { fillField, pressButton, pressDialogButton } from '#test/support/app/actions.ts';
+import { waitForEmptyOutbox } from '#test/support/app/chat.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
-
-const DAY_MS = 86_400_000;
 
 const server = setUpServerProcess();
 
@@ -20,14 +20,9 @@ beforeEach(async () => {
   await screen.findByText('No rides yet');
 });
 
-const fetchTitles = async () => (await rider.get('/rides')).body.items.map(({ title }) => title);
+const fetchTitles = async () => (await listRides(rider)).map(({ title }) => title);
 const waitForServerTitles = (titles) =>
   waitFor(async () => expect(await fetchTitles()).toEqual(titles));
-
-async function waitForEmptyOutbox() {
-  const { outbox } = await phone.getAccount();
-  await waitFor(() => expect(outbox.store.getState().entries).toEqual([]));
-}
 
 async function openServerRide(overrides = {}) {
   await saveRide(rider, { title: 'Club run', ...overrides });
@@ -137,7 +132,7 @@ describe('a ride saved offline', () => {
 
   test('is erased from the phone once the server has it', async () => {
     phone.setOnline(true);
-    await waitForEmptyOutbox();
+    await waitForEmptyOutbox(phone);
 
     const { database } = await phone.getAccount();
     expect(await database.selectRows('select ride_id from ride_uploads')).toEqual([]);
@@ -150,7 +145,7 @@ describe('a ride saved offline', () => {
     await screen.findByText('No rides yet');
 
     phone.setOnline(true);
-    await waitForEmptyOutbox();
+    await waitForEmptyOutbox(phone);
 
     expect(await fetchTitles()).toEqual([]);
   });
@@ -166,7 +161,7 @@ describe('a ride saved offline', () => {
 });
 
 test('a refused ride is kept, and a retry sends it with its later rename', async () => {
-  const startMs = Date.now() + 2 * DAY_MS;
+  const startMs = Date.now() + milliseconds({ days: 2 });
   await saveRideOnPhone({ startedAt: new Date(startMs).toISOString() });
   await screen.findByText('Sync failed');
   await pressButton('Club run');

@@ -5,7 +5,7 @@ import { importRoute } from '#test/builders/routes.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { openTab, pressButton, pressControl } from '#test/support/app/actions.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
-import { pressStart, startRoad } from '#test/support/app/riding.ts';
+import { startOutdoorRide, startRoad } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 
 const server = setUpServerProcess();
@@ -29,15 +29,10 @@ async function chooseRoute() {
   );
 }
 
-async function startRide() {
-  await pressStart();
-  await waitFor(() => expect(phone.native.location.isUpdating).toBe(true));
-}
-
 test('a route chosen before the ride shows what is left of it', async () => {
   await openRideTab();
   await chooseRoute();
-  await startRide();
+  await startOutdoorRide(phone);
 
   await act(() => rideFor(80));
 
@@ -50,7 +45,7 @@ test('missing a turn shows the off-route notice', async () => {
   const points = buildLine('0,0 0,500 1000,500').map((position) => ({ ...position, ele: NaN }));
   await openRideTab({ segments: [points] });
   await chooseRoute();
-  await startRide();
+  await startOutdoorRide(phone);
 
   await act(() => rideFor(70));
 
@@ -66,14 +61,14 @@ test('a route that was opened once can be ridden after a restart without a conne
 
   await openTab('Ride');
   await chooseRoute();
-  await startRide();
+  await startOutdoorRide(phone);
 
   expect(screen.getByLabelText('Distance to go: 2.0 km')).toBeOnTheScreen();
 });
 
 test('a route chosen during the ride is joined where the rider is', async () => {
   await openRideTab();
-  await startRide();
+  await startOutdoorRide(phone);
   await act(() => rideFor(100));
 
   await pressButton('Ride options');

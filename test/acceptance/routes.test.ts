@@ -42,8 +42,8 @@ async function renameOpenRoute(name) {
   await screen.findByRole('heading', { name });
 }
 
-function openFileFromOtherApp(path, content = buildGpx()) {
-  const { uri } = phone.native.files.addTemporaryFile(path, content);
+function openFileFromOtherApp(path) {
+  const { uri } = phone.native.files.addTemporaryFile(path, buildGpx());
   act(() => phone.native.system.receiveUrl(uri));
 }
 

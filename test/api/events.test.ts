@@ -55,7 +55,7 @@ describe('access', () => {
   });
 
   test('a removed member cannot read the calendar', async () => {
-    await requireSuccess(team.admin.delete(`/teams/${team.id}/members/${rider.id}`));
+    await team.removeMember(rider);
 
     expect((await rider.get('/events')).status).toBe(404);
   });

@@ -19,10 +19,6 @@ beforeEach(async () => {
   server.clock.advanceTime(0);
 });
 
-function removeRider() {
-  return requireSuccess(team.admin.delete(`/teams/${team.id}/members/${rider.id}`));
-}
-
 function listStoredPositions() {
   return server.database
     .selectFrom('livePositions')
@@ -76,7 +72,7 @@ test('another team gets no position, even with the same event and route', async 
 
 test('a removed member gets no position', async () => {
   await createShare(team.admin).sendPosition();
-  await removeRider();
+  await team.removeMember(rider);
 
   expect((await rider.get('/live-positions')).status).toBe(404);
   expect((await rider.put(share.path, { position: null })).status).toBe(404);
@@ -85,7 +81,7 @@ test('a removed member gets no position', async () => {
 test("a removed member's position is deleted", async () => {
   await share.sendPosition();
 
-  await removeRider();
+  await team.removeMember(rider);
 
   expect(await listStoredPositions()).toEqual([]);
 });

@@ -111,7 +111,7 @@ test('a repeated send reaches only the users who lack the notification', async (
 test('a user outside the team is not notified', async () => {
   const { team, rider, notification } = await createRecipient();
   const { pushSender, emitToUsers } = createObservedSender();
-  await requireSuccess(team.admin.delete(`/teams/${team.id}/members/${rider.id}`));
+  await team.removeMember(rider);
 
   await sendNotification(pushSender, [rider.id], notification);
 

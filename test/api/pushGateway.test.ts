@@ -9,7 +9,7 @@ import { buildNotification } from '#test/builders/notifications.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { startFakePushGateway } from '#test/fakes/pushGateway.ts';
 import { createHttpClient, requireSuccess } from '#test/support/httpClient.ts';
-import { startDelayedJobs, waitForJobs } from '#test/support/jobs.ts';
+import { runDelayedJobs, waitForJobs } from '#test/support/jobs.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
 const gateway = await startFakePushGateway();
@@ -35,11 +35,6 @@ async function createRecipient(platform?) {
     await waitForJobs(server);
   }
   return { team, rider, token, notification, notifyUser };
-}
-
-async function retryFailedJobs() {
-  await startDelayedJobs(server);
-  await waitForJobs(server);
 }
 
 test('an iPhone gets an APNs entry with the bundle id as its topic', async () => {
@@ -113,7 +108,7 @@ test('a notification sent during an outage is pushed afterwards', async () => {
   await notifyUser();
 
   gateway.isAvailable = true;
-  await retryFailedJobs();
+  await runDelayedJobs();
 
   expect(gateway.listDeliveries(token)).toHaveLength(1);
 });
@@ -126,7 +121,7 @@ test('a retry pushes only to the device that failed', async () => {
   await waitForJobs(server);
 
   gateway.errorsByToken.delete(token);
-  await retryFailedJobs();
+  await runDelayedJobs();
 
   expect(gateway.listDeliveries(token)).toHaveLength(1);
   expect(gateway.listDeliveries(adminToken)).toHaveLength(1);
@@ -137,10 +132,7 @@ test.each([
     'the message was deleted',
     ({ notification }) => eraseMessageNotifications(server.database, notification.data.sourceId),
   ],
-  [
-    'the rider was removed',
-    ({ team, rider }) => requireSuccess(team.admin.delete(`/teams/${team.id}/members/${rider.id}`)),
-  ],
+  ['the rider was removed', ({ team, rider }) => team.removeMember(rider)],
 ])('a retry pushes nothing after %s', async (_description, revokeAccess) => {
   const recipient = await createRecipient();
   gateway.isAvailable = false;
@@ -148,7 +140,7 @@ test.each([
 
   await revokeAccess(recipient);
   gateway.isAvailable = true;
-  await retryFailedJobs();
+  await runDelayedJobs();
 
   expect(gateway.listDeliveries(recipient.token)).toEqual([]);
 });

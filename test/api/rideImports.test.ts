@@ -4,19 +4,18 @@ import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 
+import { milliseconds } from 'date-fns';
 import { expect, test } from 'vitest';
 
 import { MAX_ACTIVITY_BYTES, MAX_IMPORT_BYTES } from '@bunchline/core/contract/rideImports.ts';
 import { writeRideGpx } from '@bunchline/server/formats/rideGpx.ts';
 import { buildFitFile, buildTcxFile } from '#test/builders/activityFiles.ts';
 import { importRide, runImport, uploadImport, waitForImport } from '#test/builders/rideImports.ts';
-import { buildRideRequest, saveRide } from '#test/builders/rides.ts';
+import { buildRideRequest, listRides, saveRide } from '#test/builders/rides.ts';
 import { buildSamples, moveNorth } from '#test/builders/samples.ts';
 import { signInUser } from '#test/builders/users.ts';
 import { runPeriodicJob, waitForJobs } from '#test/support/jobs.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
-
-const DAY_MS = 86_400_000;
 
 const server = await startServerForFile();
 const rider = await signInUser(server);
@@ -30,10 +29,6 @@ const samples = buildSamples(
 const fit = buildFitFile({ samples });
 const tcx = buildTcxFile({ samples });
 const gpx = writeRideGpx(samples, { name: 'Club run', startedAt });
-
-async function listRides(user) {
-  return (await user.get('/rides')).body.items;
-}
 
 test.each([
   ['FIT', fit],
@@ -233,7 +228,7 @@ test('a report is deleted after 7 days, and its ride is kept', async () => {
   const user = await signInUser(server);
   await importRide(user, fit);
 
-  server.clock.advanceTime(8 * DAY_MS);
+  server.clock.advanceTime(milliseconds({ days: 8 }));
   await runPeriodicJob(server, 'delete_expired_ride_imports');
   expect((await user.get('/ride-imports')).body.items).toEqual([]);
   expect(await listRides(user)).toHaveLength(1);

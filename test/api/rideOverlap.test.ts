@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { writeRideGpx } from '@bunchline/server/formats/rideGpx.ts';
 import { buildFitFile } from '#test/builders/activityFiles.ts';
 import { importRide, runImport } from '#test/builders/rideImports.ts';
-import { buildRideRequest, saveRide } from '#test/builders/rides.ts';
+import { buildRideRequest, listRides, saveRide } from '#test/builders/rides.ts';
 import { buildSamples, moveNorth } from '#test/builders/samples.ts';
 import { signInUser } from '#test/builders/users.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
@@ -22,10 +22,6 @@ const headUnitFile = writeRideGpx(
   buildSamples({ durationS: 600, powerW: 200, getReadings: moveNorth(10) }),
   { name: 'Morning Ride', startedAt },
 );
-
-async function listRides(user) {
-  return (await user.get('/rides')).body.items;
-}
 
 function listStoredRides(user) {
   return server.database.selectFrom('rides').selectAll().where('userId', '=', user.id).execute();

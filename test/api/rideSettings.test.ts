@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { addDaysToDate } from '@bunchline/core/localDate.ts';
 import { REANALYSIS_BATCH_SIZE } from '@bunchline/server/features/rides/reanalysis.ts';
-import { saveRide } from '#test/builders/rides.ts';
+import { fetchRide, saveRide } from '#test/builders/rides.ts';
 import { buildSamples } from '#test/builders/samples.ts';
 import { signInUser } from '#test/builders/users.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
@@ -11,10 +11,6 @@ import { startServerForFile } from '#test/support/vitestServer.ts';
 
 const server = await startServerForFile();
 const samples = buildSamples({ durationS: 3600, powerW: 250, hr: 150 });
-
-async function fetchRide(user, { id }) {
-  return (await user.get(`/rides/${id}`)).body;
-}
 
 function recalculateDay(user, date) {
   return requireSuccess(user.post('/rides/recalculations', { fromDate: date, toDate: date }));

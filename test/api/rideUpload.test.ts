@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 
+import { millisecondsInDay, secondsInDay } from 'date-fns/constants';
 import { expect, test } from 'vitest';
 
 import { MAX_RIDE_BODY_BYTES } from '@bunchline/core/contract/rides.ts';
@@ -8,8 +9,6 @@ import { buildRideRequest, saveRide } from '#test/builders/rides.ts';
 import { buildSamples } from '#test/builders/samples.ts';
 import { signInUser } from '#test/builders/users.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
-
-const DAY_S = 86_400;
 
 const server = await startServerForFile();
 const rider = await signInUser(server, { ftpW: 200 });
@@ -122,10 +121,10 @@ test('a ride may have 172,800 samples and no more', async () => {
 });
 
 test('a ride may last 7 days and no longer', async () => {
-  const atLimit = await putRide({ samples: [{ t: 0 }, { t: 7 * DAY_S - 1 }] });
-  const aboveLimit = await putRide({ samples: [{ t: 0 }, { t: 7 * DAY_S }] });
+  const atLimit = await putRide({ samples: [{ t: 0 }, { t: 7 * secondsInDay - 1 }] });
+  const aboveLimit = await putRide({ samples: [{ t: 0 }, { t: 7 * secondsInDay }] });
 
-  expect(atLimit.body.elapsedS).toBe(7 * DAY_S);
+  expect(atLimit.body.elapsedS).toBe(7 * secondsInDay);
   expect(aboveLimit).toMatchObject({
     status: 400,
     body: { message: expect.stringContaining('7 days') },
@@ -136,8 +135,10 @@ test('a ride may start a day ahead and no later', async () => {
   const nowMs = Date.now();
   server.clock.setTimeMs(nowMs);
 
-  const atLimit = await putRide({ startedAt: new Date(nowMs + DAY_S * 1000).toISOString() });
-  const aboveLimit = await putRide({ startedAt: new Date(nowMs + DAY_S * 1000 + 1).toISOString() });
+  const atLimit = await putRide({ startedAt: new Date(nowMs + millisecondsInDay).toISOString() });
+  const aboveLimit = await putRide({
+    startedAt: new Date(nowMs + millisecondsInDay + 1).toISOString(),
+  });
   expect(atLimit.status).toBe(200);
   expect(aboveLimit).toMatchObject({ status: 400, body: { code: 'invalid_start_time' } });
 });

@@ -18,8 +18,6 @@ beforeEach(async () => {
 });
 
 const listRsvps = async () => (await requireSuccess(team.admin.get('/events'))).items[0].rsvps;
-const removeRider = () =>
-  requireSuccess(team.admin.delete(`/teams/${team.id}/members/${rider.id}`));
 
 async function connectAdmin() {
   const socket = await connectSocket(server.url, team.admin.token);
@@ -83,7 +81,7 @@ describe('removing a member', () => {
   test('withdraws their answer', async () => {
     await setRsvp(rider, eventId);
 
-    await removeRider();
+    await team.removeMember(rider);
 
     expect(await listRsvps()).toEqual([]);
   });
@@ -91,7 +89,7 @@ describe('removing a member', () => {
   test('tells the apps of the team to fetch the events', async () => {
     const change = waitForEvent(await connectAdmin(), 'data:changed');
 
-    await removeRider();
+    await team.removeMember(rider);
 
     expect((await change).topics).toContain('events');
   });

@@ -1,10 +1,10 @@
+import { milliseconds } from 'date-fns';
+
 import { createLocalDatabase } from '@bunchline/mobile/lib/database/localDatabase.ts';
 import { accountMigrations } from '@bunchline/mobile/lib/database/migrations/index.ts';
 import { AppError } from '@bunchline/mobile/lib/errors.ts';
 import { loadOutbox } from '@bunchline/mobile/lib/services/outbox/outbox.ts';
 import { createInMemorySqlite } from '#test/fakes/device/sqlite.ts';
-
-const MINUTE_MS = 60_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -99,7 +99,7 @@ test.each([
       maxAttemptCount: 5,
     });
     await outbox.enqueue('entry');
-    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(milliseconds({ minutes: 5 }));
 
     expect(outbox.listErrorCodes()).toEqual([expectedErrorCode]);
   },
@@ -116,9 +116,12 @@ test("a retry waits for the server's retryAfterMs", async () => {
 });
 
 test('an entry expires also while the phone is offline', async () => {
-  const outbox = await startOutbox({ isOnline: false, expiresAfterMs: 60 * MINUTE_MS });
+  const outbox = await startOutbox({
+    isOnline: false,
+    expiresAfterMs: milliseconds({ minutes: 60 }),
+  });
   await outbox.enqueue('entry');
-  await jest.advanceTimersByTimeAsync(61 * MINUTE_MS);
+  await jest.advanceTimersByTimeAsync(milliseconds({ minutes: 61 }));
 
   expect(outbox.listErrorCodes()).toEqual(['expired']);
 });

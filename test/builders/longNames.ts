@@ -1,3 +1,5 @@
+import { milliseconds } from 'date-fns';
+
 import { MAX_GROUP_NAME_LENGTH } from '@bunchline/core/contract/chats.ts';
 import {
   MAX_EVENT_LOCATION_LENGTH,
@@ -28,8 +30,6 @@ import { saveRide } from './rides.ts';
 import { importRoute } from './routes.ts';
 import { createTeam } from './teams.ts';
 import type { ServerHandle, TestUser } from './users.ts';
-
-const HOUR_MS = 3_600_000;
 
 const repeatToLength = (text: string, length: number) =>
   text.padEnd(length, ` ${text}`).slice(0, length);
@@ -94,7 +94,7 @@ export async function createLongNamesTeam(server: ServerHandle, timeZone: string
 
   const course = generateCourse({ seed: 1, distanceM: 190_000, hilliness: 2 });
   const { id: routeId } = await importRoute(rider, { name: NAMES.route, segments: [course] });
-  const startedAt = new Date(Date.now() - 12 * HOUR_MS).toISOString();
+  const startedAt = new Date(Date.now() - milliseconds({ hours: 12 })).toISOString();
   const ride = {
     title: NAMES.ride,
     startedAt,

@@ -23,3 +23,11 @@ export function saveRide(
 ): Promise<Ride> {
   return requireSuccess(user.put(`/rides/${id}`, buildRideRequest(overrides)));
 }
+
+export async function listRides(user: Pick<TestUser, 'get'>): Promise<Ride[]> {
+  return (await requireSuccess(user.get('/rides'))).items;
+}
+
+export function fetchRide(user: Pick<TestUser, 'get'>, { id }: Pick<Ride, 'id'>): Promise<Ride> {
+  return requireSuccess(user.get(`/rides/${id}`));
+}

@@ -29,5 +29,9 @@ export async function createTeam(
     return user;
   }
 
-  return { id, admin, getInviteCode, addMember };
+  function removeMember(member: { id: string }) {
+    return requireSuccess(admin.delete(`/teams/${id}/members/${member.id}`));
+  }
+
+  return { id, admin, getInviteCode, addMember, removeMember };
 }

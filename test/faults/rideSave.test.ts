@@ -2,13 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { saveRide } from '#test/builders/rides.ts';
+import { listRides, saveRide } from '#test/builders/rides.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
 
 import { blockWrites } from './blockWrites.ts';
 import { startTeamServer } from './teamServer.ts';
-
-const listRides = async (rider) => (await requireSuccess(rider.get('/rides'))).items;
 
 /** Kills the server after it has written the ride's row, and before it writes the samples. */
 async function killDuringSave(id) {

@@ -2,7 +2,7 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { unlockAbandonedJobsJob } from '@bunchline/server/jobs/recovery.ts';
-import { saveRide } from '#test/builders/rides.ts';
+import { listRides, saveRide } from '#test/builders/rides.ts';
 import { insertSignedInTeam } from '#test/builders/storedTeams.ts';
 import { connectStrava } from '#test/builders/strava.ts';
 import { createFakeClock } from '#test/fakes/clock.ts';
@@ -39,7 +39,7 @@ async function startCluster() {
 }
 
 async function listUploadStates(rider) {
-  return (await requireSuccess(rider.get('/rides'))).items.map(({ uploadState }) => uploadState);
+  return (await listRides(rider)).map(({ uploadState }) => uploadState);
 }
 
 test.each([

@@ -42,3 +42,9 @@ export async function listJobs({ database }: Pick<TestServer, 'database'>, jobNa
   `.execute(database);
   return rows;
 }
+
+/** Runs the delayed and failed jobs now, and waits for them. */
+export async function runDelayedJobs(server: Pick<TestServer, 'database'>) {
+  await startDelayedJobs(server);
+  await waitForJobs(server);
+}

@@ -4,9 +4,8 @@ import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { authorizeStrava, connectStrava, submitConsent } from '#test/builders/strava.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { signInUser } from '#test/builders/users.ts';
-import { runDelayedJobs } from '#test/support/delayedJobs.ts';
 import { createHttpClient, requireSuccess } from '#test/support/httpClient.ts';
-import { waitForJobs } from '#test/support/jobs.ts';
+import { runDelayedJobs, waitForJobs } from '#test/support/jobs.ts';
 import { startTestServer } from '#test/support/testServer.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 

@@ -7,14 +7,12 @@ import { rideAnalysisSchema } from '@bunchline/core/contract/rides.ts';
 import { generateRide } from '@bunchline/dev/simulation/generateRide.ts';
 import { readActivity } from '@bunchline/server/formats/activities/readActivity.ts';
 import { buildFitFile } from '#test/builders/activityFiles.ts';
-import { uploadImport, waitForImport } from '#test/builders/rideImports.ts';
-import { saveRide } from '#test/builders/rides.ts';
+import { importRide } from '#test/builders/rideImports.ts';
+import { fetchRide, saveRide } from '#test/builders/rides.ts';
 import { buildSamples, moveNorth } from '#test/builders/samples.ts';
 import { buildActivity, connectStrava } from '#test/builders/strava.ts';
 import { signInUser } from '#test/builders/users.ts';
-import { runDelayedJobs } from '#test/support/delayedJobs.ts';
-import { requireSuccess } from '#test/support/httpClient.ts';
-import { waitForJobs } from '#test/support/jobs.ts';
+import { runDelayedJobs, waitForJobs } from '#test/support/jobs.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
 const SETTINGS = { ftpW: 250, maxHr: 190, restHr: 50 };
@@ -30,7 +28,6 @@ async function createRider(consent?) {
   return { rider, athlete: await connectStrava(server, rider, consent) };
 }
 
-const fetchRide = (rider, { id }) => requireSuccess(rider.get(`/rides/${id}`));
 const requestUpload = (rider, { id }) => rider.post(`/rides/${id}/strava-upload`);
 
 /** Runs the upload and its first poll, and returns the ride. */
@@ -38,12 +35,6 @@ async function runUpload(rider, ride) {
   await waitForJobs(server);
   await runDelayedJobs(server);
   return fetchRide(rider, ride);
-}
-
-async function importRide(rider, content) {
-  const { id } = await requireSuccess(uploadImport(rider, content));
-  const { results } = await waitForImport(rider, id);
-  return fetchRide(rider, { id: results[0].rideId });
 }
 
 test('a saved ride is pending, and then has its activity id with every digit', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildFix } from '#test/builders/recording.ts';
 
@@ -29,6 +29,11 @@ export function startRoad(phone: Phone) {
 export async function pressStart() {
   await pressButton('Start');
   await screen.findByRole('button', { name: 'Pause' });
+}
+
+export async function startOutdoorRide(phone: Phone) {
+  await pressStart();
+  await waitFor(() => expect(phone.native.location.isUpdating).toBe(true));
 }
 
 export async function holdStop() {

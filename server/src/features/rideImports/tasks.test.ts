@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 import { FitEncoder } from 'fit-file-parser';
 import { describe, expect, test } from 'vitest';
@@ -10,7 +11,6 @@ import { convertErrorToResult } from './outcomes.ts';
 import { rideImportTasks } from './tasks.ts';
 
 const START_MS = Date.parse('2026-03-01T09:00:00Z');
-const DAY_S = 86_400;
 
 /** Returns the ride of a file, or the reason why it has none. */
 function readRide(content) {
@@ -251,18 +251,26 @@ test('a single record is no ride', async () => {
 });
 
 test('a ride may have 48 hours of timer time and no more', async () => {
-  const atLimit = await readRide(buildFitFile({ segments: buildSegments([0, 2 * DAY_S - 1]) }));
-  const aboveLimit = await readRide(buildFitFile({ segments: buildSegments([0, 2 * DAY_S]) }));
+  const atLimit = await readRide(
+    buildFitFile({ segments: buildSegments([0, 2 * secondsInDay - 1]) }),
+  );
+  const aboveLimit = await readRide(
+    buildFitFile({ segments: buildSegments([0, 2 * secondsInDay]) }),
+  );
 
-  expect(atLimit.durationS).toBe(2 * DAY_S);
+  expect(atLimit.durationS).toBe(2 * secondsInDay);
   expect(aboveLimit).toBe('ride_too_long');
 });
 
 test('a ride may last 7 days and no longer', async () => {
-  const atLimit = await readRide(buildFitFile({ segments: buildSegments([0], [7 * DAY_S - 1]) }));
-  const aboveLimit = await readRide(buildFitFile({ segments: buildSegments([0], [7 * DAY_S]) }));
+  const atLimit = await readRide(
+    buildFitFile({ segments: buildSegments([0], [7 * secondsInDay - 1]) }),
+  );
+  const aboveLimit = await readRide(
+    buildFitFile({ segments: buildSegments([0], [7 * secondsInDay]) }),
+  );
 
-  expect(atLimit.elapsedS).toBe(7 * DAY_S);
+  expect(atLimit.elapsedS).toBe(7 * secondsInDay);
   expect(aboveLimit).toBe('ride_too_long');
 });
 
