@@ -14,6 +14,7 @@ import {
 import { buildRideRequest } from '#test/builders/rides.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { fillField, pressButton, pressDialogButton } from '#test/support/app/actions.ts';
+import { waitForEmptyOutbox } from '#test/support/app/chat.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
 import { addLibraryWorkout, getWeekStartAt, openPlanEditor } from '#test/support/app/planning.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
@@ -156,8 +157,7 @@ describe('edits made offline', () => {
     phone = await launchEditor();
     await addLibraryWorkout('Monday', 'Endurance');
     await waitForDraft([{ title: 'Endurance' }]);
-    const { outbox } = await phone.getAccount();
-    await waitFor(() => expect(outbox.store.getState().entries).toEqual([]));
+    await waitForEmptyOutbox(phone);
     act(() => phone.setOnline(false));
     await addLibraryWorkout('Tuesday', '40/20s');
     await addLibraryWorkout('Sunday', 'Long ride');
