@@ -108,7 +108,7 @@ test('a notification sent during an outage is pushed afterwards', async () => {
   await notifyUser();
 
   gateway.isAvailable = true;
-  await runDelayedJobs();
+  await runDelayedJobs(server);
 
   expect(gateway.listDeliveries(token)).toHaveLength(1);
 });
@@ -121,7 +121,7 @@ test('a retry pushes only to the device that failed', async () => {
   await waitForJobs(server);
 
   gateway.errorsByToken.delete(token);
-  await runDelayedJobs();
+  await runDelayedJobs(server);
 
   expect(gateway.listDeliveries(token)).toHaveLength(1);
   expect(gateway.listDeliveries(adminToken)).toHaveLength(1);
@@ -140,7 +140,7 @@ test.each([
 
   await revokeAccess(recipient);
   gateway.isAvailable = true;
-  await runDelayedJobs();
+  await runDelayedJobs(server);
 
   expect(gateway.listDeliveries(recipient.token)).toEqual([]);
 });
