@@ -32,6 +32,44 @@ test('the user has the points of all their rides, and the level of that total', 
   expect((await rider.get('/me')).body).toMatchObject({ points: 50, level: 2 });
 });
 
+describe('badges that were read before', () => {
+  test('count the rides on both sides of the start of a month once', async () => {
+    await saveDistance(rider, '2027-02-28', 10);
+    await fetchBadges();
+
+    await saveDistance(rider, '2027-03-01', 20);
+
+    expect((await fetchBadges()).points).toBe(30);
+  });
+
+  test('gain an old ride that is saved late', async () => {
+    await fetchBadges();
+
+    await saveDistance(rider, '2027-02-28', 10);
+
+    expect((await fetchBadges()).points).toBe(10);
+  });
+
+  test('lose an old ride that is deleted', async () => {
+    const ride = await saveDistance(rider, '2027-01-10', 10);
+    await fetchBadges();
+
+    await requireSuccess(rider.delete(`/rides/${ride.id}`));
+
+    expect((await fetchBadges()).points).toBe(0);
+  });
+
+  test('gain the TSS that a first FTP gives to an old ride', async () => {
+    const samples = buildSamples({ durationS: 3600, powerW: 200 });
+    await saveRide(rider, { startedAt: '2027-01-10T09:00:00Z', samples });
+    await fetchBadges();
+
+    await requireSuccess(rider.patch('/me', { ftpW: 200 }));
+
+    expect((await fetchBadges()).points).toBe(10);
+  });
+});
+
 describe('badges', () => {
   test('have the date of the ride that earned them, or their progress', async () => {
     await saveDistance(rider, '2027-03-10', 60);

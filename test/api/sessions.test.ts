@@ -8,6 +8,14 @@ import { startServerForFile } from '#test/support/vitestServer.ts';
 const DAY_MS = 86_400_000;
 const server = await startServerForFile();
 
+test('a session is valid until the end of its 90th idle day', async () => {
+  server.clock.setTimeMs(Date.now());
+  const user = await signInUser(server);
+  server.clock.advanceTime(90 * DAY_MS - 1);
+
+  expect((await user.get('/me')).status).toBe(200);
+});
+
 test('a session expires after 90 idle days', async () => {
   const user = await signInUser(server);
   server.clock.advanceTime(90 * DAY_MS);

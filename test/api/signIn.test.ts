@@ -52,11 +52,15 @@ test('a new code cancels the previous one', async () => {
   expect((await submitCode(previousCode)).body.code).toBe('invalid_code');
 });
 
-test('a code expires after 10 minutes', async () => {
+test.each([
+  { ageMs: 10 * 60_000 - 1, expectedStatus: 200 },
+  { ageMs: 10 * 60_000, expectedStatus: 401 },
+])('a code that is $ageMs ms old gets $expectedStatus', async ({ ageMs, expectedStatus }) => {
+  server.clock.setTimeMs(Date.now());
   const code = await requestCode();
-  server.clock.advanceTime(10 * 60_000);
+  server.clock.advanceTime(ageMs);
 
-  expect((await submitCode(code)).status).toBe(401);
+  expect((await submitCode(code)).status).toBe(expectedStatus);
 });
 
 test.each([
@@ -78,6 +82,12 @@ test('an address gets 5 codes an hour', async () => {
   expect(responses.map((response) => response.status).sort()).toEqual([
     204, 204, 204, 204, 204, 429,
   ]);
+});
+
+test('19 failed attempts leave an address open', async () => {
+  await submitIncorrectCodes(await requestCode(), 19);
+
+  expect((await submitCode(await requestCode())).status).toBe(200);
 });
 
 test('20 failed attempts lock an address across codes', async () => {

@@ -56,6 +56,7 @@ export async function createPopulatedAccount(server: TestServer) {
 
   const ride = await saveRide(user, { title: 'Morning loop' });
   await runImport(user, await requireSuccess(user.get(`/rides/${ride.id}/gpx`)));
+  await requireSuccess(user.get(`/users/${user.id}/badges`));
   await importRoute(user);
   await setRsvp(user, (await createEvent(admin)).id);
   await publishPlan(user, [user, admin], '2026-03-02');

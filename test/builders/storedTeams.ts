@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Role } from '@bunchline/core/contract/teams.ts';
 import { createSession } from '@bunchline/server/access/sessions.ts';
 import type { Database } from '@bunchline/server/database/database.ts';
 import { insertChat } from '@bunchline/server/features/chat/queries.ts';
@@ -9,9 +10,14 @@ import { upsertUser } from '@bunchline/server/features/users/queries.ts';
 
 /**
  * Writes a team of signed-in members straight to the database, for a server process whose mail
- * cannot be read. The first member is the admin, and `chatId` is the team channel.
+ * cannot be read. The first members have `roles` and the others are riders. `chatId` is the team
+ * channel.
  */
-export function insertSignedInTeam(database: Database, memberCount: number) {
+export function insertSignedInTeam(
+  database: Database,
+  memberCount: number,
+  roles: Role[] = ['admin'],
+) {
   return database.transaction().execute(async (transaction) => {
     const name = 'Hill Club';
     const createdAt = new Date();
@@ -21,7 +27,7 @@ export function insertSignedInTeam(database: Database, memberCount: number) {
     const members: { id: string; token: string }[] = [];
     while (members.length < memberCount) {
       const userId = await upsertUser(transaction, `${randomUUID()}@example.test`, createdAt);
-      const role = members.length === 0 ? 'admin' : 'rider';
+      const role = roles[members.length] ?? 'rider';
       await insertMembership(transaction, { teamId, userId, role, joinedAt: createdAt });
       const clock = { getTimeMs: Date.now };
       const token = await createSession({ database: transaction, clock }, userId);

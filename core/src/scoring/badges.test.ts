@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { evaluateBadges } from './badges.ts';
+import { addRideToBadgeTally, EMPTY_BADGE_TALLY, evaluateBadges } from './badges.ts';
 
 const MONDAY = '2027-03-01';
 const DEFAULT_RIDE = { localDate: MONDAY, durationS: 3600, distanceM: 0, ascentM: 0, tss: null };
@@ -8,7 +8,8 @@ const DEFAULT_RIDE = { localDate: MONDAY, durationS: 3600, distanceM: 0, ascentM
 /** Each ride's id is its index. */
 function evaluateBadge(code, rideOverrides, today = MONDAY) {
   const rides = rideOverrides.map((overrides, id) => ({ ...DEFAULT_RIDE, id, ...overrides }));
-  const { progress, earningRide } = evaluateBadges(rides, today).find(
+  const tally = rides.reduce(addRideToBadgeTally, EMPTY_BADGE_TALLY);
+  const { progress, earningRide } = evaluateBadges(tally, today).find(
     (badge) => badge.code === code,
   );
   return { progress, earningRideIndex: earningRide?.id ?? null };

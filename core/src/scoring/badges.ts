@@ -39,62 +39,71 @@ export type BadgeRide = Pick<
   'id' | 'localDate' | 'durationS' | 'distanceM' | 'ascentM' | 'tss'
 >;
 
+type EarningRide = Pick<Ride, 'id' | 'localDate'>;
+
 interface BadgeState {
   code: BadgeCode;
   /** Today's value of the rule's metric. */
   progress: number;
-  earningRide: BadgeRide | undefined;
+  earningRide: EarningRide | undefined;
 }
 
-/** The metrics after a ride. */
-interface Snapshot {
-  ride: BadgeRide;
+/** All that the badges need to know of the rides so far. */
+export interface BadgeTally {
   metrics: Metrics;
+  lastRideDate: string | null;
+  earningRides: Partial<Record<BadgeCode, EarningRide>>;
 }
 
-function countWeeksBetween(startDate: string, endDate: string): number {
-  return Math.floor(countDaysBetween(getWeekStart(startDate), endDate) / DAYS_PER_WEEK);
+export const EMPTY_BADGE_TALLY: BadgeTally = {
+  metrics: INITIAL_METRICS,
+  lastRideDate: null,
+  earningRides: {},
+};
+
+function countWeeksSinceLastRide({ lastRideDate }: BadgeTally, date: string): number {
+  return lastRideDate === null
+    ? Infinity
+    : Math.floor(countDaysBetween(getWeekStart(lastRideDate), date) / DAYS_PER_WEEK);
 }
 
-function createSnapshot(previous: Snapshot | undefined, ride: BadgeRide): Snapshot {
-  const metrics = previous?.metrics ?? INITIAL_METRICS;
-  const elapsedWeekCount = previous
-    ? countWeeksBetween(previous.ride.localDate, ride.localDate)
-    : Infinity;
+function getMetricsAfterRide(tally: BadgeTally, ride: BadgeRide): Metrics {
+  const { metrics } = tally;
+  const elapsedWeekCount = countWeeksSinceLastRide(tally, ride.localDate);
   return {
-    ride,
-    metrics: {
-      rideCount: metrics.rideCount + 1,
-      weekStreak: elapsedWeekCount > 1 ? 1 : metrics.weekStreak + elapsedWeekCount,
-      maxDistanceM: Math.max(metrics.maxDistanceM, ride.distanceM),
-      maxAscentM: Math.max(metrics.maxAscentM, ride.ascentM),
-      maxTss: Math.max(metrics.maxTss, ride.tss ?? 0),
-      totalDistanceM: metrics.totalDistanceM + ride.distanceM,
-      totalAscentM: metrics.totalAscentM + ride.ascentM,
-    },
+    rideCount: metrics.rideCount + 1,
+    weekStreak: elapsedWeekCount > 1 ? 1 : metrics.weekStreak + elapsedWeekCount,
+    maxDistanceM: Math.max(metrics.maxDistanceM, ride.distanceM),
+    maxAscentM: Math.max(metrics.maxAscentM, ride.ascentM),
+    maxTss: Math.max(metrics.maxTss, ride.tss ?? 0),
+    totalDistanceM: metrics.totalDistanceM + ride.distanceM,
+    totalAscentM: metrics.totalAscentM + ride.ascentM,
   };
 }
 
-/** A streak ends once a whole week has passed without a ride. */
-function getCurrentMetrics({ ride, metrics }: Snapshot, today: string): Metrics {
-  return countWeeksBetween(ride.localDate, today) > 1 ? { ...metrics, weekStreak: 0 } : metrics;
+/** `ride` must not be earlier than the rides in `tally`. */
+export function addRideToBadgeTally(tally: BadgeTally, ride: BadgeRide): BadgeTally {
+  if (ride.durationS < MIN_RIDE_DURATION_S) {
+    return tally;
+  }
+  const metrics = getMetricsAfterRide(tally, ride);
+  const earningRides = { ...tally.earningRides };
+  for (const code of BADGE_CODES) {
+    const { metric, target } = BADGE_RULES[code];
+    if (metrics[metric] >= target) {
+      earningRides[code] ??= { id: ride.id, localDate: ride.localDate };
+    }
+  }
+  return { metrics, lastRideDate: ride.localDate, earningRides };
 }
 
-/** `rides` must be in ascending order of `localDate`. */
-export function evaluateBadges(rides: readonly BadgeRide[], today: string): BadgeState[] {
-  const snapshots: Snapshot[] = [];
-  for (const ride of rides.filter(({ durationS }) => durationS >= MIN_RIDE_DURATION_S)) {
-    snapshots.push(createSnapshot(snapshots.at(-1), ride));
-  }
-  const lastSnapshot = snapshots.at(-1);
-  const currentMetrics = lastSnapshot ? getCurrentMetrics(lastSnapshot, today) : INITIAL_METRICS;
-
-  return BADGE_CODES.map((code) => {
-    const { metric, target } = BADGE_RULES[code];
-    return {
-      code,
-      progress: currentMetrics[metric],
-      earningRide: snapshots.find(({ metrics }) => metrics[metric] >= target)?.ride,
-    };
-  });
+export function evaluateBadges(tally: BadgeTally, today: string): BadgeState[] {
+  // A streak ends once a whole week has passed without a ride.
+  const hasStreakEnded = countWeeksSinceLastRide(tally, today) > 1;
+  const metrics = hasStreakEnded ? { ...tally.metrics, weekStreak: 0 } : tally.metrics;
+  return BADGE_CODES.map((code) => ({
+    code,
+    progress: metrics[BADGE_RULES[code].metric],
+    earningRide: tally.earningRides[code],
+  }));
 }

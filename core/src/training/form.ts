@@ -50,6 +50,19 @@ export function getFormStartDate(today: string): string {
   return addDaysToDate(today, 1 - HISTORY_DAY_COUNT - WARM_UP_DAY_COUNT);
 }
 
+// Formatting the dates costs more than stepping the load, and a team's riders mostly share them.
+let lastFormDates: string[] = [];
+
+function listFormDates(today: string): readonly string[] {
+  if (lastFormDates.at(-1) !== today) {
+    const startDate = getFormStartDate(today);
+    lastFormDates = Array.from({ length: WARM_UP_DAY_COUNT + HISTORY_DAY_COUNT }, (_, dayIndex) =>
+      addDaysToDate(startDate, dayIndex),
+    );
+  }
+  return lastFormDates;
+}
+
 function hasRideInEachRecentWeek({ today, tssByDate }: FormInput): boolean {
   const weekIndexes = [...tssByDate.keys()]
     .map((date) => Math.floor(countDaysBetween(date, today) / DAYS_PER_WEEK))
@@ -73,7 +86,7 @@ export function getFormHistory(input: FormInput): FormHistory {
   const usualDailyTss = ((weeklyHours ?? 0) * USUAL_TSS_PER_HOUR) / DAYS_PER_WEEK;
 
   const days: FormDay[] = [];
-  for (let date = getFormStartDate(today); date <= today; date = addDaysToDate(date, 1)) {
+  for (const date of listFormDates(today)) {
     let load: TrainingLoad = days.at(-1) ?? { ctl: 0, atl: 0 };
     if (date === accountCreationDate && load.ctl < usualDailyTss) {
       load = { ctl: usualDailyTss, atl: usualDailyTss };

@@ -15,6 +15,8 @@ import { runWithHeartbeat, unlockAbandonedJobsJob } from './recovery.ts';
 
 const CONCURRENT_JOB_COUNT = 4;
 const RESULT_BATCH_DELAY_MS = 20;
+/** A new job starts at once, but one that waited in a named queue starts at the next poll. */
+const POLL_INTERVAL_MS = 500;
 const RESTART_DELAY_MS = 1000;
 
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
@@ -36,6 +38,7 @@ function createRunnerOptions(context: ServerContext, pool: pg.Pool, jobs: Job[])
     taskList,
     parsedCronItems: parseCronItems(cronItems),
     concurrency: CONCURRENT_JOB_COUNT,
+    pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
     // Without batching, a failure to store a job's result is an unhandled rejection that ends the
     // process. With batching it only stops the runner.

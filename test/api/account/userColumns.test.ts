@@ -36,6 +36,7 @@ const EXPORT_PATHS_BY_COLUMN = {
   'ride_imports.user_id': 'ride-imports.json',
   'rides.user_id': 'rides.json',
   'routes.owner_id': 'routes.json',
+  'score_checkpoints.user_id': 'badges.json',
   'sessions.user_id': 'sessions.json',
   'strava_activity_caches.user_id': 'strava.json',
   'strava_authorizations.user_id': null,

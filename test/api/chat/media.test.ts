@@ -49,6 +49,12 @@ describe('photos', () => {
     expect({ exif, width, height }).toEqual({ exif: undefined, width: 30, height: 40 });
   });
 
+  test('50 megapixels are accepted', async () => {
+    const image = await buildImage(10_000, 5000).toBuffer();
+
+    expect((await upload('image', image)).kind).toBe('image');
+  });
+
   test('more than 50 megapixels are refused', async () => {
     const image = await buildImage(10_000, 5001).toBuffer();
 
@@ -73,6 +79,13 @@ describe('voice', () => {
     expect(message.durationS).toBe(4);
     expect(headers.get('content-type')).toBe('audio/wav');
     expect(body.equals(recording)).toBe(true);
+  });
+
+  test('a recording may have 10 MB and no more', async () => {
+    const padRecording = (byteCount) => Buffer.concat([buildWav(2)], byteCount);
+
+    expect((await upload('voice', padRecording(MAX_MEDIA_BYTES))).kind).toBe('voice');
+    expect((await upload('voice', padRecording(MAX_MEDIA_BYTES + 1))).code).toBe('media_too_large');
   });
 
   test('a recording that stopped at 5 minutes is accepted', async () => {

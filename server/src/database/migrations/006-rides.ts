@@ -45,9 +45,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       is_analysis_outdated boolean not null default false
     );
     create index on rides (user_id, started_at, id);
-    create index on rides (user_id, local_date) where duplicate_of_id is null;
+    -- The included columns let the total points be summed from the index alone.
+    create index on rides (user_id, local_date) include (points, is_scored, duplicate_of_id);
     create index on rides (duplicate_of_id) where duplicate_of_id is not null;
     create index on rides (user_id, started_at) where is_analysis_outdated;
+    -- Each saved ride and profile update looks for rides that lack a setting.
+    create index on rides (user_id) where ftp_w is null;
+    create index on rides (user_id) where max_hr is null;
+    create index on rides (user_id) where rest_hr is null;
 
     create view counted_rides as select * from rides where duplicate_of_id is null;
     create view scored_rides as select * from counted_rides where is_scored;
@@ -72,5 +77,25 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       outline jsonb not null,
       stream bytea not null
     );
+
+    -- Caches the points, levels and badges of a user's rides before end_date.
+    create table score_checkpoints (
+      user_id uuid primary key references users on delete cascade,
+      end_date date not null,
+      badge_rules text not null,
+      tally json not null
+    );
+
+    create function delete_outdated_score_checkpoint() returns trigger
+    language plpgsql as $$
+    begin
+      delete from score_checkpoints
+      where user_id = coalesce(new.user_id, old.user_id)
+        and end_date > least(new.local_date, old.local_date);
+      return null;
+    end
+    $$;
+    create trigger delete_outdated_score_checkpoint after insert or update or delete on rides
+    for each row execute function delete_outdated_score_checkpoint();
   `.execute(database);
 }

@@ -2,6 +2,7 @@ import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 import type { Ride, RidePowerBest, RideUploadFields } from '@bunchline/core/contract/rides.ts';
 import type { TimerInterval } from '@bunchline/core/rides/timerIntervals.ts';
+import type { ScoreTally } from '@bunchline/core/scoring/scoreTally.ts';
 
 type RideColumns = Omit<
   Ride,
@@ -30,6 +31,14 @@ export interface RideTables {
     rideId: string;
     userId: string;
     startedAt: Date;
+  };
+  /** A trigger deletes the row when a ride before `endDate` changes. */
+  scoreCheckpoints: {
+    userId: string;
+    endDate: string;
+    badgeRules: string;
+    /** Of the scored rides before `endDate`. */
+    tally: JSONColumnType<ScoreTally>;
   };
   rideStreams: {
     rideId: string;

@@ -13,8 +13,8 @@ import {
 } from '@bunchline/core/contract/rideImports.ts';
 import { getCaller } from '#server/access/httpAccess.ts';
 import type { ServerContext } from '#server/context.ts';
-import { RequestError } from '#server/errors.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
+import { openUploadedFile } from '#server/http/readUploadedFile.ts';
 
 import {
   getImport,
@@ -51,13 +51,7 @@ export function registerRideImportEndpoints(server: HttpServer, context: ServerC
     async (request, reply) => {
       const key = getImportKey(request);
       await requireUploadCapacity(context, key.userId, Number(request.headers['content-length']));
-      const part = await request.file({
-        limits: { fileSize: MAX_IMPORT_BYTES },
-        throwFileSizeLimit: false,
-      });
-      if (!part) {
-        throw new RequestError(400, 'invalid_request', 'The multipart field file is required');
-      }
+      const part = await openUploadedFile(request, MAX_IMPORT_BYTES);
       await startImport(context, { ...key, ...request.query }, part);
       return reply.status(202).send(await getImport(database, key));
     },

@@ -22,7 +22,9 @@ async function reanalyzeBatch(
     const stream = await findRideStream(database, ride);
     if (stream) {
       const analysis = await workerPool.runTask('reanalyzeRide', stream, ride);
-      await replaceRideAnalysis(database, ride.id, analysis);
+      await runWithRideLock(database, userId, (transaction) =>
+        replaceRideAnalysis(transaction, ride.id, analysis),
+      );
     }
   }
   return rides.length > REANALYSIS_BATCH_SIZE;

@@ -76,7 +76,7 @@ export function listOutdatedRides(
     .execute();
 }
 
-/** Changes nothing if the ride's settings are no longer those of `analysis`. */
+/** Changes nothing unless the ride has the settings of `analysis`. Requires `runWithRideLock`. */
 export async function replaceRideAnalysis(
   database: Database,
   rideId: string,

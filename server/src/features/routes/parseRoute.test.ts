@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { routeSchema, routeUpdateSchema } from '@bunchline/core/contract/routes.ts';
+import { METRES_PER_DEGREE } from '@bunchline/core/geo/haversine.ts';
 import { buildGpx, buildPoints, wrapGpx } from '@bunchline/test/builders/routes.ts';
 import { RequestError } from '#server/errors.ts';
 
@@ -18,6 +19,8 @@ const cleanGpx = buildGpx({ name: 'Côte d’Arâches', segments: [buildPoints({
 const parseText = (content, fileName?) => parseRoute(Buffer.from(content), fileName);
 const wrapTrack = (points) => wrapGpx(`<trk><trkseg>${points}</trkseg></trk>`);
 const nestElements = (count) => '<a>'.repeat(count) + '</a>'.repeat(count);
+const buildGpxOfLength = (distanceM) =>
+  wrapTrack(`<trkpt lat="0" lon="1"/><trkpt lat="0" lon="${1 + distanceM / METRES_PER_DEGREE}"/>`);
 const buildGpxOfSize = (pointCount) =>
   buildGpx({ segments: [buildPoints({ distanceM: pointCount - 1, stepM: 1 })] });
 
@@ -46,6 +49,10 @@ describe('points', () => {
 
   test('50,000 points are accepted', () => {
     expect(parseText(buildGpxOfSize(50_000)).course.pointCount).toBe(50_000);
+  });
+
+  test('10,000 km are accepted', () => {
+    expect(parseText(buildGpxOfLength(10_000_000)).course.distanceM).toBe(10_000_000);
   });
 
   test('64 levels of nesting are accepted', () => {
@@ -120,7 +127,7 @@ test.each([
   ['a latitude of 91', 'invalid_coordinates', cleanGpx.replace('lat="45', 'lat="91')],
   ['a longitude of 181', 'invalid_coordinates', cleanGpx.replace('lon="6', 'lon="181')],
   ['an empty longitude', 'invalid_coordinates', cleanGpx.replace(/lon=".+?"/, 'lon=""')],
-  ['10,008 km', 'route_too_long', wrapTrack('<trkpt lat="0" lon="0"/><trkpt lat="0" lon="90"/>')],
+  ['10,000 km and 1 m', 'route_too_long', buildGpxOfLength(10_000_001)],
 ])('%s is rejected as %s', (_description, code, content) => {
   expect(() => parseText(content)).toThrow(expect.objectContaining({ code }));
 });

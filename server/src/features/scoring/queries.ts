@@ -2,8 +2,8 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { PointsEntry } from '@bunchline/core/contract/scoring.ts';
 import type { User } from '@bunchline/core/contract/users.ts';
-import type { BadgeRide } from '@bunchline/core/scoring/badges.ts';
 import { getLevel } from '@bunchline/core/scoring/levels.ts';
+import type { ScoredRide } from '@bunchline/core/scoring/scoreTally.ts';
 import type { Database } from '#server/database/database.ts';
 
 /** SQL's sum of no rows is null. */
@@ -27,11 +27,14 @@ export async function getScore(
 export function listScoredRides(
   database: Database,
   userId: string,
-): Promise<(BadgeRide & { points: number })[]> {
+  dateOperator: '<' | '>=',
+  date: string,
+): Promise<ScoredRide[]> {
   return database
     .selectFrom('scoredRides')
     .select(['id', 'localDate', 'durationS', 'distanceM', 'ascentM', 'tss', 'points'])
     .where('userId', '=', userId)
+    .where('localDate', dateOperator, date)
     .orderBy('localDate')
     .orderBy('startedAt')
     .execute();

@@ -1,5 +1,4 @@
 import type { PowerCurve } from '@bunchline/core/contract/performance.ts';
-import type { Ride } from '@bunchline/core/contract/rides.ts';
 import type {
   NewPowerBest,
   PointsLeaderboard,
@@ -19,7 +18,8 @@ import { getRide, type RideKey } from '#server/features/rides/queries.ts';
 import { getTeam } from '#server/features/teams/queries.ts';
 import { hasUserAccess, requireUserAccess } from '#server/features/teams/userAccess.ts';
 
-import { getScore, listPointsEntries, listScoredRides } from './queries.ts';
+import { loadScoreTally } from './checkpoints.ts';
+import { listPointsEntries } from './queries.ts';
 
 type Dependencies = Pick<ServerContext, 'database' | 'clock'>;
 
@@ -33,32 +33,17 @@ export async function loadUserBadges(
   // Progress discloses the statistics of single rides.
   const isProgressVisible = await hasUserAccess(database, caller, userId, 'coach');
 
-  const rides = await listScoredRides(database, userId);
-  const badges = evaluateBadges(rides, await getUserToday(dependencies, userId));
+  const today = await getUserToday(dependencies, userId);
+  const { points, badges } = await loadScoreTally(database, userId, today);
   return {
-    ...(await getScore(database, userId)),
-    items: badges.map(({ code, progress, earningRide }) => ({
+    points,
+    level: getLevel(points),
+    items: evaluateBadges(badges, today).map(({ code, progress, earningRide }) => ({
       code,
       earnedAt: earningRide?.localDate ?? null,
       progress: isProgressVisible ? progress : undefined,
     })),
   };
-}
-
-/** `rides` must be in chronological order. */
-function findLevelReached(
-  rides: readonly Pick<Ride, 'id' | 'points'>[],
-  rideId: string,
-): number | null {
-  let previousPoints = 0;
-  for (const { id, points } of rides) {
-    const level = getLevel(previousPoints + points);
-    if (id === rideId && level > getLevel(previousPoints)) {
-      return level;
-    }
-    previousPoints += points;
-  }
-  return null;
 }
 
 /** The bests that the ride holds, each with the longest period for which it does. */
@@ -88,14 +73,14 @@ export async function loadRideAchievements(
   }
 
   const today = await getUserToday(dependencies, userId);
-  const rides = await listScoredRides(database, userId);
+  const { badges, levelsByRideId } = await loadScoreTally(database, userId, today);
   const curve = await loadPowerCurve(database, { userId, today });
   const otherRidesCurve = await loadPowerCurve(database, { userId, today, excludedRideId: id });
   return {
-    badgeCodes: evaluateBadges(rides, today)
+    badgeCodes: evaluateBadges(badges, today)
       .filter(({ earningRide }) => earningRide?.id === id)
       .map(({ code }) => code),
-    level: findLevelReached(rides, id),
+    level: levelsByRideId[id] ?? null,
     powerBests: listNewPowerBests(id, curve, otherRidesCurve),
   };
 }

@@ -1,0 +1,63 @@
+import { addDaysToDate, getMonth } from '@bunchline/core/localDate.ts';
+import { BADGE_RULES } from '@bunchline/core/scoring/badges.ts';
+import {
+  addRideToScoreTally,
+  EMPTY_SCORE_TALLY,
+  type ScoreTally,
+} from '@bunchline/core/scoring/scoreTally.ts';
+import type { Database } from '#server/database/database.ts';
+import { runWithRideLock } from '#server/features/rides/queries.ts';
+
+import { listScoredRides } from './queries.ts';
+
+/** A checkpoint leaves out the recent days, so that saving or deleting a new ride keeps it valid. */
+const MIN_RECENT_DAY_COUNT = 14;
+/** A release with other badge rules ignores the stored checkpoints. */
+const SERIALIZED_RULES = JSON.stringify(BADGE_RULES);
+
+async function findCheckpoint(
+  database: Database,
+  userId: string,
+  endDate: string,
+): Promise<ScoreTally | undefined> {
+  const row = await database
+    .selectFrom('scoreCheckpoints')
+    .select('tally')
+    .where('userId', '=', userId)
+    .where('endDate', '=', endDate)
+    .where('badgeRules', '=', SERIALIZED_RULES)
+    .executeTakeFirst();
+  return row?.tally;
+}
+
+function createCheckpoint(
+  database: Database,
+  userId: string,
+  endDate: string,
+): Promise<ScoreTally> {
+  return runWithRideLock(database, userId, async (transaction) => {
+    const rides = await listScoredRides(transaction, userId, '<', endDate);
+    const tally = rides.reduce(addRideToScoreTally, EMPTY_SCORE_TALLY);
+    const columns = { endDate, badgeRules: SERIALIZED_RULES, tally: JSON.stringify(tally) };
+    await transaction
+      .insertInto('scoreCheckpoints')
+      .values({ userId, ...columns })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
+      .execute();
+    return tally;
+  });
+}
+
+/** Continues the stored tally of the older rides, which is built again about once a month. */
+export async function loadScoreTally(
+  database: Database,
+  userId: string,
+  today: string,
+): Promise<ScoreTally> {
+  const endDate = `${getMonth(addDaysToDate(today, -MIN_RECENT_DAY_COUNT))}-01`;
+  const checkpoint =
+    (await findCheckpoint(database, userId, endDate)) ??
+    (await createCheckpoint(database, userId, endDate));
+  const recentRides = await listScoredRides(database, userId, '>=', endDate);
+  return recentRides.reduce(addRideToScoreTally, checkpoint);
+}
