@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { saveRide } from '#test/builders/rides.ts';
+import { signInUser } from '#test/builders/users.ts';
 import type { OperationTable, RequestContext } from '#test/operations/operation.ts';
 import {
   allowAdmins,
@@ -8,7 +9,6 @@ import {
   allowMembers,
   allowSignedIn,
 } from '#test/operations/statuses.ts';
-import { signInUser } from '#test/builders/users.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
 
 /** A user is in one team at a time, so only the removed member can create or join one. */
