@@ -11,9 +11,10 @@ export function getWorkoutDurationS(segments: readonly Segment[]): number {
 export function getPlannedIntensityFactor(segments: readonly Segment[]): number | null {
   // The rolling mean equals the target after a segment's first window, so only that window is
   // expanded into seconds. The remaining, steady seconds are added as a product.
-  const leadingTargets = segments.flatMap(({ durationS, targetPctFtp }) =>
-    new Array<number>(Math.min(durationS, NP_WINDOW_S)).fill(targetPctFtp),
-  );
+  const leadingTargets: number[] = [];
+  for (const { durationS, targetPctFtp } of segments) {
+    leadingTargets.push(...new Array<number>(Math.min(durationS, NP_WINDOW_S)).fill(targetPctFtp));
+  }
   const leadingNpPct = getNormalizedPowerW(leadingTargets);
   if (leadingNpPct === null) {
     return null;
