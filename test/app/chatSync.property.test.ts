@@ -11,6 +11,23 @@ const server = setUpServerProcess();
 
 const EMOJIS = ['👍', '🔥', null];
 
+/** Returns a function that hides the next message event from the app, which stays connected. */
+function createEventDropper(socket) {
+  let dropsNextEvent = false;
+  for (const eventName of ['message:new', 'message:changed', 'reaction:set']) {
+    const listeners = socket.listeners(eventName);
+    socket.off(eventName).on(eventName, (message) => {
+      if (!dropsNextEvent) {
+        listeners.forEach((listener) => listener(message));
+      }
+      dropsNextEvent = false;
+    });
+  }
+  return () => {
+    dropsNextEvent = true;
+  };
+}
+
 /** Each action takes a number that selects its target. One without a target does nothing. */
 async function createScenario() {
   const { chatId, sender: peer, reader } = await createChatTeam(server);
@@ -62,6 +79,7 @@ async function createScenario() {
       peer.setReaction(message, EMOJIS[number % EMOJIS.length]),
     ),
     peerDelete: withTarget(fetchMessages, peer.id, ({ id }) => peer.delete(`/messages/${id}`)),
+    dropNextEvent: createEventDropper(account.socket),
     dropReplies: () => phone.dropReplies(),
     disconnect: () => phone.setOnline(false),
     async reconnect() {
@@ -98,12 +116,12 @@ const stepArbitrary = fc.record({
   action: fc.constantFrom(
     ...['send', 'reply', 'edit', 'react', 'delete'],
     ...['peerSend', 'peerEdit', 'peerReact', 'peerDelete'],
-    ...['dropReplies', 'disconnect', 'reconnect'],
+    ...['dropNextEvent', 'dropReplies', 'disconnect', 'reconnect'],
   ),
   number: fc.nat(99),
 });
 
-test("after any changes, lost replies and disconnections, the phone's copy equals a fresh fetch", async () => {
+test("after any changes, lost events, lost replies and disconnections, the phone's copy equals a fresh fetch", async () => {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { maxLength: 50, size: 'max' }),
     async (steps) => {
