@@ -201,7 +201,7 @@ describe('a downloaded photo', () => {
   test("is erased with the team's messages when the user is removed from the team", async () => {
     const { database } = await phone.getAccount();
 
-    await team.admin.delete(`/teams/${team.id}/members/${reader.id}`);
+    await team.removeMember(reader);
 
     await screen.findByRole('button', { name: /Join a team/ });
     await waitFor(() => expect(listMediaPaths()).toEqual([]));

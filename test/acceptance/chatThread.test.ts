@@ -237,7 +237,7 @@ test('the header says who is typing', async () => {
 test('the messages of a removed member are labelled "Former member"', async () => {
   await sender.sendMessage(chatId);
 
-  await team.admin.delete(`/teams/${team.id}/members/${sender.id}`);
+  await team.removeMember(sender);
 
   expect(await screen.findByText('Former member')).toBeOnTheScreen();
 });

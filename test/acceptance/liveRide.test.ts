@@ -13,7 +13,7 @@ import {
   pressDialogButton,
 } from '#test/support/app/actions.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
-import { holdStop, pressStart, startRoad } from '#test/support/app/riding.ts';
+import { holdStop, startOutdoorRide, startRoad } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 import { pairTestSensors } from '#test/support/sensors.ts';
 
@@ -31,8 +31,7 @@ beforeEach(async () => {
   phone = await launchSignedIn(server, rider);
   rideFor = startRoad(phone);
   await openTab('Ride');
-  await pressStart();
-  await waitFor(() => expect(phone.native.location.isUpdating).toBe(true));
+  await startOutdoorRide(phone);
   await act(() => rideFor(121));
 });
 

@@ -104,7 +104,7 @@ test("removal from the team erases the phone's stored team data", async () => {
   queryClient.setQueryData(['team', 'note'], 'Team secret');
   await waitFor(async () => expect(await listStoredRows()).toHaveLength(1));
 
-  await team.admin.delete(`/teams/${team.id}/members/${rider.id}`);
+  await team.removeMember(rider);
 
   await waitFor(async () => expect(await listStoredRows()).toEqual([]));
 });

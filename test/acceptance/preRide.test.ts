@@ -36,7 +36,7 @@ test.each([
   ['denied', 'Location isn’t allowed'],
   ['approximate', 'Precise location is off'],
   ['servicesOff', 'Your phone’s location is off'],
-])('%s access has a remedy until the rider returns from Settings', async (access, title) => {
+])('%s access has a notice until the rider returns from Settings', async (access, title) => {
   location.access = access;
   jest.spyOn(phone.native.system, 'openSettings').mockImplementation(async () => {
     phone.native.appState.setForeground(false);

@@ -35,7 +35,7 @@ function addPasses(points: CoursePoint[], passes: Pass[]): CoursePoint[] {
 }
 
 /** The first part of a much longer loop. */
-function generateRoad(seed: number, distanceM: number, hilliness: number): CoursePoint[] {
+function generateRoutePoints(seed: number, distanceM: number, hilliness: number): CoursePoint[] {
   const loop = generateCourse({ seed, distanceM: 3 * distanceM, hilliness });
   return loop.slice(0, distanceM / COURSE_STEP_M + 1);
 }
@@ -44,7 +44,7 @@ function generateRoutes(): SeedRoute[] {
   const lap = addPasses(generateCourse({ seed: 12, distanceM: 7400, hilliness: 0.3 }), [
     { summitM: 4200, lengthM: 900, grade: 0.07 },
   ]);
-  const timeTrialLeg = generateRoad(21, 8050, 0.2);
+  const timeTrialLeg = generateRoutePoints(21, 8050, 0.2);
   return [
     {
       name: 'Club run loop',
@@ -73,7 +73,7 @@ function generateRoutes(): SeedRoute[] {
       name: 'Club hill climb',
       owner: 'admin',
       ageDays: 24,
-      points: addPasses(generateRoad(5, 5200, 0.8), [
+      points: addPasses(generateRoutePoints(5, 5200, 0.8), [
         { summitM: 5200, lengthM: 4900, grade: 0.072 },
       ]),
     },

@@ -9,7 +9,6 @@ import { PerformanceCharts } from '#mobile/components/performance/PerformanceCha
 import { RiderRides } from '#mobile/components/performance/RiderRides.tsx';
 import { SettingPrompt } from '#mobile/components/performance/SettingPrompt.tsx';
 import { StravaPerformance } from '#mobile/components/strava/StravaPerformance.tsx';
-import { getMemberName } from '#mobile/components/team/memberName.ts';
 import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
@@ -23,6 +22,7 @@ import { usePowerCurve } from '#mobile/lib/hooks/usePerformance.ts';
 import { useRefreshRider } from '#mobile/lib/hooks/useRiderQuery.ts';
 import { useRefreshStrava, useStravaStatus } from '#mobile/lib/hooks/useStrava.ts';
 import { useMembers } from '#mobile/lib/hooks/useTeam.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 type PerformanceScreenProps = StaticScreenProps<{ userId: string } | undefined>;
 

@@ -6,13 +6,13 @@ import type { RideStatistics } from '@bunchline/core/contract/performance.ts';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { PowerCurveCard } from '#mobile/components/rides/PowerCurveCard.tsx';
-import { ReportCard } from '#mobile/components/rides/ReportCard.tsx';
 import { RideTotalsCard } from '#mobile/components/rides/RideTotalsCard.tsx';
 import { TrainingLoadCard } from '#mobile/components/rides/TrainingLoadCard.tsx';
 import { useRideLabels } from '#mobile/components/rides/useRideLabels.ts';
 import { ZoneTimes } from '#mobile/components/rides/ZoneTimes.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
+import { TitledCard } from '#mobile/components/ui/TitledCard.tsx';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useMemberNames } from '#mobile/lib/hooks/useMemberNames.ts';
 import { useRideStatistics } from '#mobile/lib/hooks/usePerformance.ts';
@@ -31,7 +31,7 @@ function StatisticsCards({ ride }: { ride: RideStatistics }): ReactNode {
       <RideTotalsCard ride={ride} />
       <TrainingLoadCard ride={ride} />
       {ride.avgPowerW !== null && (
-        <ReportCard
+        <TitledCard
           title={t('powerW')}
           summary={t('averageAndMax', {
             average: formatPower(ride.avgPowerW).text,
@@ -39,10 +39,10 @@ function StatisticsCards({ ride }: { ride: RideStatistics }): ReactNode {
           })}
         >
           {ride.powerZoneTimesS && <ZoneTimes kind="power" timesS={ride.powerZoneTimesS} />}
-        </ReportCard>
+        </TitledCard>
       )}
       {ride.avgHr !== null && (
-        <ReportCard
+        <TitledCard
           title={t('hr')}
           summary={t('averageAndMax', {
             average: formatHeartRate(ride.avgHr).text,
@@ -50,7 +50,7 @@ function StatisticsCards({ ride }: { ride: RideStatistics }): ReactNode {
           })}
         >
           {ride.hrZoneTimesS && <ZoneTimes kind="heartRate" timesS={ride.hrZoneTimesS} />}
-        </ReportCard>
+        </TitledCard>
       )}
       {ride.powerBests.length > 0 && <PowerCurveCard bests={ride.powerBests} />}
     </>

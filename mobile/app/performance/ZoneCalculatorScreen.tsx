@@ -12,8 +12,8 @@ import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { ZoneTable } from '#mobile/components/performance/ZoneTable.tsx';
 import { NumberField } from '#mobile/components/profile/ProfileFields.tsx';
-import { ReportCard } from '#mobile/components/rides/ReportCard.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
+import { TitledCard } from '#mobile/components/ui/TitledCard.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useProfileForm, type ProfileFormControl } from '#mobile/lib/hooks/useProfileForm.ts';
@@ -55,7 +55,7 @@ export function ZoneCalculatorScreen(): ReactNode {
         )
       }
     >
-      <ReportCard
+      <TitledCard
         title={t('zones.powerTitle')}
         summary={t(ftpW === null ? 'zones.powerPrompt' : 'zones.powerBasis')}
       >
@@ -67,8 +67,8 @@ export function ZoneCalculatorScreen(): ReactNode {
           percentRanges={POWER_RANGES_PCT}
           ranges={ftpW === null ? [] : getPowerZoneRanges(ftpW)}
         />
-      </ReportCard>
-      <ReportCard
+      </TitledCard>
+      <TitledCard
         title={t('zones.heartRateTitle')}
         summary={t(hasHeartRates ? 'zones.heartRateBasis' : 'zones.heartRatePrompt')}
       >
@@ -81,7 +81,7 @@ export function ZoneCalculatorScreen(): ReactNode {
           percentRanges={HR_RANGES_PCT}
           ranges={hasHeartRates ? getHrZoneRanges(restHr, maxHr) : []}
         />
-      </ReportCard>
+      </TitledCard>
     </Screen>
   );
 }

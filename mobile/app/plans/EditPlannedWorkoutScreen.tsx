@@ -6,9 +6,9 @@ import type { EditablePlan, Workout } from '@bunchline/core/contract/plans.ts';
 import { addDaysToDate } from '@bunchline/core/localDate.ts';
 import { getLatestWorkouts } from '@bunchline/core/plans/planVersions.ts';
 import { WorkoutForm } from '#mobile/components/plans/builder/WorkoutForm.tsx';
-import { getMemberName } from '#mobile/components/team/memberName.ts';
 import { useSaveDraft } from '#mobile/lib/hooks/useCoaching.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 type EditPlannedWorkoutScreenProps = StaticScreenProps<{
   /** A snapshot, so that the server refuses the save if another coach changes the plan meanwhile. */

@@ -9,10 +9,10 @@ import { PlanFooter } from '#mobile/components/plans/editor/PlanFooter.tsx';
 import { PlanMenu } from '#mobile/components/plans/editor/PlanMenu.tsx';
 import { UnsentChangeNotices } from '#mobile/components/plans/UnsentChangeNotices.tsx';
 import { WeekSwitcher } from '#mobile/components/plans/week/WeekSwitcher.tsx';
-import { getMemberName } from '#mobile/components/team/memberName.ts';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { useEditablePlan } from '#mobile/lib/hooks/useCoaching.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 type PlanEditorScreenProps = StaticScreenProps<{ riderId: string; weekStart: string }>;
 

@@ -10,7 +10,6 @@ import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { useScrollProps } from '#mobile/components/layout/useScrollProps.tsx';
 import { InviteCard } from '#mobile/components/team/InviteCard.tsx';
 import { LeaveTeamButton } from '#mobile/components/team/LeaveTeamButton.tsx';
-import { getMemberName } from '#mobile/components/team/memberName.ts';
 import { MemberRow } from '#mobile/components/team/MemberRow.tsx';
 import { MemberSheet } from '#mobile/components/team/MemberSheet.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';
@@ -19,6 +18,7 @@ import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { SectionHeader } from '#mobile/components/ui/SectionHeader.tsx';
 import { GUTTER, SPACING } from '#mobile/constants/tokens.ts';
 import { useMembers, useRefreshTeam, useTeam } from '#mobile/lib/hooks/useTeam.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 type TeamScreenProps = StaticScreenProps<{ inviteCode: string } | undefined>;
 

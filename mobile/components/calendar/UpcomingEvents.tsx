@@ -12,6 +12,7 @@ import { SectionHeader } from '#mobile/components/ui/SectionHeader.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useEventList } from '#mobile/lib/hooks/useEvents.ts';
+import { useIsCoach } from '#mobile/lib/hooks/useIsCoach.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
 import { findNextRace } from './calendarRows.ts';
@@ -19,14 +20,13 @@ import { DateTile } from './DateTile.tsx';
 import { EventSummary } from './EventSummary.tsx';
 import { HomeEventCard } from './HomeEventCard.tsx';
 import { NextRaceCard } from './NextRaceCard.tsx';
-import { useCanEditEvents } from './useCanEditEvents.ts';
 
 const MAX_ATTENDED_EVENT_COUNT = 2;
 
 function NoRaceRow(): ReactNode {
   const { t } = useTranslation('calendar', { keyPrefix: 'nextRace' });
   const navigation = useNavigation();
-  const canEdit = useCanEditEvents();
+  const canEdit = useIsCoach();
   return (
     <ListRow
       title={t('none')}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Member } from '@bunchline/core/contract/teams.ts';
-import { getMemberName } from '#mobile/components/team/memberName.ts';
 import { Avatar } from '#mobile/components/ui/Avatar.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { Touchable } from '#mobile/components/ui/Touchable.tsx';
@@ -13,6 +12,7 @@ import { RADII, SPACING } from '#mobile/constants/tokens.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 const RANK_DIAMETER = 28;
 

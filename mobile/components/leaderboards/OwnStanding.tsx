@@ -5,9 +5,9 @@ import type { PointsEntry } from '@bunchline/core/contract/scoring.ts';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { Stat, StatGrid } from '#mobile/components/ui/Stat.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
-import { getMemberName } from '#mobile/components/team/memberName.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 /** The rider's own rank and the gap to the next one. `entries` are in rank order. */
 export function OwnStanding({ entries }: { entries: PointsEntry[] }): ReactNode {

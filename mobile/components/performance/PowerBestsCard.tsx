@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { PowerBest, PowerCurve } from '@bunchline/core/contract/performance.ts';
 import { findPowerBest } from '@bunchline/core/training/powerCurve.ts';
 import { LineChart } from '#mobile/components/charts/LineChart.tsx';
-import { ReportCard } from '#mobile/components/rides/ReportCard.tsx';
 import { SegmentedControl } from '#mobile/components/ui/SegmentedControl.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
+import { TitledCard } from '#mobile/components/ui/TitledCard.tsx';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 
@@ -49,15 +49,15 @@ export function PowerBestsCard({ curve, weightKg, onOpenBest }: PowerBestsCardPr
 
   if (durationsS.length === 0) {
     return (
-      <ReportCard title={t('title')}>
+      <TitledCard title={t('title')}>
         <Text variant="bodySmall" color="onSurfaceVariant">
           {t('empty')}
         </Text>
-      </ReportCard>
+      </TitledCard>
     );
   }
   return (
-    <ReportCard title={t('title')} summary={t('summary')}>
+    <TitledCard title={t('title')} summary={t('summary')}>
       {weightKg !== undefined && (
         <SegmentedControl
           label={t('unitLabel')}
@@ -95,6 +95,6 @@ export function PowerBestsCard({ curve, weightKg, onOpenBest }: PowerBestsCardPr
         formatWatts={(watts) => formatValue(convertWatts(watts))}
         onOpenBest={onOpenBest}
       />
-    </ReportCard>
+    </TitledCard>
   );
 }

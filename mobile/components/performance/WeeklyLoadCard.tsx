@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WeekLoad } from '@bunchline/core/contract/performance.ts';
-import { ReportCard } from '#mobile/components/rides/ReportCard.tsx';
 import { Stat, StatGrid } from '#mobile/components/ui/Stat.tsx';
+import { TitledCard } from '#mobile/components/ui/TitledCard.tsx';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 
 import { WeekBars } from './WeekBars.tsx';
@@ -23,7 +23,7 @@ export function WeeklyLoadCard({ weeks }: { weeks: WeekLoad[] }): ReactNode {
     count: week.rideCount,
   });
   return (
-    <ReportCard title={t('weeks.title')} summary={summary}>
+    <TitledCard title={t('weeks.title')} summary={summary}>
       <StatGrid columnCount={3}>
         <Stat
           size="small"
@@ -44,6 +44,6 @@ export function WeeklyLoadCard({ weeks }: { weeks: WeekLoad[] }): ReactNode {
         selectionLabel={t('weeks.selection', { summary, tss: formatNumber(week.tss) })}
         onSelect={setSelectedIndex}
       />
-    </ReportCard>
+    </TitledCard>
   );
 }

@@ -30,7 +30,7 @@ export function LiveRideWarning(): ReactNode {
   }
   if (hasLostSignal && canReceiveFixes(access)) {
     const message = t(
-      access === 'approximate' ? 'remedies.approximate.title' : 'warnings.signalLost',
+      access === 'approximate' ? 'permissionNotices.approximate.title' : 'warnings.signalLost',
     );
     return <Notice tone="warning" message={message} />;
   }

@@ -12,7 +12,7 @@ import {
 import type { en } from '#mobile/locales/en/index.ts';
 
 interface PermissionNoticeProps {
-  name: keyof typeof en.recording.remedies;
+  name: keyof typeof en.recording.permissionNotices;
   onPress: () => Promise<void>;
 }
 
@@ -22,10 +22,10 @@ function PermissionNotice({ name, onPress }: PermissionNoticeProps): ReactNode {
   return (
     <Notice
       tone={name === 'undetermined' ? 'info' : 'warning'}
-      title={t(`remedies.${name}.title`)}
-      message={t(`remedies.${name}.message`)}
+      title={t(`permissionNotices.${name}.title`)}
+      message={t(`permissionNotices.${name}.message`)}
       action={{
-        label: t(`remedies.${name}.action`),
+        label: t(`permissionNotices.${name}.action`),
         onPress: () => void onPress().catch(showError),
       }}
     />

@@ -25,7 +25,7 @@ export function StartButton(): ReactNode {
       await requestMissingAccess().catch(reportError);
       // On later rides the panel has shown this warning before Start.
       if (previousAccess !== 'whileInUse' && recording.locationAccess.getState() === 'whileInUse') {
-        showToast(t('remedies.whileInUse.title'), 'info');
+        showToast(t('permissionNotices.whileInUse.title'), 'info');
       }
     }
     await recording.startRide();

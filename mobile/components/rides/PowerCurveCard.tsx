@@ -5,10 +5,9 @@ import type { RidePowerBest } from '@bunchline/core/contract/rides.ts';
 import { LineChart } from '#mobile/components/charts/LineChart.tsx';
 import { Divider } from '#mobile/components/ui/Divider.tsx';
 import { Stat, StatGrid } from '#mobile/components/ui/Stat.tsx';
+import { TitledCard } from '#mobile/components/ui/TitledCard.tsx';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
-
-import { ReportCard } from './ReportCard.tsx';
 
 export function PowerCurveCard({ bests }: { bests: RidePowerBest[] }): ReactNode {
   const { t } = useTranslation('rides', { keyPrefix: 'charts' });
@@ -17,7 +16,7 @@ export function PowerCurveCard({ bests }: { bests: RidePowerBest[] }): ReactNode
   // The durations grow about geometrically, so equal spacing gives a logarithmic axis.
   const indexes = bests.map((_, index) => index);
   return (
-    <ReportCard title={t('powerCurve')} summary={t('powerCurveSummary')}>
+    <TitledCard title={t('powerCurve')} summary={t('powerCurveSummary')}>
       <LineChart
         summary={t('powerCurveSummary')}
         xValues={indexes}
@@ -45,6 +44,6 @@ export function PowerCurveCard({ bests }: { bests: RidePowerBest[] }): ReactNode
           />
         ))}
       </StatGrid>
-    </ReportCard>
+    </TitledCard>
   );
 }

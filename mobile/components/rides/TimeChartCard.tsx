@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LineChart } from '#mobile/components/charts/LineChart.tsx';
+import { TitledCard } from '#mobile/components/ui/TitledCard.tsx';
 import type { ColorToken } from '#mobile/constants/theme.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
-
-import { ReportCard } from './ReportCard.tsx';
 
 const TICK_STEPS_S = [15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 10_800, 21_600, 43_200];
 const MAX_TICK_STEP_COUNT = 4;
@@ -44,7 +43,7 @@ export function TimeChartCard({
   const { formatClock, formatDuration, formatNumber } = useFormatters();
   const label = t('charts.legend', { title, unit });
   return (
-    <ReportCard title={title} summary={summary}>
+    <TitledCard title={title} summary={summary}>
       <LineChart
         summary={summary}
         xValues={values.map((_, index) => index * intervalS)}
@@ -56,6 +55,6 @@ export function TimeChartCard({
         minY={minY}
       />
       {children}
-    </ReportCard>
+    </TitledCard>
   );
 }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { RideAnalysis } from '@bunchline/core/contract/rides.ts';
 import { Stat, StatGrid } from '#mobile/components/ui/Stat.tsx';
+import { TitledCard } from '#mobile/components/ui/TitledCard.tsx';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
-
-import { ReportCard } from './ReportCard.tsx';
 
 export function TrainingLoadCard({ ride }: { ride: RideAnalysis }): ReactNode {
   const { t } = useTranslation('rides');
@@ -15,7 +14,7 @@ export function TrainingLoadCard({ ride }: { ride: RideAnalysis }): ReactNode {
     return null;
   }
   return (
-    <ReportCard
+    <TitledCard
       title={t('load.title')}
       summary={
         tssMethod ? t(`load.methods.${tssMethod}`, { ftp: formatPower(ftpW).text }) : undefined
@@ -32,6 +31,6 @@ export function TrainingLoadCard({ ride }: { ride: RideAnalysis }): ReactNode {
           <Stat label={t('stats.intensity')} value={formatNumber(intensityFactor, 2)} />
         )}
       </StatGrid>
-    </ReportCard>
+    </TitledCard>
   );
 }

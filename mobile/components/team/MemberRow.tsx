@@ -6,8 +6,8 @@ import { Avatar } from '#mobile/components/ui/Avatar.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
-import { getMemberName } from './memberName.ts';
 import { RolePill } from './RolePill.tsx';
 
 interface MemberRowProps {

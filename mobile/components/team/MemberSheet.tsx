@@ -10,8 +10,7 @@ import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
 import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
 import { useChangeRole, useRemoveMember } from '#mobile/lib/hooks/useTeam.ts';
-
-import { getMemberName } from './memberName.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 const ROLE_ICONS = {
   rider: 'bicycle-outline',

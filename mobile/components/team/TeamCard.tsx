@@ -8,8 +8,7 @@ import { Icon } from '#mobile/components/ui/Icon.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useMembers, useTeam } from '#mobile/lib/hooks/useTeam.ts';
-
-import { getMemberName } from './memberName.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 const MAX_AVATAR_COUNT = 5;
 

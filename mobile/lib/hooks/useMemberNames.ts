@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import type { NamedUser } from '@bunchline/core/chat/mentions.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 import { useMembers } from './useTeam.ts';
 
 /** Returns a lookup of display names. Names are empty until the team's members have loaded. */
 export function useMemberNames(): (userId: string) => string {
-  const { t } = useTranslation(['chat', 'team']);
+  const { t } = useTranslation('chat');
   const members = useMembers().data;
   return (userId) => {
     if (!members) {
       return '';
     }
     const member = members.find((candidate) => candidate.userId === userId);
-    return member ? (member.displayName ?? t('team:unnamedMember')) : t('formerMember');
+    return member ? getMemberName(member) : t('formerMember');
   };
 }
 

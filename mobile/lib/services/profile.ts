@@ -6,6 +6,7 @@ import { shallow } from 'zustand/shallow';
 import type { ProfileUpdate, User } from '@bunchline/core/contract/users.ts';
 import { fetchCurrentUser, updateCurrentUser } from '#mobile/lib/api/users.ts';
 import type { KeyValueStore } from '#mobile/lib/database/keyValueStore.ts';
+import { listPendingPayloads } from '#mobile/lib/services/outbox/entryStatus.ts';
 
 import type { AccountContext } from './account/accountContext.ts';
 import type { OperationQueue } from './outbox/outbox.ts';
@@ -54,8 +55,8 @@ export async function loadProfileService(
   const user = createStore(applyPendingUpdates);
 
   function applyPendingUpdates(): User {
-    const pendingEntries = updateQueue.listEntries().filter((entry) => entry.errorCode === null);
-    return pendingEntries.reduce((result, entry) => ({ ...result, ...entry.payload }), serverUser);
+    const updates = listPendingPayloads(updateQueue.listEntries());
+    return updates.reduce<User>((result, update) => ({ ...result, ...update }), serverUser);
   }
 
   function publishUser(): void {

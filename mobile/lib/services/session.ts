@@ -7,7 +7,7 @@ import { deleteCurrentUser } from '#mobile/lib/api/users.ts';
 
 import { closeAccount, openAccount, type Account } from './account/account.ts';
 import type { DeviceContext } from './deviceContext.ts';
-import { queueTokenRevocation, revokeQueuedToken } from './tokenRevocation.ts';
+import { enqueueTokenRevocation, revokeQueuedToken } from './tokenRevocation.ts';
 
 const USER_ID_KEY = 'userId';
 
@@ -110,7 +110,7 @@ export function createSessionService(device: DeviceContext): SessionService {
     const closingAccount = account;
     const token = tokensByUserId.get(account.userId);
     if (token) {
-      await queueTokenRevocation(device, token);
+      await enqueueTokenRevocation(device, token);
     }
     await deleteToken(account.userId);
     await deviceStorage.removeItem(USER_ID_KEY);

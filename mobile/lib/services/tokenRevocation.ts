@@ -8,7 +8,7 @@ import type { AppDependencies } from './deviceContext.ts';
 const STORAGE_KEY = 'token-to-revoke';
 
 /** Signing out works offline: the token is kept only until the server has revoked it. */
-export function queueTokenRevocation({ native }: AppDependencies, token: string): Promise<void> {
+export function enqueueTokenRevocation({ native }: AppDependencies, token: string): Promise<void> {
   return native.secureStorage.setItem(STORAGE_KEY, token);
 }
 

@@ -8,7 +8,7 @@ import { saveRide } from '#test/builders/rides.ts';
 import { importRoute } from '#test/builders/routes.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
-import { waitForJobs } from '#test/support/jobs.ts';
+import { listPushes } from '#test/support/pushes.ts';
 import { waitForEvent } from '#test/support/socketClient.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
@@ -20,11 +20,6 @@ beforeEach(async () => {
 });
 
 const listMessages = () => listChanges(reader, chatId);
-
-async function listPushes() {
-  await waitForJobs(server);
-  return server.pushSender.listCalls(reader.id);
-}
 
 async function getSendErrorCode(overrides) {
   return (await sender.emitMessage(buildSendRequest(chatId, overrides))).error?.code;
@@ -61,7 +56,7 @@ describe("an event's card", () => {
   test("adds no notification to the event's own", async () => {
     await createEvent(admin);
 
-    expect(await listPushes()).toMatchObject([{ data: { kind: 'event' } }]);
+    expect(await listPushes(server, reader)).toMatchObject([{ data: { kind: 'event' } }]);
   });
 
   test('follows an edit of the event', async () => {
@@ -156,7 +151,7 @@ describe("a ride's card", () => {
   test("is notified under the ride's title", async () => {
     await shareRide();
 
-    expect(await listPushes()).toMatchObject([{ body: 'Ride: Chaingang' }]);
+    expect(await listPushes(server, reader)).toMatchObject([{ body: 'Ride: Chaingang' }]);
   });
 
   test('is acknowledged again after the ride has been deleted', async () => {

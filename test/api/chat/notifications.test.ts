@@ -9,15 +9,11 @@ import {
 } from '#test/builders/chat.ts';
 import { buildWav } from '#test/builders/media.ts';
 import { waitForJobs } from '#test/support/jobs.ts';
+import { listPushes } from '#test/support/pushes.ts';
 import { waitForEvent } from '#test/support/socketClient.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
 const server = await startServerForFile();
-
-async function listPushes(user) {
-  await waitForJobs(server);
-  return server.pushSender.listCalls(user.id);
-}
 
 describe('push', () => {
   test('a message notifies the other members', async () => {
@@ -25,7 +21,7 @@ describe('push', () => {
 
     const { id } = await sender.sendMessage(chatId);
 
-    expect(await listPushes(reader)).toEqual([
+    expect(await listPushes(server, reader)).toEqual([
       {
         userId: reader.id,
         title: 'Sam Sender in Hill Club',
@@ -38,7 +34,7 @@ describe('push', () => {
         },
       },
     ]);
-    expect(await listPushes(sender)).toEqual([]);
+    expect(await listPushes(server, sender)).toEqual([]);
   });
 
   test('a voice message in a two-person chat names only its sender and kind', async () => {
@@ -47,7 +43,7 @@ describe('push', () => {
 
     await sender.sendMedia(chat.id, 'voice', buildWav(2));
 
-    expect(await listPushes(reader)).toMatchObject([
+    expect(await listPushes(server, reader)).toMatchObject([
       { title: 'Sam Sender', body: 'Voice message' },
     ]);
   });
@@ -60,7 +56,7 @@ describe('push', () => {
     await sender.sendMessage(groupId);
     await sender.sendMessage(groupId, { mentions: [reader.id] });
 
-    expect(await listPushes(reader)).toMatchObject([
+    expect(await listPushes(server, reader)).toMatchObject([
       { title: 'Sam Sender mentioned you in Climbers', data: { kind: 'mention' } },
     ]);
   });
@@ -71,8 +67,8 @@ describe('push', () => {
 
     await sender.sendMessage(chatId);
 
-    expect(await listPushes(admin)).toHaveLength(1);
-    expect(await listPushes(reader)).toEqual([]);
+    expect(await listPushes(server, admin)).toHaveLength(1);
+    expect(await listPushes(server, reader)).toEqual([]);
   });
 
   test('not even a mention by a blocked member notifies', async () => {
@@ -81,7 +77,7 @@ describe('push', () => {
 
     await sender.sendMessage(chatId, { mentions: [reader.id] });
 
-    expect(await listPushes(reader)).toEqual([]);
+    expect(await listPushes(server, reader)).toEqual([]);
   });
 
   test('an edit notifies only the newly mentioned', async () => {
@@ -92,8 +88,8 @@ describe('push', () => {
 
     await sender.patch(`/messages/${id}`, { body: 'Both', mentions: [admin.id, reader.id] });
 
-    expect(await listPushes(admin)).toMatchObject([{ body: 'hi' }]);
-    expect(await listPushes(reader)).toMatchObject([{ body: 'Both' }]);
+    expect(await listPushes(server, admin)).toMatchObject([{ body: 'hi' }]);
+    expect(await listPushes(server, reader)).toMatchObject([{ body: 'Both' }]);
   });
 
   test('a retry after a lost ack and a restart gives one message and one notification', async () => {
@@ -107,7 +103,7 @@ describe('push', () => {
     const ack = await restartedSender.emitMessage(request);
 
     expect(await listChanges(reader, chatId)).toEqual([ack.message]);
-    expect(await listPushes(reader)).toHaveLength(1);
+    expect(await listPushes(server, reader)).toHaveLength(1);
   });
 });
 

@@ -59,15 +59,15 @@ describe('delivery', () => {
     );
   });
 
-  test("of simultaneous sends, only an outsider's are refused", async () => {
+  test("of simultaneous sends, only a non-member's are refused", async () => {
     const { chatId, sender } = await createChatTeam(server);
-    const { admin: outsider } = await createChatTeam(server);
-    const users = createRange(10).flatMap(() => [sender, outsider]);
+    const { admin: nonMember } = await createChatTeam(server);
+    const users = createRange(10).flatMap(() => [sender, nonMember]);
 
     const acks = await Promise.all(users.map((user) => user.emitMessage(buildSendRequest(chatId))));
 
     expect(acks.map((ack) => ack.error?.code)).toEqual(
-      users.map((user) => (user === outsider ? 'not_found' : undefined)),
+      users.map((user) => (user === nonMember ? 'not_found' : undefined)),
     );
   });
 
@@ -157,11 +157,11 @@ describe('limits and access', () => {
 
   test("another team's member can neither send nor read", async () => {
     const { chatId } = await createChatTeam(server);
-    const { admin: outsider } = await createChatTeam(server);
+    const { admin: nonMember } = await createChatTeam(server);
 
-    expect((await outsider.emitMessage(buildSendRequest(chatId))).error.code).toBe('not_found');
-    expect((await outsider.get(`/chats/${chatId}/changes`)).status).toBe(404);
-    expect((await outsider.get(`/chats/${chatId}/messages`)).status).toBe(404);
+    expect((await nonMember.emitMessage(buildSendRequest(chatId))).error.code).toBe('not_found');
+    expect((await nonMember.get(`/chats/${chatId}/changes`)).status).toBe(404);
+    expect((await nonMember.get(`/chats/${chatId}/messages`)).status).toBe(404);
   });
 
   test('a removed member receives no later message', async () => {

@@ -15,6 +15,7 @@ import {
 import { createTeam } from '#test/builders/teams.ts';
 import type { TestUser } from '#test/builders/users.ts';
 import { waitForJobs } from '#test/support/jobs.ts';
+import { listPushes } from '#test/support/pushes.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
 const PREVIOUS_WEEK_START = '2026-02-23';
@@ -39,11 +40,6 @@ function putChange(change: PlanChange, changeId = randomUUID()) {
 
 async function listTitles(rider: TestUser) {
   return (await fetchOwnWeek(rider, WEEK_START)).workouts.map(({ title }) => title);
-}
-
-async function listNotifications(user: TestUser) {
-  await waitForJobs(server);
-  return server.pushSender.listCalls(user.id);
 }
 
 test('publishing a draft shows it to the rider', async () => {
@@ -97,14 +93,14 @@ test('a repeated request succeeds without a second notification', async () => {
   await putChange(change, changeId);
 
   expect((await putChange(change, changeId)).status).toBe(204);
-  expect(await listNotifications(rider)).toHaveLength(1);
+  expect(await listPushes(server, rider)).toHaveLength(1);
 });
 
 test('publishing notifies the rider with a link to the week', async () => {
   const rider = await team.addMember();
 
   await publishPlan(coach, [rider], WEEK_START);
-  expect(await listNotifications(rider)).toMatchObject([
+  expect(await listPushes(server, rider)).toMatchObject([
     {
       title: 'New training plan',
       body: 'Your plan for the week of 2 March is ready.',
@@ -119,7 +115,7 @@ test('republishing tells the rider that the plan has changed', async () => {
   await waitForJobs(server);
 
   await publishPlan(coach, [rider], WEEK_START, [buildWorkout({ title: 'Harder' })]);
-  expect((await listNotifications(rider)).at(-1)?.title).toBe('Training plan updated');
+  expect((await listPushes(server, rider)).at(-1)?.title).toBe('Training plan updated');
 });
 
 test('republishing the same workouts sends no second notification', async () => {
@@ -128,14 +124,14 @@ test('republishing the same workouts sends no second notification', async () => 
   await publishPlan(coach, [rider], WEEK_START, workouts);
 
   await publishPlan(coach, [rider], WEEK_START, workouts);
-  expect(await listNotifications(rider)).toHaveLength(1);
+  expect(await listPushes(server, rider)).toHaveLength(1);
 });
 
 test('saving a draft sends no notification', async () => {
   const rider = await team.addMember();
 
   await saveDraft(coach, [rider], WEEK_START);
-  expect(await listNotifications(rider)).toEqual([]);
+  expect(await listPushes(server, rider)).toEqual([]);
 });
 
 test('a workout of 200 segments and 12 hours is accepted', async () => {

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { GridRow } from '@bunchline/core/contract/plans.ts';
 import { getWeekTotals } from '@bunchline/core/plans/completion.ts';
-import { getMemberName } from '#mobile/components/team/memberName.ts';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { Touchable } from '#mobile/components/ui/Touchable.tsx';
@@ -15,6 +14,7 @@ import { useAgenda } from '#mobile/lib/hooks/useEvents.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 import { usePlanLabels } from '../usePlanLabels.ts';
 import { DayCells, useDaysDescription } from '../week/DayCells.tsx';

@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import type { GridRow, PlanAction, PlanStatus } from '@bunchline/core/contract/plans.ts';
 import { Header } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
-import { getMemberName } from '#mobile/components/team/memberName.ts';
 import { Avatar } from '#mobile/components/ui/Avatar.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
@@ -19,6 +18,7 @@ import { GUTTER, SPACING } from '#mobile/constants/tokens.ts';
 import { useChangePlans, useWeekGrid } from '#mobile/lib/hooks/useCoaching.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
 import { useErrorToast } from '#mobile/lib/hooks/useErrorToast.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 import { formatRiderNames } from './formatRiderNames.ts';
 import { usePlanLabels } from '../usePlanLabels.ts';

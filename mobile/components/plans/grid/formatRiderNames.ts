@@ -1,6 +1,6 @@
 import type { GridRow } from '@bunchline/core/contract/plans.ts';
-import { getMemberName } from '#mobile/components/team/memberName.ts';
 import { i18n } from '#mobile/lib/i18n/index.ts';
+import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 const MAX_NAME_COUNT = 4;
 

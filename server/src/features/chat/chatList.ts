@@ -5,7 +5,7 @@ import type { TeamCaller } from '#server/access/authorization.ts';
 import type { Database } from '#server/database/database.ts';
 import { NotFoundError } from '#server/errors.ts';
 
-import { listMessagesById, toMessage } from './messages/queries.ts';
+import { listMessagesById, convertToMessage } from './messages/queries.ts';
 import { getOwnerId, hasMember, type ChatRow } from './queries.ts';
 
 interface ChatListRow extends ChatRow {
@@ -70,7 +70,7 @@ export async function listChats(
 ): Promise<Chat[]> {
   const rows = await listChatRows(database, caller, chatId);
   const lastMessageIds = rows.flatMap((row) => row.lastMessageId ?? []);
-  const lastMessages = (await listMessagesById(database, lastMessageIds)).map(toMessage);
+  const lastMessages = (await listMessagesById(database, lastMessageIds)).map(convertToMessage);
 
   return rows.map((row) => ({
     id: row.id,

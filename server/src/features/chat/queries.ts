@@ -77,20 +77,3 @@ export async function removeChatMember(
     .where(sql<boolean>`member_ids = '{}'`)
     .execute();
 }
-
-/** Returns those of `userIds` who are in the team, and keeps them in it until the transaction ends. */
-export async function lockTeammateIds(
-  transaction: Database,
-  teamId: string,
-  userIds: string[],
-): Promise<string[]> {
-  const rows = await transaction
-    .selectFrom('memberships')
-    .select('userId')
-    .where('teamId', '=', teamId)
-    .where('userId', 'in', userIds)
-    .forKeyShare()
-    .execute();
-  const teammateIds = new Set(rows.map((row) => row.userId));
-  return [...new Set(userIds)].filter((userId) => teammateIds.has(userId));
-}

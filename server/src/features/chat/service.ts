@@ -4,6 +4,7 @@ import type { TeamCaller } from '#server/access/authorization.ts';
 import type { ServerContext } from '#server/context.ts';
 import type { Database } from '#server/database/database.ts';
 import { ForbiddenError, NotFoundError } from '#server/errors.ts';
+import { lockTeammateIds } from '#server/features/teams/queries.ts';
 
 import { getChat } from './chatList.ts';
 import {
@@ -11,7 +12,6 @@ import {
   getOwnerId,
   insertChat,
   lockChat,
-  lockTeammateIds,
   removeChatMember,
   requireChatMember,
   updateChat,

@@ -2,8 +2,8 @@ import type { RsvpStatus, TeamEvent } from '@bunchline/core/contract/events.ts';
 import type { TeamCaller } from '#server/access/authorization.ts';
 import type { ServerContext } from '#server/context.ts';
 import { NotFoundError } from '#server/errors.ts';
-import { lockTeammateIds } from '#server/features/chat/queries.ts';
 import { emitTeamDataChanged } from '#server/features/teams/broadcast.ts';
+import { lockTeammateIds } from '#server/features/teams/queries.ts';
 
 import { getEvent, lockEvent, upsertRsvp } from './queries.ts';
 

@@ -1,7 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { IMPORT_RETENTION_DAYS } from '@bunchline/core/contract/rideImports.ts';
 import type { Database } from '#server/database/database.ts';

@@ -52,7 +52,7 @@ function selectRides(
     .where('userId', '=', userId);
 }
 
-function convertRow({ upload, ...row }: RideRow): Ride {
+function convertToRide({ upload, ...row }: RideRow): Ride {
   return {
     ...row,
     ...(upload ?? NO_UPLOAD),
@@ -125,7 +125,7 @@ export async function insertRide(
 
 export async function findRide(database: Database, key: RideKey): Promise<Ride | undefined> {
   const row = await selectRides(database, key.userId).where('id', '=', key.id).executeTakeFirst();
-  return row && convertRow(row);
+  return row && convertToRide(row);
 }
 
 export async function getRide(database: Database, key: RideKey): Promise<Ride> {
@@ -184,7 +184,7 @@ export async function listRides(
   }
 
   const rows = await query.limit(limit + 1).execute();
-  const items = rows.slice(0, limit).map(convertRow);
+  const items = rows.slice(0, limit).map(convertToRide);
   const lastRide = rows.length > limit ? items.at(-1) : undefined;
   return { items, cursor: lastRide ? `${lastRide.startedAt}_${lastRide.id}` : null };
 }

@@ -130,3 +130,20 @@ export async function updateRole(database: Database, userId: string, role: Role)
 export async function deleteMembership(database: Database, userId: string): Promise<void> {
   await database.deleteFrom('memberships').where('userId', '=', userId).execute();
 }
+
+/** Returns those of `userIds` who are in the team, and keeps them in it until the transaction ends. */
+export async function lockTeammateIds(
+  transaction: Database,
+  teamId: string,
+  userIds: string[],
+): Promise<string[]> {
+  const rows = await transaction
+    .selectFrom('memberships')
+    .select('userId')
+    .where('teamId', '=', teamId)
+    .where('userId', 'in', userIds)
+    .forKeyShare()
+    .execute();
+  const teammateIds = new Set(rows.map((row) => row.userId));
+  return [...new Set(userIds)].filter((userId) => teammateIds.has(userId));
+}

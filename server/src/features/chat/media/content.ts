@@ -30,6 +30,9 @@ const VOICE_CONTENT_TYPES: Partial<Record<string, string>> = {
 /** A recorder that stops at the limit still completes its last audio frames. */
 const VOICE_DURATION_TOLERANCE_S = 1;
 
+// Each image is processed once, so the operation cache would only hold memory.
+sharp.cache(false);
+
 interface MediaContent extends Pick<
   MediaRow,
   'contentType' | 'durationS' | 'widthPx' | 'heightPx'

@@ -16,7 +16,7 @@ import { enqueueJob } from '#server/jobs/job.ts';
 
 import {
   lockMessage,
-  toMessage,
+  convertToMessage,
   updateMessage,
   updateQuotes,
   type ChatMessage,
@@ -48,7 +48,7 @@ export function emitMessageChanges(
   rows: MessageRow[],
 ): void {
   for (const row of rows) {
-    broadcaster.emitToUsers(userIds, 'message:changed', toMessage(row));
+    broadcaster.emitToUsers(userIds, 'message:changed', convertToMessage(row));
   }
 }
 
@@ -88,7 +88,7 @@ export async function editMessage(
   });
 
   emitMessageChanges(dependencies, result.chat.memberIds, [result.edited, ...result.replies]);
-  return toMessage(result.edited);
+  return convertToMessage(result.edited);
 }
 
 function requireDeletable(
@@ -149,7 +149,7 @@ export async function setReaction(
     return { chat, message: await updateMessage(transaction, message, { reactions }) };
   });
 
-  const message = toMessage(result.message);
+  const message = convertToMessage(result.message);
   broadcaster.emitToUsers(result.chat.memberIds, 'reaction:set', message);
   return message;
 }

@@ -10,7 +10,7 @@ import { NotFoundError } from '#server/errors.ts';
 import type { ChatRow } from '#server/features/chat/queries.ts';
 
 import { appendMessage, createDraft } from './append.ts';
-import { toMessage, updateMessage, updateQuotes } from './queries.ts';
+import { convertToMessage, updateMessage, updateQuotes } from './queries.ts';
 
 /** A socket event to emit once the transaction has committed. */
 export interface MessageBroadcast {
@@ -43,7 +43,7 @@ export async function postEventCard(
     createdAt,
   );
   const { row, memberIds } = await appendMessage(transaction, { userId }, { ...draft, card });
-  return [{ userIds: memberIds, name: 'message:new', message: toMessage(row) }];
+  return [{ userIds: memberIds, name: 'message:new', message: convertToMessage(row) }];
 }
 
 /** Does nothing if the event has no card, or if the card's message has been deleted. */
@@ -66,6 +66,6 @@ export async function replaceEventCard(
   return [updatedMessage, ...replies].map((row) => ({
     userIds: chat.memberIds,
     name: 'message:changed',
-    message: toMessage(row),
+    message: convertToMessage(row),
   }));
 }

@@ -22,7 +22,7 @@ export interface ChatMessage {
   message: MessageRow;
 }
 
-export function toMessage(row: MessageRow): Message {
+export function convertToMessage(row: MessageRow): Message {
   return {
     id: row.id,
     clientId: row.clientId,
@@ -48,7 +48,7 @@ export function toMessage(row: MessageRow): Message {
   };
 }
 
-export function toQuote({
+export function convertToQuote({
   sequenceNumber,
   senderId,
   kind,
@@ -107,7 +107,7 @@ export async function getMessagePage(
     .orderBy('sequenceNumber')
     .execute();
   return {
-    items: rows.map(toMessage),
+    items: rows.map(convertToMessage),
     cursor: chat.changeSequenceNumber,
     hasMore: lastSequenceNumber > limit,
   };
@@ -130,7 +130,7 @@ export async function getChangePage(
     .execute();
   const { changeSequenceNumber } = rows[MESSAGE_PAGE_SIZE.max - 1] ?? chat;
   return {
-    items: rows.map(toMessage),
+    items: rows.map(convertToMessage),
     cursor: changeSequenceNumber,
     hasMore: changeSequenceNumber < chat.changeSequenceNumber,
   };
@@ -182,7 +182,9 @@ export async function updateQuotes(
     .execute();
   const updatedReplies: MessageRow[] = [];
   for (const reply of replies) {
-    updatedReplies.push(await updateMessage(transaction, reply, { quote: toQuote(original) }));
+    updatedReplies.push(
+      await updateMessage(transaction, reply, { quote: convertToQuote(original) }),
+    );
   }
   return updatedReplies;
 }

@@ -21,7 +21,7 @@ import {
   type Draft,
   type Sender,
 } from './append.ts';
-import { findVisibleMessage, toMessage, toQuote } from './queries.ts';
+import { findVisibleMessage, convertToMessage, convertToQuote } from './queries.ts';
 
 type Dependencies = Pick<ServerContext, 'database' | 'clock' | 'broadcaster'>;
 
@@ -56,7 +56,7 @@ async function resolveReferences(
     if (original?.chatId !== chatId) {
       throw new RequestError(400, 'invalid_reply', 'replyToId is not a message of this chat');
     }
-    resolvedDraft.quote = toQuote(original);
+    resolvedDraft.quote = convertToQuote(original);
   }
 
   if (mediaId) {
@@ -112,14 +112,14 @@ async function getRepeatedMessage(
   if (!row) {
     throw error;
   }
-  return toMessage(row);
+  return convertToMessage(row);
 }
 
 function emitNewMessage(
   { broadcaster }: Dependencies,
   { row, memberIds }: AppendedMessage,
 ): Message {
-  const message = toMessage(row);
+  const message = convertToMessage(row);
   broadcaster.emitToUsers(memberIds, 'message:new', message);
   return message;
 }

@@ -3,7 +3,7 @@ import type { Insertable } from 'kysely';
 import type { Block, Report } from '@bunchline/core/contract/moderation.ts';
 import type { Database } from '#server/database/database.ts';
 import type { Tables } from '#server/database/tables/index.ts';
-import { toMessage } from '#server/features/chat/messages/queries.ts';
+import { convertToMessage } from '#server/features/chat/messages/queries.ts';
 
 type BlockRow = Tables['blocks'];
 
@@ -37,7 +37,7 @@ export async function listReports(database: Database, teamId: string): Promise<R
       comment,
       createdAt: reportedAt.toISOString(),
       // A report discloses one message, and a quote would disclose another.
-      message: toMessage({
+      message: convertToMessage({
         ...row,
         body: reportedBody,
         replyToId: null,

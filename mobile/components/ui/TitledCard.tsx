@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 
-interface ReportCardProps {
+interface TitledCardProps {
   title: string;
   summary?: string;
   children: ReactNode;
 }
 
-/** One titled section of a ride's report. */
-export function ReportCard({ title, summary, children }: ReportCardProps): ReactNode {
+export function TitledCard({ title, summary, children }: TitledCardProps): ReactNode {
   return (
     <Card>
       <View>
