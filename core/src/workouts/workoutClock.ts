@@ -1,7 +1,5 @@
 import type { Segment } from '#core/contract/plans.ts';
 
-import { getWorkoutDurationS } from './totals.ts';
-
 /** Later than this into a segment, going back restarts it, as in a music player. */
 const RESTART_THRESHOLD_MS = 5000;
 
@@ -14,24 +12,51 @@ export interface WorkoutPosition {
   remainingS: number;
 }
 
+// Every sensor packet reads the position, so its cost must not grow with the workout time.
+const endTimesMsBySegments = new WeakMap<readonly Segment[], number[]>();
+
+function getEndTimesMs(segments: readonly Segment[]): number[] {
+  let endTimesMs = endTimesMsBySegments.get(segments);
+  if (!endTimesMs) {
+    let endMs = 0;
+    endTimesMs = segments.map(({ durationS }) => (endMs += durationS * 1000));
+    endTimesMsBySegments.set(segments, endTimesMs);
+  }
+  return endTimesMs;
+}
+
+/** By binary search. */
+function countEndedSegments(endTimesMs: readonly number[], elapsedMs: number): number {
+  let lowIndex = 0;
+  let highIndex = endTimesMs.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if ((endTimesMs[middleIndex] ?? Infinity) <= elapsedMs) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return lowIndex;
+}
+
+/** An index beyond an end of the workout gives that end. */
+function getSegmentStartMs(segments: readonly Segment[], segmentIndex: number): number {
+  return getEndTimesMs(segments)[Math.min(segmentIndex, segments.length) - 1] ?? 0;
+}
+
 /** `elapsedMs` is the workout time. A segment includes its start and excludes its end. */
 export function getWorkoutPosition(
   segments: readonly Segment[],
   elapsedMs: number,
 ): WorkoutPosition {
-  let segmentStartMs = 0;
-  for (const [segmentIndex, { durationS }] of segments.entries()) {
-    const endMs = segmentStartMs + durationS * 1000;
-    if (elapsedMs < endMs) {
-      return { segmentIndex, segmentStartMs, remainingS: Math.ceil((endMs - elapsedMs) / 1000) };
-    }
-    segmentStartMs = endMs;
-  }
-  return { segmentIndex: segments.length, segmentStartMs, remainingS: 0 };
-}
-
-function getSegmentStartMs(segments: readonly Segment[], segmentIndex: number): number {
-  return getWorkoutDurationS(segments.slice(0, Math.max(segmentIndex, 0))) * 1000;
+  const endTimesMs = getEndTimesMs(segments);
+  const segmentIndex = countEndedSegments(endTimesMs, elapsedMs);
+  return {
+    segmentIndex,
+    segmentStartMs: getSegmentStartMs(segments, segmentIndex),
+    remainingS: Math.ceil(((endTimesMs[segmentIndex] ?? elapsedMs) - elapsedMs) / 1000),
+  };
 }
 
 /** The workout time after Skip: the start of the next segment, or the end of the workout. */
