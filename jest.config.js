@@ -47,5 +47,7 @@ function createProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker keeps part of the app's modules from each test file that it has run.
+  workerIdleMemoryLimit: '2GB',
   projects: [createProject('ios'), createProject('android')],
 };
