@@ -8,9 +8,10 @@ import {
   pressControl,
   pressDialogButton,
 } from '#test/support/app/actions.ts';
-import { chooseMessageAction, openChat, sendText, waitForSocket } from '#test/support/app/chat.ts';
+import { chooseMessageAction, openChat, sendText } from '#test/support/app/chat.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
+import { waitForSocket } from '#test/support/app/sync.ts';
 
 const server = setUpServerProcess();
 

@@ -8,10 +8,10 @@ import {
   findDeliveryStatus,
   openChat,
   sendText,
-  waitForSocket,
 } from '#test/support/app/chat.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
+import { waitForSocket } from '#test/support/app/sync.ts';
 
 const MICROPHONE_X = 360;
 

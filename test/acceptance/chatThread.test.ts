@@ -9,11 +9,10 @@ import {
   findDeliveryStatus,
   openChat,
   sendText,
-  waitForEmptyOutbox,
-  waitForSocket,
 } from '#test/support/app/chat.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
+import { waitForEmptyOutbox, waitForSocket } from '#test/support/app/sync.ts';
 
 const server = setUpServerProcess();
 

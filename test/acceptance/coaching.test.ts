@@ -14,10 +14,10 @@ import {
 import { buildRideRequest } from '#test/builders/rides.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { fillField, pressButton, pressDialogButton } from '#test/support/app/actions.ts';
-import { waitForEmptyOutbox } from '#test/support/app/chat.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
 import { addLibraryWorkout, getWeekStartAt, openPlanEditor } from '#test/support/app/planning.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
+import { waitForEmptyOutbox } from '#test/support/app/sync.ts';
 
 const server = setUpServerProcess();
 const weekStart = getWeekStartAt(0);

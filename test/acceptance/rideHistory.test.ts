@@ -7,9 +7,9 @@ import { buildRideRequest, listRides, saveRide } from '#test/builders/rides.ts';
 import { buildSamples } from '#test/builders/samples.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { fillField, pressButton, pressDialogButton } from '#test/support/app/actions.ts';
-import { waitForEmptyOutbox } from '#test/support/app/chat.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
+import { waitForEmptyOutbox } from '#test/support/app/sync.ts';
 
 const server = setUpServerProcess();
 

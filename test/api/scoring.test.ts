@@ -192,7 +192,7 @@ describe('the points leaderboard', () => {
 
   test('omits a removed member', async () => {
     await saveDistance(rider, '2027-03-01', 5);
-    await team.admin.delete(`/teams/${team.id}/members/${rider.id}`);
+    await team.removeMember(rider);
 
     expect(await fetchEntries('2027-03')).toMatchObject([{ userId: team.admin.id }]);
   });

@@ -1,3 +1,4 @@
+import { milliseconds } from 'date-fns';
 import { expect, test } from 'vitest';
 
 import { signInUser } from '#test/builders/users.ts';
@@ -5,29 +6,28 @@ import { runPeriodicJob } from '#test/support/jobs.ts';
 import { connectSocket, waitForEvent } from '#test/support/socketClient.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
 
-const DAY_MS = 86_400_000;
 const server = await startServerForFile();
 
 test('a session is valid until the end of its 90th idle day', async () => {
   server.clock.setTimeMs(Date.now());
   const user = await signInUser(server);
-  server.clock.advanceTime(90 * DAY_MS - 1);
+  server.clock.advanceTime(milliseconds({ days: 90 }) - 1);
 
   expect((await user.get('/me')).status).toBe(200);
 });
 
 test('a session expires after 90 idle days', async () => {
   const user = await signInUser(server);
-  server.clock.advanceTime(90 * DAY_MS);
+  server.clock.advanceTime(milliseconds({ days: 90 }));
 
   expect(await user.get('/me')).toMatchObject({ status: 401, body: { code: 'invalid_session' } });
 });
 
 test('using a session extends it', async () => {
   const user = await signInUser(server);
-  server.clock.advanceTime(89 * DAY_MS);
+  server.clock.advanceTime(milliseconds({ days: 89 }));
   await user.get('/me');
-  server.clock.advanceTime(89 * DAY_MS);
+  server.clock.advanceTime(milliseconds({ days: 89 }));
 
   expect((await user.get('/me')).status).toBe(200);
 });
@@ -61,7 +61,7 @@ test('a socket with an unknown token is refused', async () => {
 
 test('the periodic job deletes expired sessions only', async () => {
   await signInUser(server);
-  server.clock.advanceTime(365 * DAY_MS);
+  server.clock.advanceTime(milliseconds({ days: 365 }));
   const activeUser = await signInUser(server);
 
   await runPeriodicJob(server, 'delete_expired_credentials');

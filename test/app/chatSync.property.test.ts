@@ -3,9 +3,9 @@ import fc from 'fast-check';
 
 import { listMessagesInRange } from '@bunchline/mobile/lib/database/messages.ts';
 import { createChatTeam } from '#test/builders/chat.ts';
-import { waitForEmptyOutbox, waitForSocket } from '#test/support/app/chat.ts';
 import { startChatAccount } from '#test/support/app/chatAccount.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
+import { waitForEmptyOutbox, waitForSocket } from '#test/support/app/sync.ts';
 
 const server = setUpServerProcess();
 

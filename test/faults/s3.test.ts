@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { describe, expect, test } from 'vitest';
 
-import { getStorageKey } from '@bunchline/server/features/chat/media/queries.ts';
+import { getMediaStorageKey } from '@bunchline/server/features/chat/media/queries.ts';
 import { buildDailyRideArchive } from '#test/builders/activityFiles.ts';
 import { buildImage, buildWav } from '#test/builders/media.ts';
 import { runImport, uploadImport, waitForImport } from '#test/builders/rideImports.ts';
@@ -17,7 +17,7 @@ import { connectMember, OUTAGES, startProxyForTest, startTeamServer } from './te
 const s3 = await startS3ServerForFile();
 const recording = buildWav(3, Math.sin);
 
-const getKey = ({ mediaPath }) => getStorageKey(path.basename(mediaPath));
+const getKey = ({ mediaPath }) => getMediaStorageKey(path.basename(mediaPath));
 
 describe('two instances on one bucket', () => {
   /** `rider` uses the first instance and `teammate` the second. */

@@ -1,28 +1,8 @@
 import { expect, test } from 'vitest';
 
-import {
-  filterByName,
-  findMentionQuery,
-  insertMention,
-  listMentionedIds,
-  splitMentions,
-} from './mentions.ts';
+import { findMentionQuery, insertMention, listMentionedIds, splitMentions } from './mentions.ts';
 
 const buildUsers = (...names) => names.map((name) => ({ userId: `id of ${name}`, name }));
-
-test.each([
-  ['zoe', 'Zoë Müller'],
-  ['MULL', 'Zoë Müller'],
-  ['soren', 'Søren'],
-  ['lukasz', 'Łukasz'],
-  ['rémi', 'Remi'],
-])('the search text %s finds %s', (searchText, name) => {
-  expect(filterByName(buildUsers('Ada', name), searchText)).toEqual(buildUsers(name));
-});
-
-test('names that start with the search text come first', () => {
-  expect(filterByName(buildUsers('Hannah', 'Anna'), 'ann')).toEqual(buildUsers('Anna', 'Hannah'));
-});
 
 test('the mention query ends at the cursor', () => {
   expect(findMentionQuery('Hi @Sam S, ready?', 9)).toEqual({ startIndex: 3, searchText: 'Sam S' });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createListSchema, createTextSchema, idSchema } from './common.ts';
+import { createPageSchema, createTextSchema, idSchema } from './common.ts';
 import { routeSummarySchema } from './routes.ts';
 
 export const MAX_EVENT_NAME_LENGTH = 80;
@@ -55,9 +55,7 @@ export const eventListQuerySchema = z.object({
   cursor: eventDateSchema.optional().describe('The cursor of the previous page'),
 });
 
-export const eventPageSchema = createListSchema(eventSchema).extend({
-  cursor: z.string().nullable().describe('Requests the next, earlier page; null on the last page'),
-});
+export const eventPageSchema = createPageSchema(eventSchema);
 export type EventPage = z.infer<typeof eventPageSchema>;
 
 /** The linking path of an event. */

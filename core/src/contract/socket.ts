@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { ChatClientEvents, ChatServerEvents } from './chatEvents.ts';
+import type { ChatClientEvents, ChatServerEvents } from './chatSocket.ts';
 import type { NotificationServerEvents } from './notifications.ts';
 
 export const socketAuthSchema = z.object({ token: z.string() });

@@ -28,7 +28,7 @@ import { useLiveRiders, useOwnRider } from '#mobile/lib/hooks/useLiveRiders.ts';
 import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
 import { isRideInProgress } from '#mobile/lib/services/recording/recordingState.ts';
 
-const MAP_HEIGHT_SHARE = 0.38;
+const MAP_HEIGHT_FRACTION = 0.38;
 
 /** Says why the team cannot see a rider who has a connection. */
 function SharingNotice(): ReactNode {
@@ -95,7 +95,7 @@ export function LiveGroupScreen(props: StaticScreenProps<{ groupId: string }>): 
   return (
     <PanelOverMap
       map={map}
-      mapHeightShare={MAP_HEIGHT_SHARE}
+      mapHeightFraction={MAP_HEIGHT_FRACTION}
       footer={isRiding ? <TellTeamButton /> : event && <JoinRideButton event={event} />}
     >
       <View>

@@ -12,7 +12,11 @@ import { MonthHeading } from '#mobile/components/rides/MonthHeading.tsx';
 import { RideCard } from '#mobile/components/rides/RideCard.tsx';
 import { RideListStatus } from '#mobile/components/rides/RideListStatus.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
-import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
+import {
+  hasUnloadedPage,
+  loadNextPage,
+  NextPageFallback,
+} from '#mobile/components/ui/NextPageFallback.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useRideList } from '#mobile/lib/hooks/useRides.ts';
 
@@ -41,13 +45,6 @@ export function RideHistoryScreen(): ReactNode {
   const { t } = useTranslation('rides');
   const { rides, query } = useRideList();
   const scrollProps = useScrollProps({ onRefresh: query.refetch });
-  const hasUnloadedRides = query.hasNextPage || !query.data;
-
-  function loadOlderRides(): void {
-    if (hasUnloadedRides && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  }
 
   return (
     <Screen
@@ -56,19 +53,13 @@ export function RideHistoryScreen(): ReactNode {
     >
       <FlashList
         {...scrollProps}
-        data={createHistoryRows(rides, hasUnloadedRides)}
+        data={createHistoryRows(rides, hasUnloadedPage(query))}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={renderRow}
-        onEndReached={loadOlderRides}
+        onEndReached={() => loadNextPage(query)}
         ListEmptyComponent={<RideListStatus query={query} />}
-        ListFooterComponent={
-          rides.length > 0 && hasUnloadedRides ? (
-            <QueryFallback
-              query={{ error: query.error, isPaused: query.isPaused, refetch: loadOlderRides }}
-            />
-          ) : null
-        }
+        ListFooterComponent={rides.length > 0 ? <NextPageFallback query={query} /> : null}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getSum } from '@bunchline/core/statistics.ts';
 import { SyncFallback } from '#mobile/components/chat/ChatLoader.tsx';
 import { ChatActionSheet } from '#mobile/components/chat/list/ChatActionSheet.tsx';
 import { ChatListNotices } from '#mobile/components/chat/list/ChatListNotices.tsx';
@@ -19,10 +20,7 @@ import type { StoredChat } from '#mobile/lib/services/chat/replica.ts';
 
 /** A muted chat counts only its mentions. */
 function getBadgeCount(items: ChatListItem[]): number {
-  return items.reduce(
-    (sum, { chat }) => sum + (chat.muted ? chat.unreadMentionCount : chat.unreadCount),
-    0,
-  );
+  return getSum(items.map(({ chat }) => (chat.muted ? chat.unreadMentionCount : chat.unreadCount)));
 }
 
 export function ChatListScreen(): ReactNode {

@@ -4,8 +4,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { filterByName } from '@bunchline/core/chat/mentions.ts';
 import type { RouteSummary } from '@bunchline/core/contract/routes.ts';
+import { filterByName } from '@bunchline/core/filterByName.ts';
 import { LargeHeader } from '#mobile/components/layout/Header.tsx';
 import { Screen } from '#mobile/components/layout/Screen.tsx';
 import { useScrollProps } from '#mobile/components/layout/useScrollProps.tsx';

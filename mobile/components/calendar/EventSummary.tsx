@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { TeamEvent } from '@bunchline/core/contract/events.ts';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
+import { joinLabels } from '#mobile/lib/i18n/joinLabels.ts';
 
 import { RsvpPill } from './RsvpPill.tsx';
-import { joinLabels, useEventLabels } from './useEventLabels.ts';
+import { useEventLabels } from './useEventLabels.ts';
 
 interface EventSummaryProps {
   event: TeamEvent;

@@ -13,7 +13,7 @@ import { StatusPill } from '#mobile/components/ui/StatusPill.tsx';
 import type { Tone } from '#mobile/constants/theme.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 
-const STATUS_STYLES: Record<RsvpStatus, { icon: IconName; tone: Tone }> = {
+const STATUS_APPEARANCE: Record<RsvpStatus, { icon: IconName; tone: Tone }> = {
   going: { icon: 'checkmark', tone: 'success' },
   maybe: { icon: 'help', tone: 'warning' },
   no: { icon: 'close', tone: 'neutral' },
@@ -33,5 +33,5 @@ export function RsvpPill({ event, style }: RsvpPillProps): ReactNode {
   }
   const label =
     status === 'going' ? t('going', { count: listAttendeeIds(event).length - 1 }) : t(status);
-  return <StatusPill {...STATUS_STYLES[status]} label={label} style={style} />;
+  return <StatusPill {...STATUS_APPEARANCE[status]} label={label} style={style} />;
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '@bunchline/core/groupBy.ts';
 import { getMonth } from '@bunchline/core/localDate.ts';
 import type { LocalEvent } from '#mobile/lib/services/events/localEvents.ts';
 
@@ -21,17 +22,11 @@ export function createCalendarRows(
       ? events.filter(({ date }) => date >= today)
       : events.filter(({ date }) => date < today).reverse();
 
-  const rows: CalendarRow[] = [];
-  let previousMonth: string | undefined;
-  for (const event of periodEvents) {
-    const month = getMonth(event.date);
-    if (month !== previousMonth) {
-      rows.push({ type: 'month', key: month, month });
-    }
-    rows.push({ type: 'event', key: event.id, event });
-    previousMonth = month;
-  }
-  return rows;
+  const eventsByMonth = groupBy(periodEvents, (event) => getMonth(event.date));
+  return [...eventsByMonth].flatMap(([month, monthEvents]): CalendarRow[] => [
+    { type: 'month', key: month, month },
+    ...monthEvents.map((event): CalendarRow => ({ type: 'event', key: event.id, event })),
+  ]);
 }
 
 /** `events` must be sorted earliest first. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TeamEvent } from '@bunchline/core/contract/events.ts';
 import { countDaysBetween } from '@bunchline/core/localDate.ts';
+import { useRouteSummaryFormatter } from '#mobile/components/routes/useRouteSummaryFormatter.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 import { parseTimeOfDay } from '#mobile/lib/i18n/timeOfDay.ts';
@@ -15,18 +16,14 @@ interface EventLabels {
   courseLabel: string | null;
 }
 
-/** Joins the labels that are present into one line. */
-export function joinLabels(...labels: (string | null)[]): string {
-  return labels.filter(Boolean).join(' · ');
-}
-
 export function useEventLabels({
   date,
   startTime,
   route,
 }: Pick<TeamEvent, 'date' | 'startTime' | 'route'>): EventLabels {
   const { t } = useTranslation('calendar');
-  const { formatDistance, formatElevation, formatTime } = useFormatters();
+  const { formatTime } = useFormatters();
+  const formatRouteSummary = useRouteSummaryFormatter();
   const dayCount = countDaysBetween(useTodayDate(), date);
 
   function getCountdownLabel(): string | null {
@@ -39,20 +36,10 @@ export function useEventLabels({
     return dayCount === 1 ? t('countdown.tomorrow') : t('countdown.later', { dayCount });
   }
 
-  function getCourseLabel(): string | null {
-    if (!route) {
-      return null;
-    }
-    const distance = formatDistance(route.distanceM).text;
-    return route.ascentM === null
-      ? distance
-      : t('courseSummary', { distance, ascent: formatElevation(route.ascentM).text });
-  }
-
   return {
     dayCount,
     countdownLabel: getCountdownLabel(),
     startTimeLabel: startTime && formatTime(parseTimeOfDay(startTime).getTime()),
-    courseLabel: getCourseLabel(),
+    courseLabel: route && formatRouteSummary(route),
   };
 }

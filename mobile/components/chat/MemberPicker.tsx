@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { filterByName } from '@bunchline/core/chat/mentions.ts';
+import { filterByName } from '@bunchline/core/filterByName.ts';
 import { Avatar } from '#mobile/components/ui/Avatar.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';

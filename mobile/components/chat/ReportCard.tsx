@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import type { Report } from '@bunchline/core/contract/moderation.ts';
 import { Button } from '#mobile/components/ui/Button.tsx';
-import { Card } from '#mobile/components/ui/Card.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
+import { TitledCard } from '#mobile/components/ui/TitledCard.tsx';
 import { RADII, SPACING } from '#mobile/constants/tokens.ts';
 import { useConfirmation } from '#mobile/lib/hooks/useConfirmation.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
@@ -38,15 +38,10 @@ export function ReportCard({ report }: { report: Report }): ReactNode {
   }
 
   return (
-    <Card>
-      <View>
-        <Text role="heading" variant="headline">
-          {t(`report.reasons.${report.reason}`)}
-        </Text>
-        <Text variant="bodySmall" color="onSurfaceTertiary">
-          {t('reports.reportedBy', { name: getName(report.reporterId) })}
-        </Text>
-      </View>
+    <TitledCard
+      title={t(`report.reasons.${report.reason}`)}
+      summary={t('reports.reportedBy', { name: getName(report.reporterId) })}
+    >
       {comment !== '' && <Text color="onSurfaceVariant">{t('reports.comment', { comment })}</Text>}
       <View style={styles.message}>
         <Text variant="label">{getName(message.senderId)}</Text>
@@ -72,7 +67,7 @@ export function ReportCard({ report }: { report: Report }): ReactNode {
           style={styles.button}
         />
       </View>
-    </Card>
+    </TitledCard>
   );
 }
 

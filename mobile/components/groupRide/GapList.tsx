@@ -12,6 +12,7 @@ import { SPACING } from '#mobile/constants/tokens.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
+import { joinLabels } from '#mobile/lib/i18n/joinLabels.ts';
 import { getRiderName } from '#mobile/lib/services/groupRide/riderName.ts';
 
 /** Finer steps would show only GPS noise. */
@@ -67,7 +68,7 @@ function GapRow({ rider, gapM, isReference }: RiderGap & { isReference: boolean 
           {isOwn ? t('you') : getRiderName(rider)}
         </Text>
         <Text variant="caption" color="onSurfaceVariant">
-          {details.filter(Boolean).join(' · ')}
+          {joinLabels(...details)}
         </Text>
         {status !== 'moving' && (
           <StatusPill {...STATUS_PILLS[status]} label={t(status)} style={styles.status} />

@@ -13,7 +13,7 @@ import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 import { RideOptionsButton } from './RideOptionsButton.tsx';
 
 /** Larger than `StatusPill`, because it is read from the saddle. */
-function RecordingStatus(): ReactNode {
+function RecordingStatusPill(): ReactNode {
   const { t } = useTranslation('recording');
   const status = useRecording((state) => state.status);
   const isRecording = status === 'recording';
@@ -39,7 +39,7 @@ export function LiveRideHeader({ children }: { children: ReactNode }): ReactNode
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <RecordingStatus />
+      <RecordingStatusPill />
       {children}
       <IconButton
         icon="bluetooth"

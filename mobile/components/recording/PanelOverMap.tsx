@@ -7,13 +7,13 @@ import { useBottomInset } from '#mobile/components/layout/useBottomInset.ts';
 import { GUTTER, RADII, SIZES, SPACING } from '#mobile/constants/tokens.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 
-const DEFAULT_MAP_HEIGHT_SHARE = 0.32;
+const DEFAULT_MAP_HEIGHT_FRACTION = 0.32;
 
 interface PanelOverMapProps {
   /** Reaches the top edge of the window. */
   map: ReactNode;
   /** The map's part of the window's height. */
-  mapHeightShare?: number;
+  mapHeightFraction?: number;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -26,7 +26,7 @@ export function useMapPadding(): { top: number; bottom: number } {
 /** A screen whose scrolling panel overlaps the lower edge of a map. */
 export function PanelOverMap({
   map,
-  mapHeightShare = DEFAULT_MAP_HEIGHT_SHARE,
+  mapHeightFraction = DEFAULT_MAP_HEIGHT_FRACTION,
   footer,
   children,
 }: PanelOverMapProps): ReactNode {
@@ -35,7 +35,7 @@ export function PanelOverMap({
   const bottomInset = useBottomInset();
   return (
     <Screen
-      header={<View style={{ height: height * mapHeightShare }}>{map}</View>}
+      header={<View style={{ height: height * mapHeightFraction }}>{map}</View>}
       footer={footer}
       isScrollable={false}
       contentStyle={styles.panel}

@@ -102,7 +102,7 @@ function TimeTile(): ReactNode {
   const { t } = useTranslation('recording');
   const { formatClock } = useFormatters();
   const durationS = useRecording((state) => state.durationS);
-  return <Tile label={t('tiles.time')} value={formatClock(durationS)} widthShare={1.35} />;
+  return <Tile label={t('tiles.time')} value={formatClock(durationS)} relativeWidth={1.35} />;
 }
 
 /** Two rows for a column layout, in which they grow. */

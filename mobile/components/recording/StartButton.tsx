@@ -31,11 +31,7 @@ export function StartButton(): ReactNode {
     await recording.startRide();
   }
 
-  const start = useMutation({
-    mutationFn: startRide,
-    networkMode: 'always',
-    onError: useErrorToast(),
-  });
+  const start = useMutation({ mutationFn: startRide, onError: useErrorToast() });
 
   return (
     <Button

@@ -22,7 +22,7 @@ interface TileProps {
   text?: string;
   zone?: TileZone | null;
   size?: 'large' | 'huge';
-  widthShare?: number;
+  relativeWidth?: number;
   /** Below the value. */
   children?: ReactNode;
 }
@@ -36,7 +36,7 @@ export function Tile({
   text = value,
   zone,
   size = 'large',
-  widthShare = 1,
+  relativeWidth = 1,
   children,
 }: TileProps): ReactNode {
   const { t } = useTranslation('recording');
@@ -46,7 +46,7 @@ export function Tile({
   const heading = [shortLabel, unit].filter(Boolean).join(' ');
 
   return (
-    <Card isPadded={false} style={{ flex: widthShare }}>
+    <Card isPadded={false} style={{ flex: relativeWidth }}>
       <View accessible aria-label={spokenValue} style={styles.content}>
         <View style={[styles.heading, { backgroundColor: zone?.colors[zone.index]?.fill }]}>
           <Text

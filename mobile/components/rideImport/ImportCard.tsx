@@ -12,7 +12,7 @@ import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 
 import { ImportProgress } from './ImportProgress.tsx';
 import { ImportResultCard } from './ImportResultCard.tsx';
-import { listOutcomeCounts, OUTCOME_STYLES } from './outcomes.ts';
+import { listOutcomeCounts, OUTCOME_APPEARANCE } from './outcomes.ts';
 
 /** An import in a list. A single file opens its ride, and an archive its results. */
 export function ImportCard({ rideImport }: { rideImport: RideImport }): ReactNode {
@@ -40,7 +40,7 @@ export function ImportCard({ rideImport }: { rideImport: RideImport }): ReactNod
         {outcomeCounts.map(({ outcome, count }) => (
           <StatusPill
             key={outcome}
-            tone={OUTCOME_STYLES[outcome].tone}
+            tone={OUTCOME_APPEARANCE[outcome].tone}
             label={t(`outcomeCounts.${outcome}`, { number: formatNumber(count) })}
           />
         ))}

@@ -12,7 +12,7 @@ import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 
-import { OUTCOME_STYLES } from './outcomes.ts';
+import { OUTCOME_APPEARANCE } from './outcomes.ts';
 
 function RideLines({ ride }: { ride: NonNullable<ImportResult['ride']> }): ReactNode {
   const { t } = useTranslation('rideImport');
@@ -42,7 +42,7 @@ export function ImportResultCard({ result }: { result: ImportResult }): ReactNod
   return (
     <Card onPress={rideId ? () => navigation.navigate('RideDetail', { rideId }) : undefined}>
       <View accessible={!ride} style={styles.row}>
-        <IconAvatar {...OUTCOME_STYLES[outcome]} />
+        <IconAvatar {...OUTCOME_APPEARANCE[outcome]} />
         {ride ? (
           <View style={styles.texts}>
             <RideLines ride={ride} />

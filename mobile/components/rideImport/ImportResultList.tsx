@@ -11,7 +11,7 @@ import type {
 import { useScrollProps } from '#mobile/components/layout/useScrollProps.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { Chip } from '#mobile/components/ui/Chip.tsx';
-import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
+import { loadNextPage, NextPageFallback } from '#mobile/components/ui/NextPageFallback.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
@@ -37,13 +37,6 @@ export function ImportResultList({ rideImport }: { rideImport: RideImport }): Re
   const query = useImportResults(rideImport, selectedOutcome);
   const scrollProps = useScrollProps({ onRefresh: query.refetch });
   const { otherFileCount } = rideImport;
-  const hasUnloadedResults = query.hasNextPage || !query.data;
-
-  function loadNextPage(): void {
-    if (hasUnloadedResults && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  }
 
   const header = (
     <View style={styles.header}>
@@ -82,16 +75,10 @@ export function ImportResultList({ rideImport }: { rideImport: RideImport }): Re
       data={query.data}
       keyExtractor={({ fileIndex }) => String(fileIndex)}
       renderItem={renderResult}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
-      ListFooterComponent={
-        hasUnloadedResults ? (
-          <QueryFallback
-            query={{ error: query.error, isPaused: query.isPaused, refetch: loadNextPage }}
-          />
-        ) : null
-      }
+      ListFooterComponent={<NextPageFallback query={query} />}
     />
   );
 }

@@ -6,7 +6,7 @@ import {
 import type { IconName } from '#mobile/components/ui/Icon.tsx';
 import type { Tone } from '#mobile/constants/theme.ts';
 
-export const OUTCOME_STYLES: Record<ImportOutcome, { icon: IconName; tone: Tone }> = {
+export const OUTCOME_APPEARANCE: Record<ImportOutcome, { icon: IconName; tone: Tone }> = {
   imported: { icon: 'checkmark', tone: 'success' },
   duplicate: { icon: 'copy-outline', tone: 'info' },
   skipped: { icon: 'remove', tone: 'neutral' },

@@ -12,7 +12,7 @@ import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
 import { ZONE_COLORS, ZoneNumber } from './ZoneNumber.tsx';
 
 const BAR_HEIGHT = 8;
-const SHARE_COLUMN_WIDTH = 36;
+const PERCENT_COLUMN_WIDTH = 36;
 
 interface ZoneTimesProps {
   kind: keyof typeof ZONE_COLORS;
@@ -79,7 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   details: { flex: 1, gap: SPACING.xs },
   labels: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   name: { flex: 1 },
-  share: { minWidth: SHARE_COLUMN_WIDTH },
+  share: { minWidth: PERCENT_COLUMN_WIDTH },
   track: {
     borderRadius: RADII.full,
     backgroundColor: colors.surfaceContainerHigh,

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
-import { filterByName } from '@bunchline/core/chat/mentions.ts';
 import type { Route, RouteSummary } from '@bunchline/core/contract/routes.ts';
+import { filterByName } from '@bunchline/core/filterByName.ts';
 import { TrackThumbnail } from '#mobile/components/map/TrackThumbnail.tsx';
 import { IconAvatar } from '#mobile/components/ui/Avatar.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
@@ -14,13 +14,13 @@ import { SearchField } from '#mobile/components/ui/SearchField.tsx';
 import { Sheet, type SheetProps } from '#mobile/components/ui/Sheet.tsx';
 import { GUTTER, SPACING } from '#mobile/constants/tokens.ts';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
-import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useRouteList, useRouteLoad } from '#mobile/lib/hooks/useRoutes.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 import { translateError } from '#mobile/lib/i18n/errorMessages.ts';
 
 import { NoMatchingRoutes } from './NoMatchingRoutes.tsx';
 import { RouteUploadStatus } from './RouteUploadStatus.tsx';
+import { useRouteSummaryFormatter } from './useRouteSummaryFormatter.ts';
 
 const THUMBNAIL_SIZE = 44;
 
@@ -32,15 +32,12 @@ interface RouteRowProps {
 }
 
 function RouteRow({ route, isSelected, isLoading, onPress }: RouteRowProps): ReactNode {
-  const { t } = useTranslation('routes');
   const { colors } = useTheme();
-  const { formatDistance, formatElevation } = useFormatters();
-  const distance = formatDistance(route.distanceM).text;
-  const ascent = formatElevation(route.ascentM).text;
+  const formatRouteSummary = useRouteSummaryFormatter();
   return (
     <ListRow
       title={route.name}
-      subtitle={route.ascentM === null ? distance : t('stats.summary', { distance, ascent })}
+      subtitle={formatRouteSummary(route)}
       leading={<TrackThumbnail track={route.outline} size={THUMBNAIL_SIZE} />}
       trailing={isLoading && <ActivityIndicator color={colors.primary} />}
       accessory="radio"

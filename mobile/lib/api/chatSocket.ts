@@ -1,4 +1,4 @@
-import type { MessageAck, SocketFailure } from '@bunchline/core/contract/chatEvents.ts';
+import type { MessageAck, SocketFailure } from '@bunchline/core/contract/chatSocket.ts';
 import type {
   AddViewsRequest,
   Message,

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
-import type { SocketFailure } from '@bunchline/core/contract/chatEvents.ts';
+import type { SocketFailure } from '@bunchline/core/contract/chatSocket.ts';
 import { INVALID_SESSION_CODE } from '@bunchline/core/contract/socket.ts';
 import { convertServerError } from '#server/convertServerError.ts';
 import type { Database } from '#server/database/database.ts';

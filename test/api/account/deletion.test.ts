@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { getStorageKey } from '@bunchline/server/features/chat/media/queries.ts';
+import { getMediaStorageKey } from '@bunchline/server/features/chat/media/queries.ts';
 import { createChatTeam, listChanges } from '#test/builders/chat.ts';
 import { createEvent } from '#test/builders/events.ts';
 import { buildImage, buildWav } from '#test/builders/media.ts';
@@ -128,7 +128,7 @@ describe("after a member's deletion", () => {
     expect(await listChanges(reader, chatId, message.changeSequenceNumber)).toMatchObject([
       { deleted: true, mediaPath: null },
     ]);
-    expect(await server.storage.exists(getStorageKey(path.basename(message.mediaPath)))).toBe(
+    expect(await server.storage.exists(getMediaStorageKey(path.basename(message.mediaPath)))).toBe(
       false,
     );
   });

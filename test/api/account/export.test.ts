@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { describe, expect, test, vi } from 'vitest';
 
-import { getStorageKey } from '@bunchline/server/features/chat/media/queries.ts';
+import { getMediaStorageKey } from '@bunchline/server/features/chat/media/queries.ts';
 import { createPopulatedAccount, fetchExport } from '#test/builders/accounts.ts';
 import { createChatTeam, getTeamChatId } from '#test/builders/chat.ts';
 import { buildWav } from '#test/builders/media.ts';
@@ -92,7 +92,7 @@ describe('a voice message', () => {
 
   test('whose file is lost does not prevent the export', async () => {
     const { sender, mediaId } = await sendVoiceMessage();
-    await server.storage.delete(getStorageKey(mediaId));
+    await server.storage.delete(getMediaStorageKey(mediaId));
 
     expect((await fetchExport(sender)).readJson('chat/messages.json')).toMatchObject([{ mediaId }]);
   });

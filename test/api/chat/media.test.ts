@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
+import { milliseconds } from 'date-fns';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
 import { MAX_MEDIA_BYTES } from '@bunchline/core/contract/media.ts';
-import { getStorageKey } from '@bunchline/server/features/chat/media/queries.ts';
+import { getMediaStorageKey } from '@bunchline/server/features/chat/media/queries.ts';
 import { buildSendRequest, createChatTeam } from '#test/builders/chat.ts';
 import { buildImage, buildWav } from '#test/builders/media.ts';
 import { runPeriodicJob, waitForJobs } from '#test/support/jobs.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
-
-const HOUR_MS = 3_600_000;
 
 const server = await startServerForFile();
 const { chatId, admin, sender, reader } = await createChatTeam(server);
@@ -20,7 +19,7 @@ const photo = await buildImage().toBuffer();
 const upload = async (kind, bytes, query = {}) =>
   (await sender.uploadMedia(chatId, bytes, { kind, ...query })).body;
 const isFileStored = ({ mediaPath }) =>
-  server.storage.exists(getStorageKey(path.basename(mediaPath)));
+  server.storage.exists(getMediaStorageKey(path.basename(mediaPath)));
 
 describe('photos', () => {
   test('a photo is scaled to 1,600 px', async () => {
@@ -160,9 +159,9 @@ describe('removal', () => {
   test('only an upload that stays unused for a day is deleted', async () => {
     const used = await sender.sendMedia(chatId, 'image', photo);
     const expired = await upload('image', photo);
-    server.clock.advanceTime(2 * HOUR_MS);
+    server.clock.advanceTime(milliseconds({ hours: 2 }));
     const recent = await upload('image', photo);
-    server.clock.advanceTime(23 * HOUR_MS);
+    server.clock.advanceTime(milliseconds({ hours: 23 }));
 
     await runPeriodicJob(server, 'delete_orphaned_media');
 

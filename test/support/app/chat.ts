@@ -1,7 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, openTab, pressButton } from './actions.ts';
-import type { Phone } from './phone.tsx';
 
 /** Opens a chat from the Chat tab. The team channel has the team's name. */
 export async function openChat(name = 'Hill Club') {
@@ -27,14 +26,4 @@ export async function chooseMessageAction(text: string | RegExp, actionLabel: st
 /** Finds the timestamp of an own message: "Sending", "Not sent", "Sent" or "Seen". */
 export function findDeliveryStatus(status: string) {
   return screen.findByLabelText(new RegExp(`^[^,]+, ${status}$`));
-}
-
-export async function waitForSocket(phone: Phone) {
-  const { socket } = await phone.getAccount();
-  await waitFor(() => expect(socket.connected).toBe(true));
-}
-
-export async function waitForEmptyOutbox(phone: Phone) {
-  const { outbox } = await phone.getAccount();
-  await waitFor(() => expect(outbox.store.getState().entries).toEqual([]));
 }

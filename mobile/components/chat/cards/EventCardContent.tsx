@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { EventMessageCard } from '@bunchline/core/contract/messageCards.ts';
 import { KIND_STYLES } from '#mobile/components/calendar/kindStyles.ts';
 import { RsvpControl } from '#mobile/components/calendar/RsvpControl.tsx';
-import { joinLabels, useEventLabels } from '#mobile/components/calendar/useEventLabels.ts';
+import { useEventLabels } from '#mobile/components/calendar/useEventLabels.ts';
 import { JoinRideButton } from '#mobile/components/groupRide/JoinRideButton.tsx';
 import { IconAvatar } from '#mobile/components/ui/Avatar.tsx';
 import { StatusPill } from '#mobile/components/ui/StatusPill.tsx';
@@ -15,6 +15,7 @@ import { Touchable } from '#mobile/components/ui/Touchable.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useEventList } from '#mobile/lib/hooks/useEvents.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
+import { joinLabels } from '#mobile/lib/i18n/joinLabels.ts';
 
 import { CardHeading } from './CardHeading.tsx';
 

@@ -61,21 +61,21 @@ export function Composer({ chat, replyTo, onCancelReply, onQueued }: ComposerPro
   }
 
   /** Each photo is one message, and `content` goes with the first. A failure restores the unsent part. */
-  async function queueDraft(unsentDraft: ChatDraft, content: MessageContent): Promise<void> {
+  async function enqueueDraft(unsentDraft: ChatDraft, content: MessageContent): Promise<void> {
     const [mediaDraft, ...photos] = unsentDraft.photos;
     await sendMessage({ ...content, chatId, mediaDraft }).catch((error: unknown) => {
       updateDraft(chatId, () => unsentDraft);
       throw error;
     });
     if (photos.length > 0) {
-      await queueDraft({ ...EMPTY_DRAFT, photos }, NO_TEXT);
+      await enqueueDraft({ ...EMPTY_DRAFT, photos }, NO_TEXT);
     }
   }
 
   function sendDraft(content: MessageContent): void {
     // Cleared first, so that a second tap cannot send the same draft again.
     updateDraft(chatId, () => EMPTY_DRAFT);
-    queueDraft(draft, { ...content, replyTo }).then(onQueued, showError);
+    enqueueDraft(draft, { ...content, replyTo }).then(onQueued, showError);
   }
 
   async function sendVoiceMessage(mediaDraft: MediaDraft): Promise<void> {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import {
-  filterByName,
   findMentionQuery,
   insertMention,
   listMentionedIds,
@@ -11,6 +10,7 @@ import {
   type NamedUser,
 } from '@bunchline/core/chat/mentions.ts';
 import { MAX_MESSAGE_LENGTH, type EditMessageRequest } from '@bunchline/core/contract/messages.ts';
+import { filterByName } from '@bunchline/core/filterByName.ts';
 import { GlassSurface } from '#mobile/components/ui/GlassSurface.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';

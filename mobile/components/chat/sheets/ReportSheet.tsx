@@ -18,8 +18,8 @@ import { Sheet } from '#mobile/components/ui/Sheet.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { useToast } from '#mobile/components/ui/Toast.tsx';
 import { useAccount } from '#mobile/lib/hooks/useAccount.ts';
+import { useFormSubmit } from '#mobile/lib/hooks/useFormSubmit.ts';
 import { useMemberNames } from '#mobile/lib/hooks/useMemberNames.ts';
-import { translateError } from '#mobile/lib/i18n/errorMessages.ts';
 
 const formSchema = reportMessageRequestSchema.required();
 
@@ -36,10 +36,11 @@ export function ReportSheet({ message, memberIds, onClose }: ReportSheetProps): 
   const { changeMessage, changeBlock } = useAccount().chat;
   const getName = useMemberNames();
   const { showToast } = useToast();
-  const { control, handleSubmit, reset, setError } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { comment: '' },
   });
+  const { control, reset } = form;
   const { value: selectedReason, onChange: selectReason } = useController({
     control,
     name: 'reason',
@@ -47,7 +48,7 @@ export function ReportSheet({ message, memberIds, onClose }: ReportSheetProps): 
   const [userIdToBlock, setUserIdToBlock] = useState<string | null>(null);
   const shouldBlock = userIdToBlock === message?.senderId;
 
-  async function queueReport(report: ReportMessageRequest): Promise<void> {
+  async function enqueueReport(report: ReportMessageRequest): Promise<void> {
     if (message) {
       await changeMessage({
         type: 'report',
@@ -65,11 +66,7 @@ export function ReportSheet({ message, memberIds, onClose }: ReportSheetProps): 
     }
   }
 
-  function submitForm(): void {
-    handleSubmit(queueReport)().catch((error: unknown) =>
-      setError('comment', { type: 'server', message: translateError(error) }),
-    );
-  }
+  const { submitForm } = useFormSubmit(form, 'comment', enqueueReport);
 
   return (
     <Sheet

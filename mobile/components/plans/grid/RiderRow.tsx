@@ -14,6 +14,7 @@ import { useAgenda } from '#mobile/lib/hooks/useEvents.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useMembership } from '#mobile/lib/hooks/useMembership.ts';
 import { createThemedStyles } from '#mobile/lib/hooks/useTheme.ts';
+import { joinLabels } from '#mobile/lib/i18n/joinLabels.ts';
 import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 
 import { usePlanLabels } from '../usePlanLabels.ts';
@@ -65,13 +66,11 @@ export function RiderRow({ row, weekStart }: { row: GridRow; weekStart: string }
   const { riddenDurationS, plannedDurationS } = getWeekTotals(days);
   const times = { ridden: formatHours(riddenDurationS), planned: formatHours(plannedDurationS) };
   const needsAttention = row.hasHighFatigue || missedCount > 0;
-  const summary = [
+  const summary = joinLabels(
     row.hasHighFatigue && t('grid.highFatigue'),
     missedCount > 0 && t('grid.missedCount', { missedCount }),
     status === 'published' ? t('grid.progress', times) : t(`planStatuses.${status ?? 'none'}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const conflictingRaces = days.flatMap((day) => day.conflictingRace ?? []);
   const warnings = conflictingRaces.map((race) => t('raceConflict', { name: race.name }));
 

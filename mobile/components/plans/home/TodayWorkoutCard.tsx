@@ -28,13 +28,13 @@ import { usePlanLabels } from '../usePlanLabels.ts';
 import { CompletionMark } from '../week/CompletionMark.tsx';
 import { WorkoutProfile } from '../WorkoutProfile.tsx';
 
-interface MessageCardProps {
+interface NoWorkoutCardProps {
   icon: IconName;
   title: string;
   message: string;
 }
 
-function MessageCard({ icon, title, message }: MessageCardProps): ReactNode {
+function NoWorkoutCard({ icon, title, message }: NoWorkoutCardProps): ReactNode {
   return (
     <Card style={styles.messageCard}>
       <IconAvatar icon={icon} />
@@ -107,7 +107,7 @@ export function TodayWorkoutCard(): ReactNode {
   const { isPublished, workouts } = query.data;
   if (!isPublished && isCoach) {
     return (
-      <MessageCard
+      <NoWorkoutCard
         icon="clipboard-outline"
         title={t('coachNoPlan.title')}
         message={t('coachNoPlan.message')}
@@ -116,7 +116,11 @@ export function TodayWorkoutCard(): ReactNode {
   }
   if (!isPublished) {
     return (
-      <MessageCard icon="clipboard-outline" title={t('noPlan')} message={t('home.noPlanMessage')} />
+      <NoWorkoutCard
+        icon="clipboard-outline"
+        title={t('noPlan')}
+        message={t('home.noPlanMessage')}
+      />
     );
   }
   const todaysWorkouts = workouts.filter(({ date }) => date === today);
@@ -126,7 +130,7 @@ export function TodayWorkoutCard(): ReactNode {
   const event = listAttendedEvents(events, userId).find(({ date }) => date === today);
   if (event) {
     return (
-      <MessageCard
+      <NoWorkoutCard
         icon={KIND_STYLES[event.kind].icon}
         title={t('home.noWorkout')}
         message={t('home.eventMessage', { name: event.name })}
@@ -140,7 +144,7 @@ export function TodayWorkoutCard(): ReactNode {
         day: formatDate(nextWorkout.date, 'weekday'),
       })
     : t('home.restMessage');
-  return <MessageCard icon="cafe-outline" title={t('restDay')} message={message} />;
+  return <NoWorkoutCard icon="cafe-outline" title={t('restDay')} message={message} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TeamEvent } from '@bunchline/core/contract/events.ts';
 import { KIND_STYLES } from '#mobile/components/calendar/kindStyles.ts';
-import { joinLabels, useEventLabels } from '#mobile/components/calendar/useEventLabels.ts';
+import { useEventLabels } from '#mobile/components/calendar/useEventLabels.ts';
 import { Icon } from '#mobile/components/ui/Icon.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { Touchable } from '#mobile/components/ui/Touchable.tsx';
 import { RADII, SPACING } from '#mobile/constants/tokens.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
+import { joinLabels } from '#mobile/lib/i18n/joinLabels.ts';
 
 /** An event in a rider's week. It opens the event's detail. */
 export function EventTile({ event }: { event: TeamEvent }): ReactNode {

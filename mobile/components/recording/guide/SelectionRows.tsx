@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Route } from '@bunchline/core/contract/routes.ts';
 import type { RideSelection } from '@bunchline/core/recorder/rideGuide.ts';
 import { getWorkoutDurationS } from '@bunchline/core/workouts/totals.ts';
+import { useRouteSummaryFormatter } from '#mobile/components/routes/useRouteSummaryFormatter.ts';
 import type { IconName } from '#mobile/components/ui/Icon.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { ListRow } from '#mobile/components/ui/ListRow.tsx';
@@ -66,15 +66,8 @@ export function SelectionRows({
   isIndoor,
   onOpenPicker,
 }: SelectionRowsProps): ReactNode {
-  const { t } = useTranslation('routes');
-  const { formatDistance, formatDuration, formatElevation } = useFormatters();
-
-  function summarizeRoute({ distanceM, ascentM }: Route): string {
-    const distance = formatDistance(distanceM).text;
-    return ascentM === null
-      ? distance
-      : t('stats.summary', { distance, ascent: formatElevation(ascentM).text });
-  }
+  const { formatDuration } = useFormatters();
+  const formatRouteSummary = useRouteSummaryFormatter();
 
   return (
     <>
@@ -93,7 +86,7 @@ export function SelectionRows({
         <SelectionRow
           kind="route"
           icon="map-outline"
-          selected={route && { title: route.name, subtitle: summarizeRoute(route) }}
+          selected={route && { title: route.name, subtitle: formatRouteSummary(route) }}
           onOpenPicker={onOpenPicker}
         />
       )}

@@ -16,6 +16,7 @@ import { useCurrentWeek } from '#mobile/lib/hooks/usePlans.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 import { useTodayMs } from '#mobile/lib/hooks/useTodayMs.ts';
 import { useWorkoutLibrary } from '#mobile/lib/hooks/useWorkoutLibrary.ts';
+import { joinLabels } from '#mobile/lib/i18n/joinLabels.ts';
 
 interface WorkoutOptionProps {
   /** A library workout has neither a date nor a ride. */
@@ -35,7 +36,7 @@ function WorkoutOption({ workout, onPress }: WorkoutOptionProps): ReactNode {
   return (
     <ListRow
       title={workout.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinLabels(...details)}
       leading={<WorkoutProfile segments={workout.segments} style={styles.profile} />}
       accessory="none"
       onPress={onPress}

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { TYPING_INTERVAL_MS } from '@bunchline/core/contract/chatEvents.ts';
+import { TYPING_INTERVAL_MS } from '@bunchline/core/contract/chatSocket.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 
 const TYPING_EXPIRY_MS = TYPING_INTERVAL_MS + 2000;

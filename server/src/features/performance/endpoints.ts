@@ -11,16 +11,12 @@ import {
 import { getCaller } from '#server/access/httpAccess.ts';
 import type { ServerContext } from '#server/context.ts';
 import { requireUserAccess } from '#server/features/teams/userAccess.ts';
+import { getUserToday } from '#server/features/users/today.ts';
 import type { HttpServer } from '#server/http/httpServer.ts';
 
 import { loadFormHistory } from './formQueries.ts';
 import { loadPowerCurve } from './powerCurveQueries.ts';
-import {
-  getRideStatistics,
-  getUserToday,
-  listRecentRideStatistics,
-  listWeekLoads,
-} from './queries.ts';
+import { getRideStatistics, listRecentRideStatistics, listWeekLoads } from './queries.ts';
 
 type UserRequest = Pick<FastifyRequest, 'caller'> & { params: { userId: string } };
 

@@ -1,27 +1,12 @@
 import type { Selectable } from 'kysely';
 
 import type { RideStatistics, WeekLoad } from '@bunchline/core/contract/performance.ts';
-import { getLocalDate } from '@bunchline/core/localDate.ts';
 import { getWeekLoads, getWeekLoadsStartDate } from '@bunchline/core/training/weekLoads.ts';
-import type { ServerContext } from '#server/context.ts';
 import type { Database } from '#server/database/database.ts';
 import type { Tables } from '#server/database/tables/index.ts';
 import { NotFoundError } from '#server/errors.ts';
 
 const RECENT_RIDE_COUNT = 10;
-
-/** Today's date in the user's time zone. */
-export async function getUserToday(
-  { database, clock }: Pick<ServerContext, 'database' | 'clock'>,
-  userId: string,
-): Promise<string> {
-  const { timeZone } = await database
-    .selectFrom('users')
-    .select('timeZone')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => new NotFoundError('User'));
-  return getLocalDate(clock.getTimeMs(), timeZone);
-}
 
 /** The totals of the 12 weeks that end with the current one. */
 export async function listWeekLoads(

@@ -13,10 +13,10 @@ import type { TeamCaller } from '#server/access/authorization.ts';
 import type { Caller } from '#server/access/sessions.ts';
 import type { ServerContext } from '#server/context.ts';
 import { loadPowerCurve } from '#server/features/performance/powerCurveQueries.ts';
-import { getUserToday } from '#server/features/performance/queries.ts';
 import { getRide, type RideKey } from '#server/features/rides/queries.ts';
 import { getTeam } from '#server/features/teams/queries.ts';
 import { hasUserAccess, requireUserAccess } from '#server/features/teams/userAccess.ts';
+import { getUserToday } from '#server/features/users/today.ts';
 
 import { loadScoreTally } from './checkpoints.ts';
 import { listPointsEntries } from './queries.ts';

@@ -7,8 +7,8 @@ import { getFormHistory } from '@bunchline/core/training/form.ts';
 import { estimateTssFromAverages } from '@bunchline/core/training/trainingStress.ts';
 import { getWeekLoads } from '@bunchline/core/training/weekLoads.ts';
 import type { ServerContext } from '#server/context.ts';
-import { getUserToday } from '#server/features/performance/queries.ts';
 import { getTrainingSettings } from '#server/features/rides/queries.ts';
+import { getUserToday } from '#server/features/users/today.ts';
 import { StravaError } from '#server/integrations/strava/http.ts';
 import { enqueueJob, type Job } from '#server/jobs/job.ts';
 

@@ -10,8 +10,8 @@ import type { TeamCaller } from '#server/access/authorization.ts';
 import type { ServerContext } from '#server/context.ts';
 import type { Database } from '#server/database/database.ts';
 import { RequestError } from '#server/errors.ts';
-import { getUserToday } from '#server/features/performance/queries.ts';
 import { lockUser } from '#server/features/users/queries.ts';
+import { getUserToday } from '#server/features/users/today.ts';
 import type { SuggestionInput } from '#server/integrations/suggestionProvider.ts';
 
 import { loadSuggestionInput } from './input.ts';

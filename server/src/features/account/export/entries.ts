@@ -2,7 +2,7 @@ import { fileTypeFromBuffer } from 'file-type';
 
 import type { Caller } from '#server/access/sessions.ts';
 import type { ServerContext } from '#server/context.ts';
-import { getStorageKey } from '#server/features/chat/media/queries.ts';
+import { getMediaStorageKey } from '#server/features/chat/media/queries.ts';
 import { findRide, findRideStream } from '#server/features/rides/queries.ts';
 import { loadUserBadges } from '#server/features/scoring/service.ts';
 import { exportStravaData } from '#server/features/strava/export.ts';
@@ -72,8 +72,8 @@ async function* generateMediaEntries(
     .where('chatId', 'is not', null)
     .execute();
   for (const { id } of uploads) {
-    if (await storage.exists(getStorageKey(id))) {
-      const bytes = await storage.getBytes(getStorageKey(id));
+    if (await storage.exists(getMediaStorageKey(id))) {
+      const bytes = await storage.getBytes(getMediaStorageKey(id));
       const extension = (await fileTypeFromBuffer(bytes))?.ext ?? 'bin';
       yield { path: `chat/media/${id}.${extension}`, content: Buffer.from(bytes) };
     }

@@ -6,7 +6,7 @@ import { enqueueJob, type Job } from '#server/jobs/job.ts';
 import {
   deleteMediaRow,
   detachMedia,
-  getStorageKey,
+  getMediaStorageKey,
   hasMedia,
   listOrphanedMediaIds,
 } from './queries.ts';
@@ -23,7 +23,7 @@ export const deleteOrphanedMediaJob: Job = {
       // has started to use, and a storage failure leaves the row for the next run.
       await database.transaction().execute(async (transaction) => {
         await deleteMediaRow(transaction, mediaId);
-        await storage.delete(getStorageKey(mediaId));
+        await storage.delete(getMediaStorageKey(mediaId));
       });
     }
   },
@@ -34,7 +34,7 @@ export const deleteIncompleteMediaJob: Job<{ mediaId: string }> = {
   name: 'delete_incomplete_media',
   async run({ database, storage }, { mediaId }) {
     if (!(await hasMedia(database, mediaId))) {
-      await storage.delete(getStorageKey(mediaId));
+      await storage.delete(getMediaStorageKey(mediaId));
     }
   },
 };

@@ -9,7 +9,7 @@ export type MediaRow = Selectable<Tables['chatMedia']>;
 
 const isUnused = sql<boolean>`not exists (select from messages where media_id = chat_media.id)`;
 
-export function getStorageKey(mediaId: string): string {
+export function getMediaStorageKey(mediaId: string): string {
   return `chat/${mediaId}`;
 }
 

@@ -5,7 +5,7 @@ import { isMissingFileError } from '#server/integrations/storage.ts';
 
 import { prepareMedia } from './content.ts';
 import { scheduleIncompleteMediaDeletion } from './jobs.ts';
-import { getMedia, getStorageKey, hasMedia, insertMedia } from './queries.ts';
+import { getMedia, getMediaStorageKey, hasMedia, insertMedia } from './queries.ts';
 
 interface Upload extends UploadMediaQuery {
   chatId: string;
@@ -25,7 +25,7 @@ export async function storeMedia(
   // No transaction: during a storage outage, uploads would hold every database connection.
   if (!(await hasMedia(database, mediaId))) {
     await scheduleIncompleteMediaDeletion(database, mediaId);
-    await storage.put(getStorageKey(mediaId), bytes, { contentType: properties.contentType });
+    await storage.put(getMediaStorageKey(mediaId), bytes, { contentType: properties.contentType });
     const createdAt = new Date(clock.getTimeMs());
     await insertMedia(database, {
       ...properties,
@@ -50,7 +50,7 @@ export async function readMediaFile(
   mediaId: string,
 ): Promise<Buffer> {
   try {
-    return Buffer.from(await storage.getBytes(getStorageKey(mediaId)));
+    return Buffer.from(await storage.getBytes(getMediaStorageKey(mediaId)));
   } catch (error) {
     // A restored database can refer to a file that was deleted after the backup.
     throw isMissingFileError(error) ? new NotFoundError('Media') : error;
