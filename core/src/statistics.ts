@@ -23,6 +23,15 @@ export function getMaximum(values: NumberArray): number | null {
   return values.length > 0 ? maximum : null;
 }
 
+/** The first item wins a tie. */
+export function findMaximumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): Item | undefined {
+  const values = items.map(getValue);
+  return items[values.indexOf(Math.max(...values))];
+}
+
 /** The mean of the window that ends at each value. The first `windowSize - 1` are partial. */
 export function getTrailingMeans(values: readonly number[], windowSize: number): Float64Array {
   const means = new Float64Array(values.length);

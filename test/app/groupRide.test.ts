@@ -10,7 +10,7 @@ import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 
 const server = setUpServerProcess();
 const route = buildRoute(buildFlatCourse(buildLine('0,0 0,3000')));
-const event = { id: route.id, name: 'Club run' };
+const event = { id: route.id, name: 'Club run', kind: 'group_ride' };
 
 let teammate, phone, rideFor, recording, groupRide;
 
@@ -36,8 +36,8 @@ async function startRideAndLock() {
   phone.native.appState.setForeground(false);
 }
 
-async function startSharedEventRide() {
-  await groupRide.joinEvent(event, route);
+async function startSharedEventRide(course = route) {
+  await groupRide.joinEvent(event, course);
   groupRide.startSharing();
   await startRideAndLock();
 }
@@ -74,6 +74,20 @@ describe('sharing', () => {
     await rideAndExchange(5);
 
     expect(await listLiveRiders(teammate)).toMatchObject([{ routeDistanceM: 50, speedMs: 10 }]);
+  });
+
+  test('a late joiner on a circuit is shared on the lap of the group', async () => {
+    const circuit = buildRoute(buildFlatCourse(buildLine('0,0 0,2000 0,0 0,2000 0,0')));
+    const ids = { eventId: event.id, routeId: circuit.id };
+    await createShare(teammate).sendPosition(
+      buildLivePosition(50, { ...ids, routeDistanceM: 4050 }),
+    );
+    await startSharedEventRide(circuit);
+
+    await rideAndExchange(5);
+    await rideAndExchange(5);
+
+    expect(await listLiveRiders(teammate)).toMatchObject([{ routeDistanceM: 4100 }]);
   });
 
   test('a solo ride is shared from 500 m after its start', async () => {

@@ -2,7 +2,11 @@ import type { LiveRider } from '@bunchline/core/contract/livePositions.ts';
 import { getPositionAt } from '@bunchline/core/geo/course.ts';
 import { METRES_PER_DEGREE } from '@bunchline/core/geo/haversine.ts';
 import { RouteIndex } from '@bunchline/core/geo/routeIndex.ts';
-import { advanceRouteProgress, INITIAL_ROUTE_PROGRESS } from '@bunchline/core/geo/routeProgress.ts';
+import {
+  advanceRouteProgress,
+  getConfirmedDistanceM,
+  INITIAL_ROUTE_PROGRESS,
+} from '@bunchline/core/geo/routeProgress.ts';
 import { detectDroppedRiders } from '@bunchline/core/groupRide/droppedRiders.ts';
 import { advanceAges } from '@bunchline/core/groupRide/liveRiders.ts';
 import { createDriftingNoise, createRandom } from '@bunchline/dev/simulation/random.ts';
@@ -18,6 +22,8 @@ const course = buildFlatCourse(buildLine(`${'0,0 0,900 300,900 300,0 '.repeat(LA
 const routeIndex = new RouteIndex(course);
 
 interface RiderScript {
+  /** The road that the rider takes instead of the circuit, in the format of `buildLine`. */
+  path?: string;
   getSpeedMs: (timeS: number, riddenM: number) => number;
   /** False leaves the phone without GPS and network. */
   hasSignal?: (timeS: number, riddenM: number) => boolean;
@@ -28,6 +34,7 @@ function createRider(userId: string, script: RiderScript, { startM, seed, hasRou
   const random = createRandom(seed);
   const getNorthNoiseM = createDriftingNoise(random, GPS_NOISE_M, 10);
   const getEastNoiseM = createDriftingNoise(random, GPS_NOISE_M, 10);
+  const road = script.path ? buildFlatCourse(buildLine(script.path)) : course;
   let riddenM = startM;
   let progress = INITIAL_ROUTE_PROGRESS;
 
@@ -37,7 +44,7 @@ function createRider(userId: string, script: RiderScript, { startM, seed, hasRou
     if (script.hasSignal?.(timeS, riddenM) === false) {
       return null;
     }
-    const { lat, lon } = getPositionAt(course.points, riddenM);
+    const { lat, lon } = getPositionAt(road.points, riddenM);
     const position = {
       lat: lat + getNorthNoiseM() / METRES_PER_DEGREE,
       lon: lon + getEastNoiseM() / METRES_PER_DEGREE,
@@ -51,7 +58,7 @@ function createRider(userId: string, script: RiderScript, { startM, seed, hasRou
       speedMs: Math.abs(speedMs + 0.4 * random.getNormal()),
       eventId: null,
       routeId: hasRoute ? 'circuit' : null,
-      routeDistanceM: hasRoute && progress.status === 'onRoute' ? progress.distanceM : null,
+      routeDistanceM: hasRoute ? getConfirmedDistanceM(progress) : null,
     };
   };
 }

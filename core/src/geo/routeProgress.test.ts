@@ -83,6 +83,20 @@ describe('joining', () => {
     expect(ridePath(THREE_LAPS, '150,0 0,0 0,500').at(-1).distanceM).toBeCloseTo(500, -1);
   });
 
+  it("does not finish on the way to a loop's start along its last stretch", () => {
+    const finish = ridePath(LOOP, `800,-500 800,0 ${LOOP}`).find(
+      ({ status }) => status === 'finished',
+    );
+    expect(finish.riddenM).toBeGreaterThan(5250);
+  });
+
+  it.each([
+    ['half of a loop', LOOP, '1000,1000 1000,0 0,0'],
+    ['the last stretch of a one-way route', STRAIGHT, '0,3500 0,4000'],
+  ])('finishes after %s', (_name, routePath, riddenPath) => {
+    expect(ridePath(routePath, riddenPath).at(-1).status).toBe('finished');
+  });
+
   it('joins the first lap in the middle of a circuit', () => {
     expect(ridePath(THREE_LAPS, '200,1000 600,1000').at(-1).distanceM).toBeCloseTo(1600, -1);
   });

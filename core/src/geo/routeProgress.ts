@@ -1,5 +1,6 @@
 import { MAX_SPEED_MS } from '#core/rides/samples.ts';
 
+import { getPositionAt } from './course.ts';
 import { getDistanceM, type Position } from './haversine.ts';
 import {
   type Candidate,
@@ -15,6 +16,9 @@ const OFF_ROUTE_OFFSET_M = 50;
 const REJOIN_OFFSET_M = 30;
 const OFF_ROUTE_DELAY_MS = 8000;
 const FINISH_MARGIN_M = 30;
+/** A route whose finish is at most this far from its start is a loop. */
+const MAX_LOOP_GAP_M = 500;
+const MIN_FOLLOWED_LOOP_FRACTION = 0.25;
 /** The road between two fixes is searched up to this multiple of the straight line, plus a margin. */
 const MAX_WINDING_RATIO = 2;
 const STEP_MARGIN_M = 50;
@@ -34,6 +38,8 @@ export interface RouteProgress {
   status: RouteStatus;
   /** From the start of the route. It is held while the rider is not following the route. */
   distanceM: number;
+  /** The length of the stretches that the rider has followed. */
+  followedM: number;
   lastPosition: TimedPosition | null;
   /** Since when no part of the route has been near. */
   leftAtMs: number | null;
@@ -43,6 +49,7 @@ export interface RouteProgress {
 export const INITIAL_ROUTE_PROGRESS: RouteProgress = {
   status: 'approaching',
   distanceM: 0,
+  followedM: 0,
   lastPosition: null,
   leftAtMs: null,
   candidates: [],
@@ -71,13 +78,25 @@ function findProjectionAhead(
     .sort((a, b) => getCost(a) - getCost(b))[0];
 }
 
+/** Whether a rider at the finish has only used the last stretch of a loop to reach its start. */
+function isArrivingAtStart({ course }: RouteIndex, followedM: number): boolean {
+  const { points, distanceM } = course;
+  return (
+    followedM < distanceM * MIN_FOLLOWED_LOOP_FRACTION &&
+    getDistanceM(getPositionAt(points, 0), getPositionAt(points, distanceM)) <= MAX_LOOP_GAP_M
+  );
+}
+
 function createMatchedProgress(
   index: RouteIndex,
-  distanceM: number,
+  { distanceM, followedM }: Pick<RouteProgress, 'distanceM' | 'followedM'>,
   lastPosition: TimedPosition,
 ): RouteProgress {
   const status = distanceM >= index.course.distanceM - FINISH_MARGIN_M ? 'finished' : 'onRoute';
-  return { status, distanceM, lastPosition, leftAtMs: null, candidates: [] };
+  if (status === 'finished' && isArrivingAtStart(index, followedM)) {
+    return { ...INITIAL_ROUTE_PROGRESS, lastPosition };
+  }
+  return { status, distanceM, followedM, lastPosition, leftAtMs: null, candidates: [] };
 }
 
 function getUnmatchedStatus(
@@ -114,7 +133,8 @@ function searchWholeRoute(
   );
   const bestCandidate = candidates.find(isMovingForward);
   if (bestCandidate && isConfirmed(bestCandidate, progress.distanceM)) {
-    return createMatchedProgress(index, bestCandidate.distanceM, position);
+    const { distanceM } = bestCandidate;
+    return createMatchedProgress(index, { distanceM, followedM: progress.followedM }, position);
   }
   const leftAtMs = passes.length > 0 ? null : (progress.leftAtMs ?? position.timeMs);
   const unmatched = { ...progress, lastPosition: position, leftAtMs, candidates };
@@ -141,7 +161,19 @@ export function advanceRouteProgress(
     return { ...progress, lastPosition: position };
   }
   const projection = findProjectionAhead(index, progress, position, stepM);
-  return projection
-    ? createMatchedProgress(index, projection.distanceM, position)
-    : searchWholeRoute(index, progress, position, stepM);
+  if (!projection) {
+    return searchWholeRoute(index, progress, position, stepM);
+  }
+  const { distanceM } = projection;
+  const followedM = progress.followedM + distanceM - progress.distanceM;
+  return createMatchedProgress(index, { distanceM, followedM }, position);
+}
+
+/** Null off the route, and while `distanceM` is still held after the rider has rejoined it. */
+export function getConfirmedDistanceM({
+  status,
+  distanceM,
+  candidates,
+}: RouteProgress): number | null {
+  return status === 'onRoute' && !candidates.some(isMovingForward) ? distanceM : null;
 }

@@ -1,6 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
+import { buildLivePosition } from '@bunchline/test/builders/livePositions.ts';
 import { LAP_LENGTH_M, simulateGroupRide } from '@bunchline/test/support/groupSimulation.ts';
+
+import { detectDroppedRiders } from './droppedRiders.ts';
 
 /** `speedsMs` maps a second of the ride to the rider's speed from then on. */
 function buildScript(speedsMs: Record<number, number>) {
@@ -126,4 +129,84 @@ test('a rider who rejoins and is dropped again raises a second alert', () => {
   const eva = buildScript({ 0: 8, 60: 0, 140: 12, 300: 8, 400: 0 });
 
   expect(simulateGroupRide({ ana: steadyScript, eva })).toHaveLength(2);
+});
+
+test.each(['ana', 'dev'])(
+  'two groups that leave one meeting point raise no alert for %s',
+  (userId) => {
+    const firstGroup = buildScript({ 0: 0, 120: 9 });
+    const secondGroup = buildScript({ 0: 0, 300: 7 });
+    const scripts = {
+      ana: firstGroup,
+      ben: firstGroup,
+      cai: firstGroup,
+      dev: secondGroup,
+      eva: secondGroup,
+    };
+
+    expect(simulateGroupRide({ [userId]: scripts[userId], ...scripts })).toEqual([]);
+  },
+);
+
+test('a rider who stops to help gets no alert about the rider next to them', () => {
+  const stopScript = buildScript({ 0: 8, 100: 0 });
+  const group = { ben: steadyScript, cai: steadyScript, dev: steadyScript };
+
+  expect(simulateGroupRide({ ana: stopScript, eva: stopScript, ...group })).toEqual([]);
+});
+
+test.each([true, false])(
+  'a rider who turns off for home raises no alert (hasRoute: %s)',
+  (hasRoute) => {
+    const eva = { ...buildScript({ 0: 8, 75: 6, 165: 0 }), path: '0,0 0,600 -3000,600' };
+    const ana = { ...steadyScript, path: hasRoute ? undefined : '0,0 0,6000' };
+
+    expect(simulateGroupRide({ ana, eva }, { hasRoute })).toEqual([]);
+  },
+);
+
+test('a strung-out group that rejoins the route after a shortcut raises no alert', () => {
+  const path = '0,0 0,450 300,450 300,0 0,0 0,900';
+  const ana = { ...steadyScript, path };
+  const eva = { ...buildScript({ 0: 8, 45: 2, 75: 8 }), path };
+
+  expect(simulateGroupRide({ ana, eva }, { durationS: 250 })).toEqual([]);
+});
+
+test('a rider who loses their signal on a fast descent without a route raises no alert', () => {
+  const path = '0,0 0,9000';
+  const ana = { ...buildScript({ 0: 18 }), path };
+  const eva = {
+    ...buildScript({ 0: 18, 60: 13, 90: 18 }),
+    path,
+    hasSignal: (timeS) => timeS < 100,
+  };
+
+  expect(simulateGroupRide({ ana, eva }, { durationS: 200, hasRoute: false })).toEqual([]);
+});
+
+test('a rider whose route restarts raises no alert', () => {
+  const buildSnapshot = (timeS, ownOffsetM, offsetM, overrides = {}) => ({
+    timeMs: timeS * 1000,
+    ownPosition: buildLivePosition(ownOffsetM, { routeId: 'loop' }),
+    teammates: [
+      {
+        ...buildLivePosition(offsetM, { routeId: 'loop', ...overrides }),
+        userId: 'eva',
+        displayName: 'Eva',
+      },
+    ],
+  });
+  const afterMeeting = detectDroppedRiders({}, buildSnapshot(0, 9000, 9000));
+  const afterJoining = detectDroppedRiders(
+    afterMeeting.trackedRiders,
+    buildSnapshot(60, 9600, 9700),
+  );
+
+  const { alerts } = detectDroppedRiders(
+    afterJoining.trackedRiders,
+    buildSnapshot(80, 9800, 10_000, { routeDistanceM: 0 }),
+  );
+
+  expect(alerts).toEqual([]);
 });

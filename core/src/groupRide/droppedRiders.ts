@@ -1,7 +1,13 @@
 import type { LivePosition, LiveRider } from '#core/contract/livePositions.ts';
 import { getDistanceM, type Position } from '#core/geo/haversine.ts';
+import { findMaximumBy } from '#core/statistics.ts';
 
-import { getRiderStatus, getRouteGapM, hasSignal } from './liveRiders.ts';
+import {
+  estimateDistanceSinceFixM,
+  getRiderStatus,
+  getRouteGapM,
+  hasSignal,
+} from './liveRiders.ts';
 
 export const DROPPED_GAP_M = 500;
 const MAX_STOP_DURATION_MS = 60_000;
@@ -11,15 +17,19 @@ const MIN_JOIN_DURATION_MS = 30_000;
 /** Covers GPS drift and a walk to the verge. */
 const STOP_RADIUS_M = 30;
 
+interface RiderFix extends Position {
+  timeMs: number;
+  routeDistanceM: number | null;
+}
+
 interface TrackedRider {
-  /** When the rider reached the group. */
-  arrivedAtMs: number;
-  /** Whether they then stayed with it for `MIN_JOIN_DURATION_MS`. */
+  /** Where and when the rider reached the group. */
+  firstContact: RiderFix;
+  lastContact: RiderFix;
+  /** Whether they have ridden along with the group since then. */
   isMember: boolean;
-  /** Where they were last with the group. */
-  lastContact: Position;
   /** Where and since when they have stood while the group moved. */
-  stop: (Position & { timeMs: number }) | null;
+  stop: RiderFix | null;
 }
 
 /** By user id. Plain data, which can be stored and continued. */
@@ -48,17 +58,39 @@ function isRidingWith(position: LivePosition, reference: LivePosition): boolean 
 
 /** The position that has the most companions stands for the group. The first one wins a tie. */
 function findGroupPosition(positions: LivePosition[]): LivePosition | undefined {
-  const counts = positions.map(
+  return findMaximumBy(
+    positions,
     (reference) => positions.filter((position) => isRidingWith(position, reference)).length,
   );
-  return positions[counts.indexOf(Math.max(...counts))];
 }
 
 /** Without a common route, compares how far each has come since they were last together. */
 function getDistanceBehindM(rider: LiveRider, group: LivePosition, lastContact: Position): number {
+  const getProgressM = (position: LivePosition): number =>
+    getDistanceM(lastContact, position) + estimateDistanceSinceFixM(position);
+  return getRouteGapM(group, rider) ?? getProgressM(group) - getProgressM(rider);
+}
+
+/** Standing together is not enough, because several groups share a meeting point or a café. */
+function hasRiddenAlong(firstContact: RiderFix, fix: RiderFix): boolean {
   return (
-    getRouteGapM(group, rider) ??
-    getDistanceM(lastContact, group) - getDistanceM(lastContact, rider)
+    fix.timeMs - firstContact.timeMs >= MIN_JOIN_DURATION_MS &&
+    getDistanceM(firstContact, fix) > GROUP_RADIUS_M
+  );
+}
+
+/** A rider who follows the group is nearer to it than the point at which they lost contact. */
+function hasTurnedOff(rider: LiveRider, group: LivePosition, lastContact: Position): boolean {
+  return (
+    getRouteGapM(group, rider) === null &&
+    getDistanceM(rider, group) > getDistanceM(lastContact, group) + GROUP_RADIUS_M
+  );
+}
+
+/** Happens to riders who reach the start of a loop along its last stretch, one after another. */
+function hasRestartedRoute({ routeDistanceM }: LiveRider, lastContact: RiderFix): boolean {
+  return (
+    routeDistanceM !== null && routeDistanceM < (lastContact.routeDistanceM ?? 0) - DROPPED_GAP_M
   );
 }
 
@@ -69,13 +101,18 @@ function trackRider(
   group: LivePosition,
   fixTimeMs: number,
 ): TrackedRider | undefined {
-  const position = { lat: rider.lat, lon: rider.lon };
+  const { lat, lon, routeDistanceM } = rider;
+  const fix = { lat, lon, routeDistanceM, timeMs: fixTimeMs };
   if (isRidingWith(rider, group)) {
-    const arrivedAtMs = tracked?.arrivedAtMs ?? fixTimeMs;
-    const isMember = fixTimeMs - arrivedAtMs >= MIN_JOIN_DURATION_MS;
-    return { arrivedAtMs, isMember, lastContact: position, stop: null };
+    const firstContact = tracked?.firstContact ?? fix;
+    const isMember = tracked?.isMember === true || hasRiddenAlong(firstContact, fix);
+    return { firstContact, lastContact: fix, isMember, stop: null };
   }
-  if (!tracked?.isMember) {
+  if (
+    !tracked?.isMember ||
+    hasTurnedOff(rider, group, tracked.lastContact) ||
+    hasRestartedRoute(rider, tracked.lastContact)
+  ) {
     return undefined;
   }
   if (getRiderStatus(group) === 'stopped') {
@@ -84,7 +121,7 @@ function trackRider(
   if (tracked.stop && getDistanceM(tracked.stop, rider) <= STOP_RADIUS_M) {
     return tracked;
   }
-  return { ...tracked, stop: { ...position, timeMs: fixTimeMs } };
+  return { ...tracked, stop: fix };
 }
 
 function getDropReason(
@@ -109,7 +146,8 @@ function getDropReason(
 
 /**
  * Advances one phone's view of its group. An alert ends the rider's membership, so there is no second
- * one unless they rejoin. A rider without a signal is never judged.
+ * one unless they rejoin. A rider without a signal is never judged, and one next to `ownPosition`
+ * raises no alert.
  */
 export function detectDroppedRiders(
   previous: TrackedRiders,
@@ -136,5 +174,8 @@ export function detectDroppedRiders(
       trackedRiders[rider.userId] = tracked;
     }
   }
-  return { trackedRiders, alerts };
+  return {
+    trackedRiders,
+    alerts: alerts.filter(({ rider }) => !ownPosition || !isRidingWith(rider, ownPosition)),
+  };
 }

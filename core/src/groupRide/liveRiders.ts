@@ -44,11 +44,14 @@ export function advanceAges(riders: readonly LiveRider[], elapsedMs: number): Li
     .filter(({ ageMs }) => ageMs < POSITION_EXPIRY_MS);
 }
 
+export function estimateDistanceSinceFixM({ speedMs, ageMs }: LivePosition): number {
+  return ((speedMs ?? 0) * ageMs) / 1000;
+}
+
 /** Extrapolates to the present, because riders side by side send their positions seconds apart. */
 export function estimateRouteDistanceM(position: LivePosition): number | null {
-  const { routeDistanceM, speedMs, ageMs } = position;
-  return routeDistanceM !== null && hasSignal(position)
-    ? routeDistanceM + ((speedMs ?? 0) * ageMs) / 1000
+  return position.routeDistanceM !== null && hasSignal(position)
+    ? position.routeDistanceM + estimateDistanceSinceFixM(position)
     : null;
 }
 

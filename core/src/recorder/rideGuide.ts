@@ -1,8 +1,10 @@
 import type { Segment, Workout } from '#core/contract/plans.ts';
 import type { Route } from '#core/contract/routes.ts';
+import { getGroupLapDistanceM } from '#core/geo/groupLap.ts';
 import { RouteIndex } from '#core/geo/routeIndex.ts';
 import {
   advanceRouteProgress,
+  getConfirmedDistanceM,
   INITIAL_ROUTE_PROGRESS,
   type RouteProgress,
 } from '#core/geo/routeProgress.ts';
@@ -75,6 +77,15 @@ export class RideGuide {
     if (this.routeIndex) {
       const route = advanceRouteProgress(this.routeIndex, this.progress.route, fix);
       this.progress = { ...this.progress, route };
+    }
+  }
+
+  /** Puts a rider who joined a circuit late on the lap of the riders next to them. */
+  joinGroupLap(groupDistancesM: readonly number[]): void {
+    const ownDistanceM = getConfirmedDistanceM(this.progress.route);
+    if (this.routeIndex && ownDistanceM !== null) {
+      const distanceM = getGroupLapDistanceM(this.routeIndex, ownDistanceM, groupDistancesM);
+      this.progress = { ...this.progress, route: { ...this.progress.route, distanceM } };
     }
   }
 

@@ -31,6 +31,7 @@ import {
 
 import { loadAccountContext, type AccountContext } from './accountContext.ts';
 import { registerConnection } from './connection.ts';
+import { registerRideReconnection } from './rideReconnection.ts';
 
 /** One user's data and services on this phone. It lives outside React. */
 export interface Account extends AccountContext {
@@ -64,6 +65,7 @@ export async function openAccount(
   const rides = await loadRideService(context, { profile });
   const routes = createRouteService(context);
   const recording = await loadRecordingService(context, { profile, sensors, rides });
+  registerRideReconnection(context, recording);
   const media = createMediaService(context);
   const chat = await loadChatService(context, { notifications, media });
   const plans = createPlanService(context);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { StoreApi } from 'zustand';
 
-import type { TeamEvent } from '@bunchline/core/contract/events.ts';
 import { POSITION_INTERVAL_MS } from '@bunchline/core/contract/livePositions.ts';
 import type { Route } from '@bunchline/core/contract/routes.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
@@ -15,6 +14,7 @@ import { createPersistedStore } from '#mobile/lib/stores/persistedStore.ts';
 
 import { announceFinish } from './announcements.ts';
 import {
+  type EventIdentity,
   type GroupRideSettings,
   type GroupRideState,
   INITIAL_GROUP_RIDE_STATE,
@@ -28,7 +28,7 @@ export interface GroupRideService {
   store: StoreApi<GroupRideState>;
   settings: StoreApi<GroupRideSettings>;
   /** Selects the event's course. It does not turn sharing on. */
-  joinEvent: (event: Pick<TeamEvent, 'id' | 'name'>, course: Route | null) => Promise<void>;
+  joinEvent: (event: EventIdentity, course: Route | null) => Promise<void>;
   leaveEvent: () => void;
   startSharing: () => void;
   stopSharing: () => void;
@@ -105,8 +105,8 @@ export async function loadGroupRideService(
     }
   }
 
-  const joinEvent: GroupRideService['joinEvent'] = async ({ id, name }, course) => {
-    store.setState({ event: { id, name, start: course?.points[0] ?? null } });
+  const joinEvent: GroupRideService['joinEvent'] = async ({ id, name, kind }, course) => {
+    store.setState({ event: { id, name, kind, start: course?.points[0] ?? null } });
     recording.settings.setState({ isIndoor: false });
     // Selecting the route of the ride in progress again would restart it.
     if (course && course.id !== recording.store.getState().route?.id) {

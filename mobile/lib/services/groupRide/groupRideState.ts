@@ -1,12 +1,14 @@
+import type { TeamEvent } from '@bunchline/core/contract/events.ts';
 import { type LivePosition, POSITION_EXPIRY_MS } from '@bunchline/core/contract/livePositions.ts';
 import type { Position } from '@bunchline/core/geo/haversine.ts';
+import { getConfirmedDistanceM } from '@bunchline/core/geo/routeProgress.ts';
 import type { TrackedRiders } from '@bunchline/core/groupRide/droppedRiders.ts';
 import { isPrivatePosition } from '@bunchline/core/groupRide/privacy.ts';
 import type { RecordingState } from '#mobile/lib/services/recording/recordingState.ts';
 
-interface JoinedEvent {
-  id: string;
-  name: string;
+export type EventIdentity = Pick<TeamEvent, 'id' | 'name' | 'kind'>;
+
+interface JoinedEvent extends EventIdentity {
   /** The first point of the event's course. */
   start: Position | null;
 }
@@ -50,7 +52,8 @@ export function getVisibility(
 }
 
 export function getRouteDistanceM({ routeProgress }: RecordingState): number | null {
-  return routeProgress?.status === 'onRoute' ? Math.round(routeProgress.distanceM) : null;
+  const distanceM = routeProgress && getConfirmedDistanceM(routeProgress);
+  return distanceM === null ? null : Math.round(distanceM);
 }
 
 /** The recorder has no speed during a manual pause. */

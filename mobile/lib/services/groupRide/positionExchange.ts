@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { LiveRider } from '@bunchline/core/contract/livePositions.ts';
 import { detectDroppedRiders } from '@bunchline/core/groupRide/droppedRiders.ts';
-import { hasSignal } from '@bunchline/core/groupRide/liveRiders.ts';
+import { estimateRouteDistanceM, hasSignal } from '@bunchline/core/groupRide/liveRiders.ts';
 import type { ApiClient } from '#mobile/lib/api/client.ts';
 import { fetchLiveRiders, sendPosition } from '#mobile/lib/api/livePositions.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
@@ -47,6 +47,18 @@ function checkForDroppedRiders(
   }
 }
 
+/** Not in a race, where riders with different start times meet on different laps. */
+function joinGroupLap({ store, recording }: ExchangeDependencies, teammates: LiveRider[]): void {
+  const { event } = store.getState();
+  const { route } = recording.store.getState();
+  if (event?.kind === 'group_ride') {
+    const group = teammates.filter(
+      ({ eventId, routeId }) => eventId === event.id && routeId === route?.id,
+    );
+    recording.joinGroupLap(group.flatMap((rider) => estimateRouteDistanceM(rider) ?? []));
+  }
+}
+
 /** Without a current fix nothing is sent, so the last position ages and shows as lost signal. */
 function requestTeammates(
   api: ApiClient,
@@ -66,7 +78,7 @@ function requestTeammates(
 
 /**
  * Sends the rider's position, if it is shared, and receives the teammates'. It uses HTTP because the
- * socket needs mounted screens to connect and JavaScript timers to reconnect.
+ * socket needs mounted screens.
  */
 export async function exchangePositions(
   context: AccountContext,
@@ -76,4 +88,5 @@ export async function exchangePositions(
   const snapshot: LiveRiderSnapshot = { teammates, receivedAtMs: context.clock.getTimeMs() };
   context.queryClient.setQueryData(LIVE_RIDERS_KEY, snapshot);
   checkForDroppedRiders(context, dependencies, teammates);
+  joinGroupLap(dependencies, teammates);
 }

@@ -48,6 +48,8 @@ export interface RecordingService {
   /** Changes the ride in progress, or else `selection`. A route waits for an outdoor ride. */
   updateSelection: (change: Partial<RideSelection>) => Promise<void>;
   seekWorkout: (direction: SeekDirection) => Promise<void>;
+  /** Takes effect with the next fix. `groupDistancesM` are along the route of the ride. */
+  joinGroupLap: (groupDistancesM: number[]) => void;
   startRide: () => Promise<void>;
   pauseRide: () => Promise<void>;
   /** Continues a paused, stopped or interrupted ride. */
@@ -201,6 +203,7 @@ export async function loadRecordingService(
     locationAccess,
     updateSelection,
     seekWorkout: (direction) => changeRide((ride, timeMs) => seekWorkout(ride, direction, timeMs)),
+    joinGroupLap: (groupDistancesM) => activeRide.getRide()?.guide.joinGroupLap(groupDistancesM),
     startRide,
     pauseRide: () => changeRide(({ recorder }, timeMs) => recorder.pauseAt(timeMs)),
     resumeRide,
