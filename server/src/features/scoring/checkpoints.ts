@@ -30,22 +30,21 @@ async function findCheckpoint(
   return row?.tally;
 }
 
-function createCheckpoint(
-  database: Database,
+/** Requires `runWithRideLock`. A trigger deletes the checkpoint when one of its rides changes. */
+async function createCheckpoint(
+  transaction: Database,
   userId: string,
   endDate: string,
 ): Promise<ScoreTally> {
-  return runWithRideLock(database, userId, async (transaction) => {
-    const rides = await listScoredRides(transaction, userId, '<', endDate);
-    const tally = rides.reduce(addRideToScoreTally, EMPTY_SCORE_TALLY);
-    const columns = { endDate, badgeRules: SERIALIZED_RULES, tally: JSON.stringify(tally) };
-    await transaction
-      .insertInto('scoreCheckpoints')
-      .values({ userId, ...columns })
-      .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
-      .execute();
-    return tally;
-  });
+  const rides = await listScoredRides(transaction, userId, '<', endDate);
+  const tally = rides.reduce(addRideToScoreTally, EMPTY_SCORE_TALLY);
+  const columns = { endDate, badgeRules: SERIALIZED_RULES, tally: JSON.stringify(tally) };
+  await transaction
+    .insertInto('scoreCheckpoints')
+    .values({ userId, ...columns })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
+    .execute();
+  return tally;
 }
 
 /** Continues the stored tally of the older rides, which is built again about once a month. */
@@ -55,9 +54,27 @@ export async function loadScoreTally(
   today: string,
 ): Promise<ScoreTally> {
   const endDate = `${getMonth(addDaysToDate(today, -MIN_RECENT_DAY_COUNT))}-01`;
-  const checkpoint =
-    (await findCheckpoint(database, userId, endDate)) ??
-    (await createCheckpoint(database, userId, endDate));
-  const recentRides = await listScoredRides(database, userId, '>=', endDate);
-  return recentRides.reduce(addRideToScoreTally, checkpoint);
+
+  async function addRecentRides(
+    transaction: Database,
+    checkpoint: ScoreTally,
+  ): Promise<ScoreTally> {
+    const recentRides = await listScoredRides(transaction, userId, '>=', endDate);
+    return recentRides.reduce(addRideToScoreTally, checkpoint);
+  }
+
+  // Both reads need one snapshot: a second recording can move a ride across endDate.
+  const tally = await database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (transaction) => {
+      const checkpoint = await findCheckpoint(transaction, userId, endDate);
+      return checkpoint && addRecentRides(transaction, checkpoint);
+    });
+  return (
+    tally ??
+    runWithRideLock(database, userId, async (transaction) =>
+      addRecentRides(transaction, await createCheckpoint(transaction, userId, endDate)),
+    )
+  );
 }
