@@ -33,13 +33,21 @@ export function TilesPage({ height }: PageProps): ReactNode {
   const route = useRecording((state) => state.route);
   const workoutStatus = useRecording(getWorkoutStatus);
   const layout = getLiveLayout(height, { isIndoor, workoutStatus, hasRoute: route !== null });
+  const hasRouteWarning = useRecording(
+    ({ routeProgress }) =>
+      routeProgress?.status === 'offRoute' || routeProgress?.status === 'wrongWay',
+  );
+  const routeStrip = route && <RouteStrip route={route} isLarge={layout.hasLargeRouteStrip} />;
+  // A strip that does not fit is reached by scrolling, except while it shows a warning.
+  const overflowStrip = !layout.fitsRouteStrip && routeStrip;
   return (
     <>
       <View style={[styles.column, !layout.fitsAllTiles && { minHeight: height }]}>
+        {hasRouteWarning && overflowStrip}
         {workout && <WorkoutStrip workout={workout} showsProfile={layout.showsWorkoutProfile} />}
         <ReadingTiles />
         {layout.fitsAllTiles && <TotalTiles />}
-        {route && <RouteStrip route={route} isLarge={layout.hasLargeRouteStrip} />}
+        {layout.fitsRouteStrip && routeStrip}
         {layout.showsMap && (
           <Card isPadded={false} style={styles.map}>
             <LiveRideMap isInteractive={false} />
@@ -47,6 +55,7 @@ export function TilesPage({ height }: PageProps): ReactNode {
         )}
       </View>
       {!layout.fitsAllTiles && <TotalTiles />}
+      {!hasRouteWarning && overflowStrip}
     </>
   );
 }

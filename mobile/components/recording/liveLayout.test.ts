@@ -9,9 +9,10 @@ function listEnabledParts(height, content) {
 
 it.each([
   [348, []],
-  [440, ['fitsAllTiles']],
-  [565, ['fitsAllTiles', 'showsMap']],
-  [650, ['fitsAllTiles', 'showsMap', 'hasLargeRouteStrip']],
+  [427, ['fitsRouteStrip']],
+  [440, ['fitsAllTiles', 'fitsRouteStrip']],
+  [565, ['fitsAllTiles', 'fitsRouteStrip', 'showsMap']],
+  [650, ['fitsAllTiles', 'fitsRouteStrip', 'showsMap', 'hasLargeRouteStrip']],
 ])('fills a height of %i with %j', (height, expected) => {
   expect(listEnabledParts(height, GUIDED_RIDE)).toEqual(expected);
 });

@@ -1,5 +1,6 @@
 // Approximate heights, each with the gap that follows it. The screen scrolls if they fall short.
 const TILES_HEIGHT = 276;
+const TOTAL_TILES_HEIGHT = 80;
 const WORKOUT_STRIP_HEIGHTS = { none: 0, active: 104, complete: 54 };
 const COMPACT_ROUTE_STRIP_HEIGHT = 52;
 const MAP_HEIGHT = 120;
@@ -17,6 +18,8 @@ interface LiveContent {
 interface LiveLayout {
   /** Otherwise time and distance are reached by scrolling. */
   fitsAllTiles: boolean;
+  /** False if the route strip is too high even in place of time and distance. */
+  fitsRouteStrip: boolean;
   showsMap: boolean;
   hasLargeRouteStrip: boolean;
   showsWorkoutProfile: boolean;
@@ -40,8 +43,9 @@ export function getLiveLayout(
   }
 
   const fitsAllTiles = remainingHeight >= 0;
+  const fitsRouteStrip = hasRoute && remainingHeight + TOTAL_TILES_HEIGHT >= 0;
   const showsMap = !isIndoor && reserveHeight(MAP_HEIGHT);
   const hasLargeRouteStrip = hasRoute && reserveHeight(LARGE_ROUTE_STRIP_EXTRA_HEIGHT);
   const showsWorkoutProfile = workoutStatus === 'active' && reserveHeight(WORKOUT_PROFILE_HEIGHT);
-  return { fitsAllTiles, showsMap, hasLargeRouteStrip, showsWorkoutProfile };
+  return { fitsAllTiles, fitsRouteStrip, showsMap, hasLargeRouteStrip, showsWorkoutProfile };
 }
