@@ -1,5 +1,7 @@
 import { milliseconds } from 'date-fns';
 
+import { subDays } from 'date-fns/subDays';
+
 import { MAX_GROUP_NAME_LENGTH } from '@bunchline/core/contract/chats.ts';
 import {
   MAX_EVENT_LOCATION_LENGTH,
@@ -92,14 +94,14 @@ export async function createLongNamesTeam(server: ServerHandle, timeZone: string
   const rider = await addMember({ ...profile, displayName: NAMES.rider });
   const members = [admin, rider];
 
-  const course = generateCourse({ seed: 1, distanceM: 190_000, hilliness: 2 });
+  const course = generateCourse({ seed: 1, distanceM: COURSE_DISTANCE_M, hilliness: 2 });
   const { id: routeId } = await importRoute(rider, { name: NAMES.route, segments: [course] });
   const startedAt = new Date(Date.now() - milliseconds({ hours: 12 })).toISOString();
   const ride = {
     title: NAMES.ride,
     startedAt,
     timeZone,
-    samples: generateRide({ seed: 1, course }),
+    samples: generateRide({ seed: 1, distanceM: COURSE_DISTANCE_M }),
   };
   const [{ id: rideId }] = await Promise.all(members.map((member) => saveRide(member, ride)));
 

@@ -86,7 +86,10 @@ test("A new rider's first ride", async ({ page }) => {
 
 test("A new rider's import", async ({ page }) => {
   const buildRideFile = (day: number) =>
-    buildFitFile({ startedAt: `2025-06-0${day}T09:00:00Z`, samples: generateRide({ seed: day }) });
+    buildFitFile({
+      startedAt: new Date(2025, 5, day, 9).toISOString(),
+      samples: generateRide({ seed: day }),
+    });
   const buffer = buildArchive({
     'activities/14698204771.fit': buildRideFile(1),
     'activities/14721930518.fit': buildRideFile(3),

@@ -48,7 +48,7 @@ test("Leaderboards and a coach's view of a rider", async ({ page }) => {
   await captureScreen(page, 'Leaderboards', 'past');
 
   await getButton(page, /Maya Lindqvist/).click();
-  await captureScreen(page, 'Leaderboards', 'rider');
+  await captureScreen(page, 'Badges', 'teammate');
   await getButton(page, /^Performance/).click();
   await captureScreen(page, 'Performance', 'coach');
   await scrollToHeading(page, 'Recent rides');

@@ -16,7 +16,6 @@ import {
   GROUP_SCRIPTS,
   TEAM_CHANNEL_SCRIPT,
   type ChatScript,
-  type Conversation,
   type ScriptedMessage,
 } from './chatScripts.ts';
 import type { SeedContext, SeedMember, SeedTeam } from './context.ts';

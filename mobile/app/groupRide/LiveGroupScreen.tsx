@@ -18,6 +18,7 @@ import type { MapMarker } from '#mobile/components/map/MarkerSymbol.tsx';
 import { TrackMap } from '#mobile/components/map/TrackMap.tsx';
 import { PanelOverMap, useMapPadding } from '#mobile/components/recording/PanelOverMap.tsx';
 import { ListGroup } from '#mobile/components/ui/ListGroup.tsx';
+import { NameHeading } from '#mobile/components/ui/NameHeading.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
@@ -99,9 +100,7 @@ export function LiveGroupScreen(props: StaticScreenProps<{ groupId: string }>): 
       footer={isRiding ? <TellTeamButton /> : event && <JoinRideButton event={event} />}
     >
       <View>
-        <Text role="heading" variant="title">
-          {name}
-        </Text>
+        <NameHeading name={name} />
         <Text variant="bodySmall" color="onSurfaceVariant">
           {summary}
         </Text>

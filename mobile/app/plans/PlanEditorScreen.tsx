@@ -17,7 +17,7 @@ import { getMemberName } from '#mobile/lib/i18n/memberName.ts';
 type PlanEditorScreenProps = StaticScreenProps<{ riderId: string; weekStart: string }>;
 
 export function PlanEditorScreen({ route }: PlanEditorScreenProps): ReactNode {
-  const { t } = useTranslation('plans');
+  const { t } = useTranslation(['plans', 'performance']);
   const navigation = useNavigation();
   const { formatPower } = useFormatters();
   const { riderId, weekStart } = route.params;
@@ -26,7 +26,10 @@ export function PlanEditorScreen({ route }: PlanEditorScreenProps): ReactNode {
 
   const headerProps = plan && {
     title: getMemberName(plan),
-    subtitle: t('editor.ftp', { ftp: formatPower(plan.ftpW).text }),
+    subtitle:
+      plan.ftpW === null
+        ? t('performance:rider.noFtp')
+        : t('editor.ftp', { ftp: formatPower(plan.ftpW).text }),
     actions: <PlanMenu plan={plan} />,
   };
   return (

@@ -15,11 +15,11 @@ import { WorkoutSummaryCard } from '#mobile/components/plans/WorkoutSummaryCard.
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
+import { NameHeading } from '#mobile/components/ui/NameHeading.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { SectionHeader } from '#mobile/components/ui/SectionHeader.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
-import { Text } from '#mobile/components/ui/Text.tsx';
 import { WorkoutExportSheet } from '#mobile/components/workoutExport/WorkoutExportSheet.tsx';
 import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
@@ -91,9 +91,7 @@ function WorkoutDetails({ workout }: { workout: ScheduledWorkout }): ReactNode {
       header={<Header title={formatDate(date, 'weekdayDayMonth')} actions={exportButton} />}
       footer={footer}
     >
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <NameHeading name={title} />
       <CompletionMark status={status} ride={ride} />
       <WorkoutSummaryCard segments={segments} />
       {note !== '' && (

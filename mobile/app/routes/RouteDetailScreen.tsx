@@ -11,6 +11,7 @@ import { FailedRouteChanges } from '#mobile/components/routes/FailedRouteChanges
 import { RouteExports } from '#mobile/components/routes/RouteExports.tsx';
 import { RouteMenu } from '#mobile/components/routes/RouteMenu.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
+import { NameHeading } from '#mobile/components/ui/NameHeading.tsx';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
@@ -25,9 +26,7 @@ function RouteHeading({ route }: { route: Route }): ReactNode {
   const date = useFormatters().formatDate(route.createdAt);
   return (
     <View>
-      <Text role="heading" variant="title">
-        {route.name}
-      </Text>
+      <NameHeading name={route.name} />
       <Text variant="bodySmall" color="onSurfaceTertiary">
         {name ? t('detail.origin', { name, date }) : date}
       </Text>

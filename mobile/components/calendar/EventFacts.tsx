@@ -6,6 +6,7 @@ import type { TeamEvent } from '@bunchline/core/contract/events.ts';
 import { Card } from '#mobile/components/ui/Card.tsx';
 import { Icon, type IconName } from '#mobile/components/ui/Icon.tsx';
 import { LinkedText } from '#mobile/components/ui/LinkedText.tsx';
+import { NameHeading } from '#mobile/components/ui/NameHeading.tsx';
 import { StatusPill } from '#mobile/components/ui/StatusPill.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
@@ -37,9 +38,7 @@ export function EventFacts({ event }: { event: TeamEvent }): ReactNode {
         <StatusPill {...KIND_STYLES[event.kind]} label={t(`kinds.${event.kind}`)} />
         <StatusPill label={countdownLabel ?? t('periods.past')} />
       </View>
-      <Text role="heading" variant="title">
-        {event.name}
-      </Text>
+      <NameHeading name={event.name} />
       <FactRow icon="calendar-outline" text={formatDate(event.date, 'full')} />
       {startTimeLabel !== null && (
         <FactRow icon="time-outline" text={t('detail.start', { time: startTimeLabel })} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,7 @@ export function MemberPicker({
   onChange,
 }: MemberPickerProps): ReactNode {
   const { t } = useTranslation('chat');
+  const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const membersQuery = useMembers();
   const memberIds = membersQuery.data?.map((member) => member.userId) ?? [];
@@ -48,6 +50,7 @@ export function MemberPicker({
         icon="people-outline"
         title={t('picker.emptyTitle')}
         message={t('picker.emptyMessage')}
+        action={{ label: t('picker.openTeam'), onPress: () => navigation.navigate('Team') }}
       />
     );
   }

@@ -9,6 +9,7 @@ import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { GUTTER, SPACING } from '#mobile/constants/tokens.ts';
+import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { usePointsLeaderboard } from '#mobile/lib/hooks/useScoring.ts';
 
@@ -38,6 +39,7 @@ function PointsRow({ entry }: { entry: PointsEntry }): ReactNode {
 export function PointsLeaderboard({ month }: { month: string }): ReactNode {
   const { t } = useTranslation('scoring', { keyPrefix: 'leaderboard' });
   const { formatMonth } = useFormatters();
+  const explanation = t(`explanations.${useCurrentUser().units}`);
   const query = usePointsLeaderboard(month);
   const scrollProps = useScrollProps({ isPadded: false, onRefresh: query.refetch });
   const entries = query.data?.items;
@@ -50,7 +52,7 @@ export function PointsLeaderboard({ month }: { month: string }): ReactNode {
       <EmptyState
         icon="podium-outline"
         title={t('emptyTitle', { month: formatMonth(month) })}
-        message={t('explanation')}
+        message={explanation}
       />
     );
   }
@@ -66,7 +68,7 @@ export function PointsLeaderboard({ month }: { month: string }): ReactNode {
       ListHeaderComponentStyle={styles.section}
       ListFooterComponent={
         <Text variant="caption" color="onSurfaceTertiary">
-          {t('explanation')}
+          {explanation}
         </Text>
       }
       ListFooterComponentStyle={styles.section}

@@ -12,6 +12,7 @@ import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 
 import { FormSummary } from './FormSummary.tsx';
 
+const MIN_POINT_COUNT = 2;
 const CHART_HEIGHT = 200;
 
 function FormChart({ days }: { days: FormHistory['items'] }): ReactNode {
@@ -19,6 +20,13 @@ function FormChart({ days }: { days: FormHistory['items'] }): ReactNode {
   const { colors } = useTheme();
   const { formatDate, formatNumber } = useFormatters();
   const indexes = days.map((_, index) => index);
+  // The lines skip the days before any load, because fitness can start from an estimate above zero.
+  const firstLoadIndex = days.findIndex(({ ctl }) => Math.round(ctl) > 0);
+  const startIndex = Math.min(firstLoadIndex, days.length - MIN_POINT_COUNT);
+
+  function listValues(key: 'ctl' | 'atl' | 'tsb'): (number | null)[] {
+    return days.map((day, index) => (index < startIndex ? null : day[key]));
+  }
 
   function formatDay(index: number): string {
     const day = days[index];
@@ -39,16 +47,16 @@ function FormChart({ days }: { days: FormHistory['items'] }): ReactNode {
         {
           label: t('fitness'),
           color: colors.primary,
-          values: days.map(({ ctl }) => ctl),
+          values: listValues('ctl'),
           variant: 'area',
         },
         {
           label: t('fatigue'),
           color: colors.info,
-          values: days.map(({ atl }) => atl),
+          values: listValues('atl'),
           variant: 'dashed',
         },
-        { label: t('form'), color: colors.onSurfaceVariant, values: days.map(({ tsb }) => tsb) },
+        { label: t('form'), color: colors.onSurfaceVariant, values: listValues('tsb') },
       ]}
       formatXTick={formatDay}
       formatX={(index) =>

@@ -33,7 +33,7 @@ export function SegmentSummary({ segment, ftpW }: SegmentSummaryProps): ReactNod
     <View style={styles.row}>
       <TargetZone targetPctFtp={percent} />
       <View style={styles.name}>
-        <Text>{getSegmentName(segment)}</Text>
+        <Text numberOfLines={2}>{getSegmentName(segment)}</Text>
         <Text variant="bodySmall" color="onSurfaceTertiary" isTabular>
           {formatClock(segment.durationS)}
         </Text>

@@ -8,7 +8,7 @@ import { Card } from '#mobile/components/ui/Card.tsx';
 import { Divider } from '#mobile/components/ui/Divider.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
 import { Notice } from '#mobile/components/ui/Notice.tsx';
-import { Stat, StatGrid } from '#mobile/components/ui/Stat.tsx';
+import { Stat } from '#mobile/components/ui/Stat.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
@@ -33,11 +33,11 @@ export function ProfileCard({ onEdit }: { onEdit: () => void }): ReactNode {
         <IconButton icon="pencil" label={t('profile.edit')} onPress={onEdit} />
       </View>
       <Divider />
-      <StatGrid columnCount={3}>
+      <View style={styles.stats}>
         <Stat label={t('fields.ftpW')} {...formatPower(ftpW)} />
         <Stat label={t('fields.weightKg')} {...formatWeight(weightKg)} />
         <Stat label={t('profile.powerToWeight')} value={formatNumber(wattsPerKg, 2)} />
-      </StatGrid>
+      </View>
       {ftpW === null && (
         <Notice
           message={t('profile.addFtp')}
@@ -51,5 +51,11 @@ export function ProfileCard({ onEdit }: { onEdit: () => void }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stats: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
   name: { flex: 1, gap: SPACING.xs },
 });

@@ -8,6 +8,7 @@ import { Card } from '#mobile/components/ui/Card.tsx';
 import { Divider } from '#mobile/components/ui/Divider.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
+import { useCurrentUser } from '#mobile/lib/hooks/useCurrentUser.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 
 const PART_NAMES = ['distance', 'ascent', 'tss'] as const;
@@ -15,6 +16,7 @@ const PART_NAMES = ['distance', 'ascent', 'tss'] as const;
 export function PointsCard({ ride }: { ride: RideAnalysis }): ReactNode {
   const { t } = useTranslation('rides', { keyPrefix: 'points' });
   const { formatNumber } = useFormatters();
+  const { units } = useCurrentUser();
   const parts = getPointParts(ride);
   return (
     <Card>
@@ -32,7 +34,7 @@ export function PointsCard({ ride }: { ride: RideAnalysis }): ReactNode {
           <View style={styles.label}>
             <Text>{t(`parts.${name}`)}</Text>
             <Text variant="caption" color="onSurfaceTertiary">
-              {t(`rates.${name}`)}
+              {t(`rates.${units}.${name}`)}
             </Text>
           </View>
           <Text variant="bodyStrong" isTabular>

@@ -30,15 +30,17 @@ export function RideCard({ ride }: { ride: LocalRide }): ReactNode {
           <Text variant="bodyStrong" numberOfLines={2}>
             {ride.title ?? defaultTitle}
           </Text>
-          <Text variant="bodySmall" color="onSurfaceTertiary">
-            {startLabel}
-          </Text>
+          <View style={styles.details}>
+            <Text variant="bodySmall" color="onSurfaceTertiary">
+              {startLabel}
+            </Text>
+            {ride.isScored && (
+              <Text variant="label" color="primary">
+                {t('points.total', { count: ride.points })}
+              </Text>
+            )}
+          </View>
         </View>
-        {ride.isScored && (
-          <Text variant="label" color="primary">
-            {t('points.total', { count: ride.points })}
-          </Text>
-        )}
       </View>
       <View style={styles.stats}>
         <Stat
@@ -75,6 +77,12 @@ export function RideCard({ ride }: { ride: LocalRide }): ReactNode {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   stats: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, rowGap: SPACING.sm },
   // Lines the columns up from card to card, and still lets large text wrap.
   wideStat: { minWidth: '27%' },

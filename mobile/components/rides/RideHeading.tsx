@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { UploadStatus } from '#mobile/components/strava/UploadStatus.tsx';
 import { IconButton } from '#mobile/components/ui/IconButton.tsx';
+import { NameHeading } from '#mobile/components/ui/NameHeading.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import type { LocalRide } from '#mobile/lib/services/rides/localRides.ts';
@@ -21,9 +22,7 @@ export function RideHeading({ ride }: { ride: LocalRide }): ReactNode {
     <>
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text role="heading" variant="title">
-            {ride.title ?? defaultTitle}
-          </Text>
+          <NameHeading name={ride.title ?? defaultTitle} />
           <Text variant="bodySmall" color="onSurfaceTertiary">
             {ride.source === 'imported'
               ? t('detail.importedStart', { start: startLabel })

@@ -151,5 +151,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: PREVIEW_LINE_COUNT * TYPOGRAPHY.bodySmall.lineHeight,
   },
   deliveryIcon: { justifyContent: 'center', height: TYPOGRAPHY.bodySmall.lineHeight },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 }));

@@ -25,7 +25,8 @@ export function PlanTotalsCard({ plan, week }: PlanTotalsCardProps): ReactNode {
   const { formatNumber, formatSignedNumber } = useFormatters();
   const { form } = plan;
   const { plannedDurationS, plannedTss } = getWeekTotals(summarizeDays(week, form.date));
-  const projection = projectWeekForm(plan, week);
+  const hasLoad = form.ctl > 0 || plannedTss > 0;
+  const projection = hasLoad && projectWeekForm(plan, week);
   return (
     <Card>
       <StatGrid columnCount={3}>
