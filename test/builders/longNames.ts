@@ -1,5 +1,3 @@
-import { milliseconds } from 'date-fns';
-
 import { subDays } from 'date-fns/subDays';
 
 import { MAX_GROUP_NAME_LENGTH } from '@bunchline/core/contract/chats.ts';
@@ -96,7 +94,7 @@ export async function createLongNamesTeam(server: ServerHandle, timeZone: string
 
   const course = generateCourse({ seed: 1, distanceM: COURSE_DISTANCE_M, hilliness: 2 });
   const { id: routeId } = await importRoute(rider, { name: NAMES.route, segments: [course] });
-  const startedAt = new Date(Date.now() - milliseconds({ hours: 12 })).toISOString();
+  const startedAt = subDays(Date.now(), 1).toISOString();
   const ride = {
     title: NAMES.ride,
     startedAt,

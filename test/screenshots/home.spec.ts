@@ -4,7 +4,7 @@ import { closeSheet, getButton, openPreviewAs, test } from '#test/support/browse
 test('Home', async ({ page }) => {
   await openPreviewAs(page, 'rider');
   await getButton(page, /^Club run, Live/).waitFor();
-  await page.getByRole('tab', { name: /^Chat.*\d/ }).waitFor();
+  await page.getByRole('tab', { name: 'Chat' }).getByText(/\d/).waitFor();
   await captureScreen(page, 'Home');
 
   await scrollToHeading(page, 'Coming up');

@@ -21,7 +21,7 @@ test('recording a ride', async ({ page }) => {
   await getButton(page, 'Start').click();
   // The ride cards on Home have the same label.
   await page
-    .getByLabel(/^Distance: ([4-9]|\d\d)\./)
+    .getByLabel(/^Distance: ([6-9]|\d\d)\./)
     .filter({ hasText: 'Distance km' })
     .waitFor({ timeout: 120_000 });
   await setSimulationSpeed(page, 1);

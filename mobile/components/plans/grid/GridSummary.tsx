@@ -79,7 +79,7 @@ export function GridSummary({ weekStart, rows }: GridSummaryProps): ReactNode {
           <StatusPill tone="warning" label={t('conflictCount', { count: conflictCount })} />
         )}
       </View>
-      {rows.every(({ status }) => status === 'none') && <Notice message={t('emptyHint')} />}
+      {rows.every(({ status }) => status === null) && <Notice message={t('emptyHint')} />}
       <UnsentChangeNotices />
       <DraftsNotice weekStart={weekStart} rows={rows} />
     </View>
