@@ -1,6 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
-const setupFiles = ['test/support/configureFastCheck.ts'];
+const commonOptions = {
+  setupFiles: ['test/support/configureFastCheck.ts'],
+  // No test mocks a module, so the files of one worker can share the loaded modules.
+  isolate: false,
+};
 
 /** A project whose tests start the real server on temporary databases. */
 function createServerProject(name: string, testTimeout: number, globalSetup: string[] = []) {
@@ -9,7 +13,7 @@ function createServerProject(name: string, testTimeout: number, globalSetup: str
       name,
       include: [`test/${name}/**/*.test.ts`],
       globalSetup,
-      setupFiles,
+      ...commonOptions,
       testTimeout,
       // The server's worker threads inherit this loader.
       execArgv: ['--import', 'tsx'],
@@ -28,7 +32,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{core,server}/src/**/*.test.ts'],
-          setupFiles,
+          ...commonOptions,
           testTimeout: 60_000,
         },
       },
