@@ -1,6 +1,6 @@
 const CYCLE_DURATION_S = 360;
 const TUNNEL = { startS: 20, endS: 130 };
-const PUNCTURE = { startS: 45, endS: 165 };
+const PUNCTURE = { startS: 60, endS: 180 };
 /** Added to the group's speed by a rider who is behind. */
 const CHASE_SPEED_MS = 7;
 

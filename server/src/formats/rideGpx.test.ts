@@ -21,7 +21,11 @@ test('a point has its time, altitude, power, heart rate and cadence', () => {
     '@_lon': '-6.2500000',
     ele: 0,
     time: '2027-03-01T09:01:01.000Z',
-    extensions: { power: 0, 'gpxtpx:TrackPointExtension': { 'gpxtpx:hr': 140, 'gpxtpx:cad': 90 } },
+    extensions: {
+      power: 0,
+      cadence: 90,
+      'gpxtpx:TrackPointExtension': { 'gpxtpx:hr': 140, 'gpxtpx:cad': 90 },
+    },
   });
 });
 

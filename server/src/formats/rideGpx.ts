@@ -12,7 +12,7 @@ function writeOptionalElement(name: string, content: string | number = ''): stri
   return content === '' ? '' : `<${name}>${content}</${name}>`;
 }
 
-/** Strava reads the unprefixed `power`, and heart rate and cadence from Garmin's extension. */
+/** Cadence is written twice: Strava documents the unprefixed element, and other apps read Garmin's. */
 function writeTrackPoint(sample: RideSample & Position, startMs: number): string {
   const garminExtension = writeOptionalElement(
     'gpxtpx:TrackPointExtension',
@@ -20,6 +20,7 @@ function writeTrackPoint(sample: RideSample & Position, startMs: number): string
   );
   const extensions =
     writeOptionalElement('power', sample.powerW) +
+    writeOptionalElement('cadence', sample.cad) +
     writeOptionalElement('speed', sample.speedMs) +
     garminExtension;
   return (

@@ -85,6 +85,20 @@ test('opting out hides the cached totals at once', async () => {
   ]);
 });
 
+test("a rider's next team sees no totals until the rider opts in again", async () => {
+  const { team: firstTeam } = await createSharingTeam();
+  await refreshBoard(firstTeam);
+  const rider = firstTeam.admin;
+  const nextTeam = await createTeam(server);
+
+  await firstTeam.removeMember(rider);
+  await requireSuccess(rider.post('/memberships', { inviteCode: await nextTeam.getInviteCode() }));
+
+  expect((await refreshBoard(nextTeam)).items).toContainEqual(
+    expect.objectContaining({ userId: rider.id, status: 'not_sharing', distanceM: null }),
+  );
+});
+
 test('e-bike, private, manual, flagged and other activities do not count', async () => {
   const excluded = [
     { sport_type: 'EBikeRide' },

@@ -90,6 +90,11 @@ export async function updateConnection(
     .execute();
 }
 
+/** The consent to share totals applies to one team, so it ends with the membership. */
+export function withdrawStravaSharing(transaction: Database, userId: string): Promise<void> {
+  return updateConnection(transaction, userId, { sharesTotals: false });
+}
+
 /** Deletes everything that was read from the user's activity list. */
 export async function deleteCaches(transaction: Database, userId: string): Promise<void> {
   const tables = ['stravaRefreshes', 'stravaMonthlyTotals', 'stravaActivityCaches'] as const;

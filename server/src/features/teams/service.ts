@@ -18,6 +18,7 @@ import {
   removeMemberFromChats,
 } from '#server/features/chat/teamMembership.ts';
 import { insertStandardWorkouts } from '#server/features/plans/library.ts';
+import { withdrawStravaSharing } from '#server/features/strava/connectionQueries.ts';
 
 import { emitTeamDataChanged } from './broadcast.ts';
 import { generateInviteCode } from './inviteCode.ts';
@@ -165,6 +166,7 @@ export async function endMembership(
 ): Promise<void> {
   const requiredRole = userId === caller.userId ? 'rider' : 'admin';
   const { member, otherMembers } = await lockMembers(transaction, caller, requiredRole, userId);
+  await withdrawStravaSharing(transaction, userId);
   if (otherMembers.length === 0) {
     await deleteTeam(transaction, caller.teamId);
     return;
