@@ -48,6 +48,17 @@ test("a request stores the provider's suggestion with the rider's form", async (
   });
 });
 
+test('a suggestion is not shown after the rider has joined another team', async () => {
+  await requestSuggestion();
+  await team.removeMember(rider);
+  server.clock.setTimeMs(WEDNESDAY_NOON_MS + 1000);
+
+  const inviteCode = await (await createTeam(server)).getInviteCode();
+  await requireSuccess(rider.post('/memberships', { inviteCode }));
+
+  expect(await fetchLatest()).toMatchObject({ suggestion: null, remainingCount: 2 });
+});
+
 test("a rider's suggestions do not reach their coach", async () => {
   await requestSuggestion();
 

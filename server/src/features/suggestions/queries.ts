@@ -59,14 +59,17 @@ export async function countSuggestions(
   return rowCount;
 }
 
+/** Skips those from before the user's membership, which can name another team's workout or race. */
 export async function findLatestSuggestion(
   database: Database,
   userId: string,
 ): Promise<Suggestion | undefined> {
   const row = await database
     .selectFrom('suggestions')
-    .selectAll()
-    .where('userId', '=', userId)
+    .innerJoin('memberships', 'memberships.userId', 'suggestions.userId')
+    .selectAll('suggestions')
+    .where('suggestions.userId', '=', userId)
+    .whereRef('createdAt', '>=', 'joinedAt')
     .orderBy('sequenceNumber', 'desc')
     .limit(1)
     .executeTakeFirst();
