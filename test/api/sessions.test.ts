@@ -2,6 +2,7 @@ import { milliseconds } from 'date-fns';
 import { expect, test } from 'vitest';
 
 import { signInUser } from '#test/builders/users.ts';
+import { createHttpClient } from '#test/support/httpClient.ts';
 import { runPeriodicJob } from '#test/support/jobs.ts';
 import { connectSocket, waitForEvent } from '#test/support/socketClient.ts';
 import { startServerForFile } from '#test/support/vitestServer.ts';
@@ -68,5 +69,18 @@ test('the periodic job deletes expired sessions only', async () => {
 
   expect(await server.database.selectFrom('sessions').select('userId').execute()).toEqual([
     { userId: activeUser.id },
+  ]);
+});
+
+test('the periodic job deletes expired sign-in codes only', async () => {
+  const client = createHttpClient(server.url);
+  await client.post('/auth/codes', { email: 'expired@example.test' });
+  server.clock.advanceTime(milliseconds({ minutes: 11 }));
+  await client.post('/auth/codes', { email: 'valid@example.test' });
+
+  await runPeriodicJob(server, 'delete_expired_credentials');
+
+  expect(await server.database.selectFrom('signInCodes').select('email').execute()).toEqual([
+    { email: 'valid@example.test' },
   ]);
 });
