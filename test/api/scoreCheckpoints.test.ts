@@ -1,6 +1,6 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 
-import { loadScoreTally } from '@bunchline/server/features/scoring/checkpoints.ts';
+import { loadScoreAggregate } from '@bunchline/server/features/scoring/checkpoints.ts';
 import { buildFitFile } from '#test/builders/activityFiles.ts';
 import { importRide } from '#test/builders/rideImports.ts';
 import { saveRide } from '#test/builders/rides.ts';
@@ -76,7 +76,7 @@ test('a ride that is replaced just after the checkpoint was read counts once', a
     },
   });
 
-  expect((await loadScoreTally(database, rider.id, TODAY)).points).toBe(10);
+  expect((await loadScoreAggregate(database, rider.id, TODAY)).points).toBe(10);
 });
 
 test('reads during concurrent saves and deletions leave no outdated checkpoint', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { addRideToBadgeTally, EMPTY_BADGE_TALLY, evaluateBadges } from './badges.ts';
+import { addRideToBadgeAggregate, EMPTY_BADGE_AGGREGATE, evaluateBadges } from './badges.ts';
 
 const MONDAY = '2027-03-01';
 const DEFAULT_RIDE = { localDate: MONDAY, durationS: 3600, distanceM: 0, ascentM: 0, tss: null };
@@ -8,8 +8,8 @@ const DEFAULT_RIDE = { localDate: MONDAY, durationS: 3600, distanceM: 0, ascentM
 /** Each ride's id is its index. */
 function evaluateBadge(code, rideOverrides, today = MONDAY) {
   const rides = rideOverrides.map((overrides, id) => ({ ...DEFAULT_RIDE, id, ...overrides }));
-  const tally = rides.reduce(addRideToBadgeTally, EMPTY_BADGE_TALLY);
-  const { progress, earningRide } = evaluateBadges(tally, today).find(
+  const aggregate = rides.reduce(addRideToBadgeAggregate, EMPTY_BADGE_AGGREGATE);
+  const { progress, earningRide } = evaluateBadges(aggregate, today).find(
     (badge) => badge.code === code,
   );
   return { progress, earningRideIndex: earningRide?.id ?? null };

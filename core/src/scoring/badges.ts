@@ -49,27 +49,27 @@ interface BadgeState {
 }
 
 /** All that the badges need to know of the rides so far. */
-export interface BadgeTally {
+export interface BadgeAggregate {
   metrics: Metrics;
   lastRideDate: string | null;
   earningRides: Partial<Record<BadgeCode, EarningRide>>;
 }
 
-export const EMPTY_BADGE_TALLY: BadgeTally = {
+export const EMPTY_BADGE_AGGREGATE: BadgeAggregate = {
   metrics: INITIAL_METRICS,
   lastRideDate: null,
   earningRides: {},
 };
 
-function countWeeksSinceLastRide({ lastRideDate }: BadgeTally, date: string): number {
+function countWeeksSinceLastRide({ lastRideDate }: BadgeAggregate, date: string): number {
   return lastRideDate === null
     ? Infinity
     : Math.floor(countDaysBetween(getWeekStart(lastRideDate), date) / DAYS_PER_WEEK);
 }
 
-function getMetricsAfterRide(tally: BadgeTally, ride: BadgeRide): Metrics {
-  const { metrics } = tally;
-  const elapsedWeekCount = countWeeksSinceLastRide(tally, ride.localDate);
+function getMetricsAfterRide(aggregate: BadgeAggregate, ride: BadgeRide): Metrics {
+  const { metrics } = aggregate;
+  const elapsedWeekCount = countWeeksSinceLastRide(aggregate, ride.localDate);
   return {
     rideCount: metrics.rideCount + 1,
     weekStreak: elapsedWeekCount > 1 ? 1 : metrics.weekStreak + elapsedWeekCount,
@@ -81,13 +81,16 @@ function getMetricsAfterRide(tally: BadgeTally, ride: BadgeRide): Metrics {
   };
 }
 
-/** `ride` must not be earlier than the rides in `tally`. */
-export function addRideToBadgeTally(tally: BadgeTally, ride: BadgeRide): BadgeTally {
+/** `ride` must not be earlier than the rides in `aggregate`. */
+export function addRideToBadgeAggregate(
+  aggregate: BadgeAggregate,
+  ride: BadgeRide,
+): BadgeAggregate {
   if (ride.durationS < MIN_RIDE_DURATION_S) {
-    return tally;
+    return aggregate;
   }
-  const metrics = getMetricsAfterRide(tally, ride);
-  const earningRides = { ...tally.earningRides };
+  const metrics = getMetricsAfterRide(aggregate, ride);
+  const earningRides = { ...aggregate.earningRides };
   for (const code of BADGE_CODES) {
     const { metric, target } = BADGE_RULES[code];
     if (metrics[metric] >= target) {
@@ -97,13 +100,13 @@ export function addRideToBadgeTally(tally: BadgeTally, ride: BadgeRide): BadgeTa
   return { metrics, lastRideDate: ride.localDate, earningRides };
 }
 
-export function evaluateBadges(tally: BadgeTally, today: string): BadgeState[] {
+export function evaluateBadges(aggregate: BadgeAggregate, today: string): BadgeState[] {
   // A streak ends once a whole week has passed without a ride.
-  const hasStreakEnded = countWeeksSinceLastRide(tally, today) > 1;
-  const metrics = hasStreakEnded ? { ...tally.metrics, weekStreak: 0 } : tally.metrics;
+  const hasStreakEnded = countWeeksSinceLastRide(aggregate, today) > 1;
+  const metrics = hasStreakEnded ? { ...aggregate.metrics, weekStreak: 0 } : aggregate.metrics;
   return BADGE_CODES.map((code) => ({
     code,
     progress: metrics[BADGE_RULES[code].metric],
-    earningRide: tally.earningRides[code],
+    earningRide: aggregate.earningRides[code],
   }));
 }

@@ -21,8 +21,8 @@ import { useRoute } from '#mobile/lib/hooks/useRoutes.ts';
 
 function RouteHeading({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation('routes');
-  const getMemberName = useMemberNames();
-  const name = route.ownerId && getMemberName(route.ownerId);
+  const getName = useMemberNames();
+  const name = route.ownerId && getName(route.ownerId);
   const date = useFormatters().formatDate(route.createdAt);
   return (
     <View>

@@ -9,7 +9,7 @@ import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 import { useTheme } from '#mobile/lib/hooks/useTheme.ts';
 import { useTodayDate } from '#mobile/lib/hooks/useTodayDate.ts';
 
-import { KIND_STYLES } from './kindStyles.ts';
+import { KIND_APPEARANCE } from './kindAppearance.ts';
 
 interface DateTileProps {
   event: Pick<TeamEvent, 'kind' | 'date'>;
@@ -23,7 +23,7 @@ export function DateTile({ event, captionStyle }: DateTileProps): ReactNode {
   const { colors, tones } = useTheme();
   const today = useTodayDate();
   const isToday = event.date === today;
-  const tone = tones[event.date < today ? 'neutral' : KIND_STYLES[event.kind].tone];
+  const tone = tones[event.date < today ? 'neutral' : KIND_APPEARANCE[event.kind].tone];
   const color = isToday ? colors.onPrimary : tone.content;
 
   return (

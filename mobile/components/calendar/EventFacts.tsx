@@ -12,7 +12,7 @@ import { Text } from '#mobile/components/ui/Text.tsx';
 import { SPACING } from '#mobile/constants/tokens.ts';
 import { useFormatters } from '#mobile/lib/hooks/useFormatters.ts';
 
-import { KIND_STYLES } from './kindStyles.ts';
+import { KIND_APPEARANCE } from './kindAppearance.ts';
 import { useEventLabels } from './useEventLabels.ts';
 
 function FactRow({ icon, text }: { icon: IconName; text: string }): ReactNode {
@@ -35,7 +35,7 @@ export function EventFacts({ event }: { event: TeamEvent }): ReactNode {
   return (
     <View style={styles.facts}>
       <View style={styles.pills}>
-        <StatusPill {...KIND_STYLES[event.kind]} label={t(`kinds.${event.kind}`)} />
+        <StatusPill {...KIND_APPEARANCE[event.kind]} label={t(`kinds.${event.kind}`)} />
         <StatusPill label={countdownLabel ?? t('periods.past')} />
       </View>
       <NameHeading name={event.name} />

@@ -8,7 +8,7 @@ import { useRecording } from '#mobile/lib/hooks/useRecording.ts';
 
 import { RouteStrip } from './guide/RouteStrip.tsx';
 import { WorkoutStrip } from './guide/WorkoutStrip.tsx';
-import { getLiveLayout, type WorkoutStatus } from './liveLayout.ts';
+import { getLiveLayout, type WorkoutStripState } from './liveLayout.ts';
 import { LiveRideMap } from './RideMaps.tsx';
 import { MapTiles, ReadingTiles, TotalTiles } from './RideTiles.tsx';
 
@@ -20,7 +20,7 @@ interface PageProps {
   height: number;
 }
 
-function getWorkoutStatus(state: GuideState): WorkoutStatus {
+function getWorkoutStripState(state: GuideState): WorkoutStripState {
   if (!state.workout) {
     return 'none';
   }
@@ -31,8 +31,8 @@ export function TilesPage({ height }: PageProps): ReactNode {
   const isIndoor = useRecording((state) => state.details?.isIndoor ?? false);
   const workout = useRecording((state) => state.workout);
   const route = useRecording((state) => state.route);
-  const workoutStatus = useRecording(getWorkoutStatus);
-  const layout = getLiveLayout(height, { isIndoor, workoutStatus, hasRoute: route !== null });
+  const workoutStripState = useRecording(getWorkoutStripState);
+  const layout = getLiveLayout(height, { isIndoor, workoutStripState, hasRoute: route !== null });
   const hasRouteWarning = useRecording(
     ({ routeProgress }) =>
       routeProgress?.status === 'offRoute' || routeProgress?.status === 'wrongWay',

@@ -1,6 +1,6 @@
 import { getLiveLayout } from './liveLayout.ts';
 
-const GUIDED_RIDE = { isIndoor: false, workoutStatus: 'active', hasRoute: true };
+const GUIDED_RIDE = { isIndoor: false, workoutStripState: 'active', hasRoute: true };
 
 function listEnabledParts(height, content) {
   const layout = getLiveLayout(height, content);
@@ -18,6 +18,6 @@ it.each([
 });
 
 it("gives the map's height to the workout indoors", () => {
-  const content = { isIndoor: true, workoutStatus: 'active', hasRoute: false };
+  const content = { isIndoor: true, workoutStripState: 'active', hasRoute: false };
   expect(listEnabledParts(510, content)).toEqual(['fitsAllTiles', 'showsWorkoutProfile']);
 });

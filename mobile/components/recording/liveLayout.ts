@@ -7,11 +7,11 @@ const MAP_HEIGHT = 120;
 const LARGE_ROUTE_STRIP_EXTRA_HEIGHT = 88;
 const WORKOUT_PROFILE_HEIGHT = 56;
 
-export type WorkoutStatus = keyof typeof WORKOUT_STRIP_HEIGHTS;
+export type WorkoutStripState = keyof typeof WORKOUT_STRIP_HEIGHTS;
 
 interface LiveContent {
   isIndoor: boolean;
-  workoutStatus: WorkoutStatus;
+  workoutStripState: WorkoutStripState;
   hasRoute: boolean;
 }
 
@@ -28,12 +28,12 @@ interface LiveLayout {
 /** Gives the height that the tiles and strips leave to the map, the route and the workout in turn. */
 export function getLiveLayout(
   availableHeight: number,
-  { isIndoor, workoutStatus, hasRoute }: LiveContent,
+  { isIndoor, workoutStripState, hasRoute }: LiveContent,
 ): LiveLayout {
   let remainingHeight =
     availableHeight -
     TILES_HEIGHT -
-    WORKOUT_STRIP_HEIGHTS[workoutStatus] -
+    WORKOUT_STRIP_HEIGHTS[workoutStripState] -
     (hasRoute ? COMPACT_ROUTE_STRIP_HEIGHT : 0);
 
   function reserveHeight(height: number): boolean {
@@ -46,6 +46,7 @@ export function getLiveLayout(
   const fitsRouteStrip = hasRoute && remainingHeight + TOTAL_TILES_HEIGHT >= 0;
   const showsMap = !isIndoor && reserveHeight(MAP_HEIGHT);
   const hasLargeRouteStrip = hasRoute && reserveHeight(LARGE_ROUTE_STRIP_EXTRA_HEIGHT);
-  const showsWorkoutProfile = workoutStatus === 'active' && reserveHeight(WORKOUT_PROFILE_HEIGHT);
+  const showsWorkoutProfile =
+    workoutStripState === 'active' && reserveHeight(WORKOUT_PROFILE_HEIGHT);
   return { fitsAllTiles, fitsRouteStrip, showsMap, hasLargeRouteStrip, showsWorkoutProfile };
 }

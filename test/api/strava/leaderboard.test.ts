@@ -28,7 +28,7 @@ function fetchBoard(team, month = '2027-03') {
 }
 
 /** Views the board, waits for any refresh that this starts, and returns the result. */
-async function refreshBoard(team, month?) {
+async function refreshLeaderboard(team, month?) {
   await fetchBoard(team, month);
   await waitForJobs(server);
   return fetchBoard(team, month);
@@ -55,7 +55,7 @@ test('members rank by distance, and equal distances share a rank', async () => {
   await addSharingMember(team, 'Cy', [buildActivity({ distance: 70_000 })]);
   await addSharingMember(team, 'Di', []);
 
-  expect((await refreshBoard(team)).items).toMatchObject([
+  expect((await refreshLeaderboard(team)).items).toMatchObject([
     { displayName: 'Cy', rank: 1 },
     { displayName: 'Ada Admin', rank: 2, distanceM: 60_000, movingS: 7200, elevM: 500 },
     { displayName: 'Bo', rank: 2 },
@@ -67,7 +67,7 @@ test('members who are not connected or not sharing are listed and never read', a
   const team = await createTeam(server);
   await connectStrava(server, await team.addMember());
 
-  expect((await refreshBoard(team)).items).toMatchObject([
+  expect((await refreshLeaderboard(team)).items).toMatchObject([
     { displayName: 'Rae Rider', status: 'not_sharing', distanceM: null },
     { displayName: 'Ada Admin', status: 'not_connected', distanceM: null },
   ]);
@@ -76,7 +76,7 @@ test('members who are not connected or not sharing are listed and never read', a
 
 test('opting out hides the cached totals at once', async () => {
   const { team } = await createSharingTeam();
-  await refreshBoard(team);
+  await refreshLeaderboard(team);
 
   await team.admin.patch('/strava/connection', { sharesTotals: false });
 
@@ -87,14 +87,14 @@ test('opting out hides the cached totals at once', async () => {
 
 test("a rider's next team sees no totals until the rider opts in again", async () => {
   const { team: firstTeam } = await createSharingTeam();
-  await refreshBoard(firstTeam);
+  await refreshLeaderboard(firstTeam);
   const rider = firstTeam.admin;
   const nextTeam = await createTeam(server);
 
   await firstTeam.removeMember(rider);
   await requireSuccess(rider.post('/memberships', { inviteCode: await nextTeam.getInviteCode() }));
 
-  expect((await refreshBoard(nextTeam)).items).toContainEqual(
+  expect((await refreshLeaderboard(nextTeam)).items).toContainEqual(
     expect.objectContaining({ userId: rider.id, status: 'not_sharing', distanceM: null }),
   );
 });
@@ -112,7 +112,9 @@ test('e-bike, private, manual, flagged and other activities do not count', async
   const included = [{ sport_type: 'GravelRide' }, { sport_type: 'VirtualRide' }].map(buildActivity);
   const { team } = await createSharingTeam([...excluded, ...included]);
 
-  expect((await refreshBoard(team)).items).toMatchObject([{ rideCount: 2, distanceM: 60_000 }]);
+  expect((await refreshLeaderboard(team)).items).toMatchObject([
+    { rideCount: 2, distanceM: 60_000 },
+  ]);
 });
 
 test('an activity belongs to the month of its local start', async () => {
@@ -125,53 +127,55 @@ test('an activity belongs to the month of its local start', async () => {
     }),
   ]);
 
-  expect((await refreshBoard(team, '2027-03')).items[0].distanceM).toBe(30_000);
-  expect((await refreshBoard(team, '2027-02')).items[0].distanceM).toBe(10_000);
+  expect((await refreshLeaderboard(team, '2027-03')).items[0].distanceM).toBe(30_000);
+  expect((await refreshLeaderboard(team, '2027-02')).items[0].distanceM).toBe(10_000);
 });
 
 test('an activity that is listed twice and fetched twice counts once', async () => {
   const activity = buildActivity({ start_date_local: '2027-03-10T18:30:00Z' });
   const { team } = await createSharingTeam([activity, activity]);
-  await refreshBoard(team);
+  await refreshLeaderboard(team);
   server.clock.advanceTime(REFRESH_INTERVAL_MS);
 
-  expect((await refreshBoard(team)).items).toMatchObject([{ rideCount: 1, fetchedAt: getNow() }]);
+  expect((await refreshLeaderboard(team)).items).toMatchObject([
+    { rideCount: 1, fetchedAt: getNow() },
+  ]);
 });
 
 test('200 activities take 2 reads', async () => {
   const { team } = await createSharingTeam(Array.from({ length: 200 }, () => buildActivity()));
 
-  expect((await refreshBoard(team)).items[0].rideCount).toBe(200);
+  expect((await refreshLeaderboard(team)).items[0].rideCount).toBe(200);
   expect(listReads()).toHaveLength(2);
 });
 
 test('views within 15 minutes share one refresh', async () => {
   const { team } = await createSharingTeam();
 
-  await Promise.all([1, 2, 3, 4].map(() => refreshBoard(team)));
+  await Promise.all([1, 2, 3, 4].map(() => refreshLeaderboard(team)));
   server.clock.advanceTime(REFRESH_INTERVAL_MS - 1);
 
-  expect(await refreshBoard(team)).toMatchObject({ fetchedAt: NOW, isRefreshing: false });
+  expect(await refreshLeaderboard(team)).toMatchObject({ fetchedAt: NOW, isRefreshing: false });
   expect(listReads()).toHaveLength(2);
 });
 
 test('a month is read once more after it has ended, and then never again', async () => {
   const { team, athlete } = await createSharingTeam();
-  await refreshBoard(team);
+  await refreshLeaderboard(team);
   athlete.activities.push(buildActivity({ start_date: '2027-03-31T18:00:00Z' }));
 
   server.clock.setTimeMs(Date.parse('2027-04-03T12:00:00Z'));
-  const finalBoard = await refreshBoard(team);
+  const finalBoard = await refreshLeaderboard(team);
   server.clock.advanceTime(milliseconds({ days: 10 }));
 
   expect(finalBoard.items[0].rideCount).toBe(2);
-  expect(await refreshBoard(team)).toEqual(finalBoard);
+  expect(await refreshLeaderboard(team)).toEqual(finalBoard);
 });
 
 test('a deletion event makes a past month refresh', async () => {
   const activity = buildActivity({ start_date: '2026-11-10T10:00:00Z' });
   const { team, athlete } = await createSharingTeam([activity]);
-  await refreshBoard(team, '2026-11');
+  await refreshLeaderboard(team, '2026-11');
   athlete.activities = [];
 
   await createHttpClient(server.url).post('/strava/webhook', {
@@ -183,7 +187,7 @@ test('a deletion event makes a past month refresh', async () => {
   });
   server.clock.advanceTime(REFRESH_INTERVAL_MS);
 
-  expect((await refreshBoard(team, '2026-11')).items[0].rideCount).toBe(0);
+  expect((await refreshLeaderboard(team, '2026-11')).items[0].rideCount).toBe(0);
 });
 
 test.each(['2027-04', '2019-01'])(
@@ -191,7 +195,7 @@ test.each(['2027-04', '2019-01'])(
   async (month) => {
     const { team } = await createSharingTeam();
 
-    await refreshBoard(team, month);
+    await refreshLeaderboard(team, month);
 
     expect(listReads()).toEqual([]);
   },
@@ -199,11 +203,11 @@ test.each(['2027-04', '2019-01'])(
 
 test.each(['unreachable', 'inactive'])('the outage "%s" serves the cache', async (outage) => {
   const { team } = await createSharingTeam();
-  const { items } = await refreshBoard(team);
+  const { items } = await refreshLeaderboard(team);
   server.clock.advanceTime(REFRESH_INTERVAL_MS);
   server.strava.setBehaviour({ outage });
 
-  expect(await refreshBoard(team)).toMatchObject({
+  expect(await refreshLeaderboard(team)).toMatchObject({
     items,
     fetchedAt: NOW,
     refreshErrorCode: expect.stringMatching(/^strava_/),
@@ -216,14 +220,14 @@ test('after a 429 at the 13th of 25 riders, the next refresh starts with that ri
   for (let number = 101; number <= 125; number += 1) {
     athletes.push(await addSharingMember(team, `Rider ${number}`, [buildActivity()]));
   }
-  await refreshBoard(team);
+  await refreshLeaderboard(team);
   athletes.forEach(({ activities }) => activities.push(buildActivity()));
   athletes[12].activities = Array.from({ length: 201 }, () => buildActivity());
   server.clock.advanceTime(REFRESH_INTERVAL_MS);
   server.strava.reset();
   server.strava.setBehaviour({ rateLimitedAthleteId: athletes[12].id });
 
-  const interruptedBoard = await refreshBoard(team);
+  const interruptedBoard = await refreshLeaderboard(team);
 
   expect(interruptedBoard.items.slice(0, 25)).toMatchObject([
     ...Array(12).fill({ rideCount: 2, fetchedAt: getNow() }),
@@ -233,7 +237,7 @@ test('after a 429 at the 13th of 25 riders, the next refresh starts with that ri
 
   server.clock.advanceTime(REFRESH_INTERVAL_MS);
   server.strava.reset();
-  const completeBoard = await refreshBoard(team);
+  const completeBoard = await refreshLeaderboard(team);
 
   expect(listReads()[0].athleteId).toBe(athletes[12].id);
   expect(completeBoard.items[0]).toMatchObject({ displayName: 'Rider 113', rideCount: 201 });
@@ -244,7 +248,7 @@ test('a short page is not taken for the last', async () => {
   const { team } = await createSharingTeam([buildActivity(), buildActivity(), buildActivity()]);
   server.strava.setBehaviour({ maxPageSize: 2 });
 
-  expect((await refreshBoard(team)).items[0].rideCount).toBe(3);
+  expect((await refreshLeaderboard(team)).items[0].rideCount).toBe(3);
 });
 
 test.each([
@@ -257,7 +261,7 @@ test.each([
   }
   server.strava.setBehaviour({ readLimits });
 
-  await refreshBoard(team);
+  await refreshLeaderboard(team);
   const { id } = await saveRide(team.admin);
 
   expect(listReads()).toHaveLength(6);
@@ -268,9 +272,9 @@ test.each([
 
 test("another team's board is not found", async () => {
   const { team } = await createSharingTeam();
-  const { admin: outsider } = await createTeam(server);
+  const { admin: nonMember } = await createTeam(server);
 
-  expect((await outsider.get(`/teams/${team.id}/leaderboards/strava`)).status).toBe(404);
+  expect((await nonMember.get(`/teams/${team.id}/leaderboards/strava`)).status).toBe(404);
 });
 
 test('the operator can turn the board off', async () => {

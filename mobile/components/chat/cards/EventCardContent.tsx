@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { EventMessageCard } from '@bunchline/core/contract/messageCards.ts';
-import { KIND_STYLES } from '#mobile/components/calendar/kindStyles.ts';
+import { KIND_APPEARANCE } from '#mobile/components/calendar/kindAppearance.ts';
 import { RsvpControl } from '#mobile/components/calendar/RsvpControl.tsx';
 import { useEventLabels } from '#mobile/components/calendar/useEventLabels.ts';
 import { JoinRideButton } from '#mobile/components/groupRide/JoinRideButton.tsx';
@@ -32,7 +32,7 @@ export function EventCardContent({ card, onLongPress }: EventCardContentProps): 
   const { dayCount, startTimeLabel } = useEventLabels({ ...card, route: null });
   const isUpcoming = dayCount >= 0;
   const isDeleted = card.status === 'deleted';
-  const { icon, tone } = KIND_STYLES[card.eventKind];
+  const { icon, tone } = KIND_APPEARANCE[card.eventKind];
   const deletionLabel = t(isUpcoming ? 'card.cancelled' : 'card.removed');
   const dayLabel = dayCount === 0 ? t('countdown.today') : formatDate(card.date, 'weekdayDayMonth');
 

@@ -7,7 +7,7 @@ import type { ScheduledWorkout } from '@bunchline/core/contract/plans.ts';
 import { getWeekStart } from '@bunchline/core/localDate.ts';
 import { listAttendedEvents } from '@bunchline/core/plans/agenda.ts';
 import { getWorkoutStatus } from '@bunchline/core/plans/completion.ts';
-import { KIND_STYLES } from '#mobile/components/calendar/kindStyles.ts';
+import { KIND_APPEARANCE } from '#mobile/components/calendar/kindAppearance.ts';
 import { IconAvatar } from '#mobile/components/ui/Avatar.tsx';
 import { Button } from '#mobile/components/ui/Button.tsx';
 import { Card } from '#mobile/components/ui/Card.tsx';
@@ -131,7 +131,7 @@ export function TodayWorkoutCard(): ReactNode {
   if (event) {
     return (
       <NoWorkoutCard
-        icon={KIND_STYLES[event.kind].icon}
+        icon={KIND_APPEARANCE[event.kind].icon}
         title={t('home.noWorkout')}
         message={t('home.eventMessage', { name: event.name })}
       />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { EventKind } from '@bunchline/core/contract/events.ts';
 import type { AgendaDay } from '@bunchline/core/plans/agenda.ts';
 import { listWeekDates } from '@bunchline/core/plans/completion.ts';
-import { KIND_STYLES } from '#mobile/components/calendar/kindStyles.ts';
+import { KIND_APPEARANCE } from '#mobile/components/calendar/kindAppearance.ts';
 import { Icon, type IconName } from '#mobile/components/ui/Icon.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
 import type { Tone } from '#mobile/constants/theme.ts';
@@ -61,7 +61,7 @@ function FilledCell({ tone, icon, text }: { tone: Tone; icon: IconName; text: st
 }
 
 function EventBadge({ kind }: { kind: EventKind }): ReactNode {
-  const { icon, tone } = KIND_STYLES[kind];
+  const { icon, tone } = KIND_APPEARANCE[kind];
   const { content } = useTheme().tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: content }]}>
@@ -76,7 +76,7 @@ function DayCell({ day, hasConflict }: { day: AgendaDay; hasConflict: boolean })
   const event = day.events.find(({ kind }) => kind === 'race') ?? day.events[0];
   if (day.status === 'rest') {
     return event ? (
-      <FilledCell {...KIND_STYLES[event.kind]} text={t(`eventCells.${event.kind}`)} />
+      <FilledCell {...KIND_APPEARANCE[event.kind]} text={t(`eventCells.${event.kind}`)} />
     ) : (
       <View style={styles.cell}>
         <Icon name={STATUS_APPEARANCE.rest.icon} size="xs" color="fieldOutline" />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TeamEvent } from '@bunchline/core/contract/events.ts';
-import { KIND_STYLES } from '#mobile/components/calendar/kindStyles.ts';
+import { KIND_APPEARANCE } from '#mobile/components/calendar/kindAppearance.ts';
 import { useEventLabels } from '#mobile/components/calendar/useEventLabels.ts';
 import { Icon } from '#mobile/components/ui/Icon.tsx';
 import { Text } from '#mobile/components/ui/Text.tsx';
@@ -18,7 +18,7 @@ export function EventTile({ event }: { event: TeamEvent }): ReactNode {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
   const { startTimeLabel, courseLabel } = useEventLabels(event);
-  const { icon, tone } = KIND_STYLES[event.kind];
+  const { icon, tone } = KIND_APPEARANCE[event.kind];
   const { container, content } = useTheme().tones[tone];
   return (
     <Touchable

@@ -83,7 +83,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       user_id uuid primary key references users on delete cascade,
       end_date date not null,
       badge_rules text not null,
-      tally json not null
+      aggregate json not null
     );
 
     create function delete_outdated_score_checkpoint() returns trigger

@@ -2,7 +2,7 @@ import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 import type { Ride, RidePowerBest, RideUploadFields } from '@bunchline/core/contract/rides.ts';
 import type { TimerInterval } from '@bunchline/core/rides/timerIntervals.ts';
-import type { ScoreTally } from '@bunchline/core/scoring/scoreTally.ts';
+import type { ScoreAggregate } from '@bunchline/core/scoring/scoreAggregate.ts';
 
 type RideColumns = Omit<
   Ride,
@@ -38,7 +38,7 @@ export interface RideTables {
     endDate: string;
     badgeRules: string;
     /** Of the scored rides before `endDate`. */
-    tally: JSONColumnType<ScoreTally>;
+    aggregate: JSONColumnType<ScoreAggregate>;
   };
   rideStreams: {
     rideId: string;

@@ -1,10 +1,10 @@
 import { addDaysToDate, getMonth } from '@bunchline/core/localDate.ts';
 import { BADGE_RULES } from '@bunchline/core/scoring/badges.ts';
 import {
-  addRideToScoreTally,
-  EMPTY_SCORE_TALLY,
-  type ScoreTally,
-} from '@bunchline/core/scoring/scoreTally.ts';
+  addRideToScoreAggregate,
+  EMPTY_SCORE_AGGREGATE,
+  type ScoreAggregate,
+} from '@bunchline/core/scoring/scoreAggregate.ts';
 import type { Database } from '#server/database/database.ts';
 import { runWithRideLock } from '#server/features/rides/queries.ts';
 
@@ -19,15 +19,15 @@ async function findCheckpoint(
   database: Database,
   userId: string,
   endDate: string,
-): Promise<ScoreTally | undefined> {
+): Promise<ScoreAggregate | undefined> {
   const row = await database
     .selectFrom('scoreCheckpoints')
-    .select('tally')
+    .select('aggregate')
     .where('userId', '=', userId)
     .where('endDate', '=', endDate)
     .where('badgeRules', '=', SERIALIZED_RULES)
     .executeTakeFirst();
-  return row?.tally;
+  return row?.aggregate;
 }
 
 /** Requires `runWithRideLock`. A trigger deletes the checkpoint when one of its rides changes. */
@@ -35,36 +35,36 @@ async function createCheckpoint(
   transaction: Database,
   userId: string,
   endDate: string,
-): Promise<ScoreTally> {
+): Promise<ScoreAggregate> {
   const rides = await listScoredRides(transaction, userId, '<', endDate);
-  const tally = rides.reduce(addRideToScoreTally, EMPTY_SCORE_TALLY);
-  const columns = { endDate, badgeRules: SERIALIZED_RULES, tally: JSON.stringify(tally) };
+  const aggregate = rides.reduce(addRideToScoreAggregate, EMPTY_SCORE_AGGREGATE);
+  const columns = { endDate, badgeRules: SERIALIZED_RULES, aggregate: JSON.stringify(aggregate) };
   await transaction
     .insertInto('scoreCheckpoints')
     .values({ userId, ...columns })
     .onConflict((conflict) => conflict.column('userId').doUpdateSet(columns))
     .execute();
-  return tally;
+  return aggregate;
 }
 
-/** Continues the stored tally of the older rides, which is built again about once a month. */
-export async function loadScoreTally(
+/** Continues the stored aggregate of the older rides, which is built again about once a month. */
+export async function loadScoreAggregate(
   database: Database,
   userId: string,
   today: string,
-): Promise<ScoreTally> {
+): Promise<ScoreAggregate> {
   const endDate = `${getMonth(addDaysToDate(today, -MIN_RECENT_DAY_COUNT))}-01`;
 
   async function addRecentRides(
     transaction: Database,
-    checkpoint: ScoreTally,
-  ): Promise<ScoreTally> {
+    checkpoint: ScoreAggregate,
+  ): Promise<ScoreAggregate> {
     const recentRides = await listScoredRides(transaction, userId, '>=', endDate);
-    return recentRides.reduce(addRideToScoreTally, checkpoint);
+    return recentRides.reduce(addRideToScoreAggregate, checkpoint);
   }
 
   // Both reads need one snapshot: a second recording can move a ride across endDate.
-  const tally = await database
+  const aggregate = await database
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (transaction) => {
@@ -72,7 +72,7 @@ export async function loadScoreTally(
       return checkpoint && addRecentRides(transaction, checkpoint);
     });
   return (
-    tally ??
+    aggregate ??
     runWithRideLock(database, userId, async (transaction) =>
       addRecentRides(transaction, await createCheckpoint(transaction, userId, endDate)),
     )

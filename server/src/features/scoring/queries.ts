@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { PointsEntry } from '@bunchline/core/contract/scoring.ts';
 import type { User } from '@bunchline/core/contract/users.ts';
 import { getLevel } from '@bunchline/core/scoring/levels.ts';
-import type { ScoredRide } from '@bunchline/core/scoring/scoreTally.ts';
+import type { ScoredRide } from '@bunchline/core/scoring/scoreAggregate.ts';
 import type { Database } from '#server/database/database.ts';
 
 /** SQL's sum of no rows is null. */

@@ -18,7 +18,7 @@ import { getTeam } from '#server/features/teams/queries.ts';
 import { hasUserAccess, requireUserAccess } from '#server/features/teams/userAccess.ts';
 import { getUserToday } from '#server/features/users/today.ts';
 
-import { loadScoreTally } from './checkpoints.ts';
+import { loadScoreAggregate } from './checkpoints.ts';
 import { listPointsEntries } from './queries.ts';
 
 type Dependencies = Pick<ServerContext, 'database' | 'clock'>;
@@ -34,7 +34,7 @@ export async function loadUserBadges(
   const isProgressVisible = await hasUserAccess(database, caller, userId, 'coach');
 
   const today = await getUserToday(dependencies, userId);
-  const { points, badges } = await loadScoreTally(database, userId, today);
+  const { points, badges } = await loadScoreAggregate(database, userId, today);
   return {
     points,
     level: getLevel(points),
@@ -73,7 +73,7 @@ export async function loadRideAchievements(
   }
 
   const today = await getUserToday(dependencies, userId);
-  const { badges, levelsByRideId } = await loadScoreTally(database, userId, today);
+  const { badges, levelsByRideId } = await loadScoreAggregate(database, userId, today);
   const curve = await loadPowerCurve(database, { userId, today });
   const otherRidesCurve = await loadPowerCurve(database, { userId, today, excludedRideId: id });
   return {
