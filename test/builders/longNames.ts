@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns/subDays';
+import { subDays } from 'date-fns';
 
 import { MAX_GROUP_NAME_LENGTH } from '@bunchline/core/contract/chats.ts';
 import {
@@ -30,6 +30,8 @@ import { saveRide } from './rides.ts';
 import { importRoute } from './routes.ts';
 import { createTeam } from './teams.ts';
 import type { ServerHandle, TestUser } from './users.ts';
+
+const COURSE_DISTANCE_M = 190_000;
 
 const repeatToLength = (text: string, length: number) =>
   text.padEnd(length, ` ${text}`).slice(0, length);
