@@ -3,7 +3,12 @@ import { act, waitFor } from '@testing-library/react-native';
 import { createTeam } from '#test/builders/teams.ts';
 import { openTab, pressButton } from '#test/support/app/actions.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
-import { freezeTimers, holdStop, startOutdoorRide, startRoad } from '#test/support/app/riding.ts';
+import {
+  freezeTimers,
+  holdStop,
+  startOutdoorRide,
+  startGpsSimulation,
+} from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 
 const server = setUpServerProcess();
@@ -17,7 +22,7 @@ async function fetchTrackTimesS(user, rideId) {
 test('a ride with the screen locked for 10 min has no gap over 5 s in its track', async () => {
   const { admin: rider } = await createTeam(server);
   const phone = await launchSignedIn(server, rider);
-  const rideFor = startRoad(phone);
+  const rideFor = startGpsSimulation(phone);
   await openTab('Ride');
   freezeTimers();
   await startOutdoorRide(phone);

@@ -10,7 +10,7 @@ import {
   holdStop,
   pressStart,
   startOutdoorRide,
-  startRoad,
+  startGpsSimulation,
 } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 import { pairTestSensors } from '#test/support/sensors.ts';
@@ -28,7 +28,7 @@ async function openWorkoutPicker({ ftpW = 250 } = {}) {
     buildWorkout({ title: 'Two steps', day, segments }),
   ]);
   const phone = await launchSignedIn(server, rider);
-  const rideFor = startRoad(phone);
+  const rideFor = startGpsSimulation(phone);
   await openTab('Ride');
   await pressButton('Workout: None');
   await screen.findByRole('button', { name: /^Two steps/ });

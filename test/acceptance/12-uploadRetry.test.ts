@@ -4,7 +4,7 @@ import { connectStrava } from '#test/builders/strava.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { fillField, openTab, pressButton, pressControl } from '#test/support/app/actions.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
-import { holdStop, startOutdoorRide, startRoad } from '#test/support/app/riding.ts';
+import { holdStop, startOutdoorRide, startGpsSimulation } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 
 const server = setUpServerProcess();
@@ -14,7 +14,7 @@ async function finishRide() {
   const { admin: rider } = await createTeam(server);
   await connectStrava(server, rider);
   const phone = await launchSignedIn(server, rider);
-  const rideFor = startRoad(phone);
+  const rideFor = startGpsSimulation(phone);
   await openTab('Ride');
   await startOutdoorRide(phone);
   await act(() => rideFor(30));

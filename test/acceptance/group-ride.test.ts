@@ -8,7 +8,7 @@ import { createTeam } from '#test/builders/teams.ts';
 import { openTab, pressButton, pressControl } from '#test/support/app/actions.ts';
 import { waitForExchange } from '#test/support/app/groupRiding.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
-import { holdStop, startRoad } from '#test/support/app/riding.ts';
+import { holdStop, startGpsSimulation } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
 
@@ -32,7 +32,7 @@ beforeEach(async () => {
 
 async function launchApp() {
   phone = await launchSignedIn(server, rider);
-  rideFor = startRoad(phone);
+  rideFor = startGpsSimulation(phone);
 }
 
 function sendPosition(member, offsetM: number, overrides = {}) {

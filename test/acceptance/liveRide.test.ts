@@ -13,7 +13,7 @@ import {
   pressDialogButton,
 } from '#test/support/app/actions.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
-import { holdStop, startOutdoorRide, startRoad } from '#test/support/app/riding.ts';
+import { holdStop, startOutdoorRide, startGpsSimulation } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 import { pairTestSensors } from '#test/support/sensors.ts';
 
@@ -29,7 +29,7 @@ let rider, phone, rideFor;
 beforeEach(async () => {
   rider = (await createTeam(server, { admin: { ftpW: 250, restHr: 50, maxHr: 190 } })).admin;
   phone = await launchSignedIn(server, rider);
-  rideFor = startRoad(phone);
+  rideFor = startGpsSimulation(phone);
   await openTab('Ride');
   await startOutdoorRide(phone);
   await act(() => rideFor(121));

@@ -5,7 +5,7 @@ import { importRoute } from '#test/builders/routes.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { openTab, pressButton, pressControl } from '#test/support/app/actions.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';
-import { startOutdoorRide, startRoad } from '#test/support/app/riding.ts';
+import { startOutdoorRide, startGpsSimulation } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 
 const server = setUpServerProcess();
@@ -17,7 +17,7 @@ async function openRideTab(routeOptions?) {
   const { admin: rider } = await createTeam(server);
   await importRoute(rider, routeOptions);
   phone = await launchSignedIn(server, rider);
-  rideFor = startRoad(phone);
+  rideFor = startGpsSimulation(phone);
   await openTab('Ride');
 }
 

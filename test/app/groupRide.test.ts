@@ -3,7 +3,7 @@ import { buildFlatCourse, buildLine, buildRoute } from '#test/builders/routeRide
 import { createTeam } from '#test/builders/teams.ts';
 import { waitForExchange, waitUntil } from '#test/support/app/groupRiding.ts';
 import { createPhone } from '#test/support/app/phone.tsx';
-import { freezeTimers, startRoad } from '#test/support/app/riding.ts';
+import { freezeTimers, startGpsSimulation } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 
 // The phone has no screens, and no JavaScript timer fires.
@@ -21,7 +21,7 @@ beforeEach(async () => {
   await phone.storeSession(await team.addMember());
   ({ recording, groupRide } = await phone.getAccount());
   freezeTimers();
-  rideFor = startRoad(phone);
+  rideFor = startGpsSimulation(phone);
 });
 
 /** Rides at 10 m/s, in one delivery of fixes. */

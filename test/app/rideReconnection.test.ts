@@ -1,7 +1,7 @@
 import { createTeam } from '#test/builders/teams.ts';
 import { startChatAccount } from '#test/support/app/chatAccount.ts';
 import { waitUntil } from '#test/support/app/groupRiding.ts';
-import { freezeTimers, startRoad } from '#test/support/app/riding.ts';
+import { freezeTimers, startGpsSimulation } from '#test/support/app/riding.ts';
 import { setUpServerProcess } from '#test/support/app/serverProcess.ts';
 import { requireSuccess } from '#test/support/httpClient.ts';
 
@@ -18,7 +18,7 @@ beforeEach(async () => {
   // Socket.IO keeps its own reference to the real timers.
   account.socket.io.reconnection(false);
   freezeTimers();
-  rideFor = startRoad(phone);
+  rideFor = startGpsSimulation(phone);
   await account.recording.startRide();
   phone.native.appState.setForeground(false);
 });

@@ -23,15 +23,15 @@ afterEach(async () => {
 const listReads = () => server.strava.listRequests('/athlete/activities');
 const getNow = () => new Date(server.clock.getTimeMs()).toISOString();
 
-function fetchBoard(team, month = '2027-03') {
+function fetchLeaderboard(team, month = '2027-03') {
   return requireSuccess(team.admin.get(`/teams/${team.id}/leaderboards/strava?month=${month}`));
 }
 
 /** Views the board, waits for any refresh that this starts, and returns the result. */
 async function refreshLeaderboard(team, month?) {
-  await fetchBoard(team, month);
+  await fetchLeaderboard(team, month);
   await waitForJobs(server);
-  return fetchBoard(team, month);
+  return fetchLeaderboard(team, month);
 }
 
 /** A team whose admin shares these activities. */
@@ -80,7 +80,7 @@ test('opting out hides the cached totals at once', async () => {
 
   await team.admin.patch('/strava/connection', { sharesTotals: false });
 
-  expect((await fetchBoard(team)).items).toMatchObject([
+  expect((await fetchLeaderboard(team)).items).toMatchObject([
     { status: 'not_sharing', distanceM: null },
   ]);
 });

@@ -2,7 +2,7 @@ import { signInUser } from '#test/builders/users.ts';
 import { pairTestSensors } from '#test/support/sensors.ts';
 
 import { createPhone } from './phone.tsx';
-import { freezeTimers, startRoad } from './riding.ts';
+import { freezeTimers, startGpsSimulation } from './riding.ts';
 
 /** A signed-in phone without screens, on which no JavaScript timer fires. */
 export async function createHeadlessPhone(server) {
@@ -17,7 +17,7 @@ export async function createHeadlessPhone(server) {
   return {
     ...phone,
     user,
-    rideFor: startRoad(phone),
+    rideFor: startGpsSimulation(phone),
     getRecording,
     getState: async () => (await getRecording()).store.getState(),
 

@@ -8,7 +8,7 @@ import type { Phone } from './phone.tsx';
 const SPEED_MS = 10;
 
 /** Stops the phone's clock, and returns a function that advances it by riding at 36 km/h. */
-export function startRoad(phone: Phone) {
+export function startGpsSimulation(phone: Phone) {
   let offsetM = 0;
   phone.clock.advanceTime(0);
 

@@ -1,5 +1,5 @@
 import { endShare } from '#mobile/lib/api/livePositions.ts';
-import { getErrorCode } from '#mobile/lib/errors.ts';
+import { ignoreErrorCodes } from '#mobile/lib/errors.ts';
 import type { AccountContext } from '#mobile/lib/services/account/accountContext.ts';
 
 /** Unlike a position, the end of a share is retried until the server has it. */
@@ -16,14 +16,8 @@ export function createShareEnds({
   reportError,
 }: Pick<AccountContext, 'api' | 'outbox' | 'reportError'>): ShareEnds {
   async function sendEnd(shareId: string): Promise<void> {
-    try {
-      await endShare(api, shareId);
-    } catch (error) {
-      // The rider has left the team, which deleted the position.
-      if (getErrorCode(error) !== 'not_found') {
-        throw error;
-      }
-    }
+    // A rider who has left the team has no position on the server.
+    await endShare(api, shareId).catch(ignoreErrorCodes('not_found'));
   }
 
   const queue = outbox.registerOperation<string>({ name: 'endShare', send: sendEnd });
