@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { drawPhoto } from '@bunchline/dev/server/seed/chatMedia.ts';
 import { captureScreen, scrollToCenter } from '#test/support/browser/capture.ts';
@@ -12,16 +12,16 @@ import {
 import { blockMessageViews } from '#test/support/browser/messageViews.ts';
 
 const HOUR_MS = 3_600_000;
-const SCROLL_END_DELAY_MS = 300;
 
 const getMessage = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 const getComposer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 
-async function longPress(locator: Locator) {
-  // A scroll event would cancel the press.
-  await locator.scrollIntoViewIfNeeded();
-  await locator.page().waitForTimeout(SCROLL_END_DELAY_MS);
-  await locator.click({ delay: 800 });
+/** Repeats the press until a sheet opens, because a scroll event cancels it. */
+function longPress(locator: Locator) {
+  return expect(async () => {
+    await locator.click({ delay: 800 });
+    await locator.page().getByRole('dialog').waitFor({ timeout: 5000 });
+  }).toPass({ timeout: 60_000 });
 }
 
 test.beforeEach(({ page }) => blockMessageViews(page));

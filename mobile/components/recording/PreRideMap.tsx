@@ -45,6 +45,7 @@ export function PreRideMap({ route }: { route: Route | null }): ReactNode {
     <>
       <TrackMap
         label={t('map.positionLabel')}
+        emptyMessage={t('map.noPosition')}
         route={route ? getCourseSegments(route) : undefined}
         riderPosition={route ? null : fix}
         markers={route && fix ? [{ id: 'rider', kind: 'rider', position: fix }] : undefined}

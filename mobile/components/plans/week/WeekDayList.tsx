@@ -105,7 +105,9 @@ export function WeekDayList({
         <DateBadge date={weekDay.date} />
         <View style={styles.entries}>
           {weekDay.workouts.length === 0 && events.length === 0 && (
-            <Text color="onSurfaceTertiary">{t(week.isPublished ? 'restDay' : 'emptyDay')}</Text>
+            <Text color="onSurfaceTertiary">
+              {t(week.workouts.length > 0 ? 'restDay' : 'emptyDay')}
+            </Text>
           )}
           {events.map((event) => (
             <EventTile key={event.id} event={event} />
