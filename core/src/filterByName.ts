@@ -1,7 +1,8 @@
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const BASE_LETTERS: Record<string, string> = { đ: 'd', ı: 'i', ł: 'l', ø: 'o', ß: 'ss', æ: 'ae' };
 
-function foldText(text: string): string {
+/** Removes case and accents. */
+export function foldText(text: string): string {
   const letters = text.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
   return [...letters].map((letter) => BASE_LETTERS[letter] ?? letter).join('');
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Workout } from '@bunchline/core/contract/plans.ts';
+import { foldText } from '@bunchline/core/filterByName.ts';
 import { QueryFallback } from '#mobile/components/ui/QueryFallback.tsx';
 import { SearchField } from '#mobile/components/ui/SearchField.tsx';
 import { EmptyState } from '#mobile/components/ui/StateViews.tsx';
@@ -26,8 +27,8 @@ export function WorkoutLibraryList({
     return <QueryFallback query={query} />;
   }
 
-  const searchTerm = searchText.trim().toLowerCase();
-  const workouts = query.data.filter(({ title }) => title.toLowerCase().includes(searchTerm));
+  const searchTerm = foldText(searchText.trim());
+  const workouts = query.data.filter(({ title }) => foldText(title).includes(searchTerm));
   return (
     <>
       {(query.data.length >= MIN_SEARCHABLE_COUNT || searchText !== '') && (

@@ -19,6 +19,7 @@ import { registerPlanEndpoints } from './plans/endpoints.ts';
 import { registerRideImportEndpoints } from './rideImports/endpoints.ts';
 import { rideImportJobs } from './rideImports/jobs.ts';
 import { registerRideEndpoints } from './rides/endpoints.ts';
+import { reanalyzeRidesJob } from './rides/reanalysis.ts';
 import { registerRouteEndpoints } from './routes/endpoints.ts';
 import { deleteUnusedRoutesJob } from './routes/jobs.ts';
 import { registerScoringEndpoints } from './scoring/endpoints.ts';
@@ -56,5 +57,6 @@ export const jobs: Job[] = [
   ...stravaJobs,
   ...livePositionJobs,
   ...accountJobs,
+  reanalyzeRidesJob,
   deleteUnusedRoutesJob,
 ];

@@ -6,7 +6,6 @@ import { subDays } from 'date-fns/subDays';
 import { IMPORT_RETENTION_DAYS } from '@bunchline/core/contract/rideImports.ts';
 import type { Database } from '#server/database/database.ts';
 import { emitRidesChanged } from '#server/features/rides/broadcast.ts';
-import { reanalyzeRidesJob } from '#server/features/rides/reanalysis.ts';
 import { fillInRideSettings } from '#server/features/rides/service.ts';
 import { enqueueJob, type Job } from '#server/jobs/job.ts';
 
@@ -57,9 +56,4 @@ const deleteExpiredImportsJob: Job = {
     deleteImportsBefore(database, subDays(clock.getTimeMs(), IMPORT_RETENTION_DAYS)),
 };
 
-export const rideImportJobs: Job[] = [
-  importRidesJob,
-  deleteUploadJob,
-  deleteExpiredImportsJob,
-  reanalyzeRidesJob,
-];
+export const rideImportJobs: Job[] = [importRidesJob, deleteUploadJob, deleteExpiredImportsJob];
