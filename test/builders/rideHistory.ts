@@ -26,5 +26,6 @@ export async function insertDailyRides(
     select id, user_id, started_at, "durationS", watts * (0.5 + random())
     from new_rides, jsonb_to_recordset(power_bests) as best ("durationS" integer, watts integer)
   `.execute(database);
-  await sql`analyze`.execute(database);
+  // Autovacuum would have processed a history of this age.
+  await sql`vacuum analyze`.execute(database);
 }

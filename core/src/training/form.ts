@@ -64,9 +64,10 @@ function listFormDates(today: string): readonly string[] {
 }
 
 function hasRideInEachRecentWeek({ today, tssByDate }: FormInput): boolean {
+  const startDate = addDaysToDate(today, 1 - PROVISIONAL_WEEK_COUNT * DAYS_PER_WEEK);
   const weekIndexes = [...tssByDate.keys()]
-    .map((date) => Math.floor(countDaysBetween(date, today) / DAYS_PER_WEEK))
-    .filter((weekIndex) => weekIndex >= 0 && weekIndex < PROVISIONAL_WEEK_COUNT);
+    .filter((date) => date >= startDate && date <= today)
+    .map((date) => Math.floor(countDaysBetween(date, today) / DAYS_PER_WEEK));
   return new Set(weekIndexes).size === PROVISIONAL_WEEK_COUNT;
 }
 

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { CurrentForm, FormHistory } from '@bunchline/core/contract/performance.ts';
 import { getLocalDate } from '@bunchline/core/localDate.ts';
 import { getCurrentForm, getFormHistory, getFormStartDate } from '@bunchline/core/training/form.ts';
@@ -10,25 +12,34 @@ const WESTERNMOST_TIME_ZONE = 'Etc/GMT+12';
 
 type Dependencies = Pick<ServerContext, 'database' | 'clock'>;
 
+type RideLoad = [date: string, tss: number];
+
+function sumTssByDate(loads: RideLoad[]): Map<string, number> {
+  const tssByDate = new Map<string, number>();
+  for (const [date, tss] of loads) {
+    tssByDate.set(date, (tssByDate.get(date) ?? 0) + tss);
+  }
+  return tssByDate;
+}
+
 /** Returns each user's total TSS by date. */
 async function listDailyTss(
   database: Database,
   userIds: string[],
   startDate: string,
 ): Promise<Map<string, Map<string, number>>> {
+  // One JSON value for each user is read much faster than a row for each date.
   const rows = await database
     .selectFrom('countedRides')
-    .select(({ fn }) => ['userId', 'localDate', fn.sum<number | null>('tss').as('tss')])
+    .select([
+      'userId',
+      sql<RideLoad[]>`json_agg(json_build_array(local_date, coalesce(tss, 0)))`.as('loads'),
+    ])
     .where('userId', 'in', userIds)
     .where('localDate', '>=', startDate)
-    .groupBy(['userId', 'localDate'])
+    .groupBy('userId')
     .execute();
-
-  const dailyTss = new Map(userIds.map((userId) => [userId, new Map<string, number>()]));
-  for (const { userId, localDate, tss } of rows) {
-    dailyTss.get(userId)?.set(localDate, tss ?? 0);
-  }
-  return dailyTss;
+  return new Map(rows.map(({ userId, loads }) => [userId, sumTssByDate(loads)]));
 }
 
 async function listFormHistories(
