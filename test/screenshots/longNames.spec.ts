@@ -44,7 +44,7 @@ test('Long names in tabs and linked screens', async ({ page }) => {
   }
 
   await openLink(page, pathsByScreenName.RideDetail);
-  await scrollToCenter(page.getByText('Effort'));
+  await scrollToCenter(page.getByText('Effort', { exact: true }));
   await captureScreen(page, 'RideDetail', 'long-points');
 });
 
