@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { addSimulatedSensors, SIMULATED_SENSORS } from '@bunchline/dev/simulation/simulatedSensors.ts';
+import {
+  addSimulatedSensors,
+  SIMULATED_SENSORS,
+} from '@bunchline/dev/simulation/simulatedSensors.ts';
 import { createTeam } from '#test/builders/teams.ts';
 import { openTab, pressButton } from '#test/support/app/actions.ts';
 import { launchSignedIn } from '#test/support/app/phone.tsx';

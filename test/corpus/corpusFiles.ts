@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 export function readCorpusFile(fileName: string) {
-  const { CORPUS_DIRECTORY } = process.env;
-  if (!CORPUS_DIRECTORY) {
+  const corpusDirectory = process.env.CORPUS_DIRECTORY;
+  if (!corpusDirectory) {
     throw new Error('CORPUS_DIRECTORY must name the directory that contains expected.json');
   }
-  return readFileSync(path.join(CORPUS_DIRECTORY, fileName));
+  return readFileSync(path.join(corpusDirectory, fileName));
 }
