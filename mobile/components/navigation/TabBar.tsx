@@ -32,18 +32,21 @@ function FloatingBar({ selectedIndex, bottomOffset, items }: FloatingBarProps): 
   useEffect(() => setTabBarMinimized(false), [selectedIndex]);
 
   return (
-    <Animated.View style={[styles.floatingBar, { bottom: bottomOffset }, scaleStyle]}>
-      <GlassSurface style={styles.capsule}>
-        <View role="tablist" style={styles.items}>
-          <SelectionIndicator
-            selectedIndex={selectedIndex}
-            itemCount={items.length}
-            style={styles.indicator}
-          />
-          {items}
-        </View>
-      </GlassSurface>
-    </Animated.View>
+    <>
+      <View style={[styles.edgeFade, { height: bottomOffset + SPACING.md }]} />
+      <Animated.View style={[styles.floatingBar, { bottom: bottomOffset }, scaleStyle]}>
+        <GlassSurface style={styles.capsule}>
+          <View role="tablist" style={styles.items}>
+            <SelectionIndicator
+              selectedIndex={selectedIndex}
+              itemCount={items.length}
+              style={styles.indicator}
+            />
+            {items}
+          </View>
+        </GlassSurface>
+      </Animated.View>
+    </>
   );
 }
 
@@ -85,6 +88,16 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 const useStyles = createThemedStyles(({ colors }) => ({
   items: { flexDirection: 'row' },
+  // Its shadow fades out the content that scrolls below and beside the capsule.
+  edgeFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 ${SPACING.xl}px ${SPACING.xl}px ${colors.background}`,
+    pointerEvents: 'none',
+  },
   floatingBar: { position: 'absolute', left: GUTTER, right: GUTTER, transformOrigin: 'bottom' },
   capsule: { paddingHorizontal: SPACING.xs },
   indicator: { marginVertical: SPACING.xs, backgroundColor: colors.barIndicator },
