@@ -21,7 +21,7 @@ import { usePlanLabels } from '../usePlanLabels.ts';
 import { DayCells, useDaysDescription } from '../week/DayCells.tsx';
 import { RaceConflictWarning } from '../week/RaceConflictWarning.tsx';
 
-const FORM_BUTTON_WIDTH = 56;
+const FORM_BUTTON_WIDTH = 68;
 
 function FormButton({ row }: { row: GridRow }): ReactNode {
   const { t } = useTranslation('plans', { keyPrefix: 'grid' });
