@@ -1,7 +1,11 @@
 import type { MessageKind } from '@bunchline/core/contract/messages.ts';
 import type { ServerContext } from '#server/context.ts';
 import { deleteOrphanedMediaJob } from '#server/features/chat/media/jobs.ts';
-import { emitMessageChanges, TOMBSTONE } from '#server/features/chat/messages/change.ts';
+import {
+  emitMessageChanges,
+  NO_ATTACHMENT,
+  TOMBSTONE,
+} from '#server/features/chat/messages/change.ts';
 import {
   lockMessage,
   updateMessage,
@@ -12,15 +16,7 @@ import { enqueueJob, type Job } from '#server/jobs/job.ts';
 
 const PERSONAL_ATTACHMENT_KINDS: MessageKind[] = ['voice', 'image', 'ride'];
 
-const CAPTION_ONLY: MessageChanges = {
-  kind: 'text',
-  mediaId: null,
-  durationS: null,
-  waveform: null,
-  widthPx: null,
-  heightPx: null,
-  card: null,
-};
+const CAPTION_ONLY: MessageChanges = { ...NO_ATTACHMENT, kind: 'text' };
 
 /** A caption remains as a text message. A message without one is deleted. */
 async function eraseAttachment(

@@ -24,18 +24,22 @@ import {
   type MessageRow,
 } from './queries.ts';
 
-export const TOMBSTONE: MessageChanges = {
-  deleted: true,
-  body: '',
-  mentions: [],
-  replyToId: null,
-  quote: null,
+export const NO_ATTACHMENT: MessageChanges = {
   mediaId: null,
   durationS: null,
   waveform: null,
   widthPx: null,
   heightPx: null,
   card: null,
+};
+
+export const TOMBSTONE: MessageChanges = {
+  deleted: true,
+  body: '',
+  mentions: [],
+  replyToId: null,
+  quote: null,
+  ...NO_ATTACHMENT,
   reactions: '[]',
   editedAt: null,
 };
